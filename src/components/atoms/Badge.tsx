@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { createStyles, type Tone, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
+      {icon && <Icon icon={icon} size={13} tone={tone} strokeWidth={2.4} />}
+      <Text variant="badge" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  badge: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+  },
+  label: { flexShrink: 1 },
+}));

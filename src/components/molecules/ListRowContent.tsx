@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, type TextTone, type Tone } from '../../theme';
+import { IconTile } from '../atoms/IconTile';
+import { Text } from '../atoms/Text';
+
+export interface ListRowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  titleTone?: TextTone;
+  /** Truncates the title and the subtitle. */
+  maxLineCount?: number;
+  /** Replaces the icon tile, such as with a mastery ring. */
+  leading?: ReactNode;
+  /** A badge or value. It moves under the title when the row is too narrow. */
+  trailing?: ReactNode;
+  /** A control or indicator that stays at the end of the row. */
+  accessory?: ReactNode;
+}
+
+export function ListRowContent({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  titleTone,
+  maxLineCount,
+  leading,
+  trailing,
+  accessory,
+}: ListRowContentProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxLineCount}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 1 },
+}));

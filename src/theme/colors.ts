@@ -1,0 +1,53 @@
+import { brand } from './brand';
+
+export const lightColors = {
+  page: '#F8F9FC',
+  card: '#FFFFFF',
+  border: '#E5E8F0',
+  borderStrong: '#CDD3E3',
+  controlBorder: '#868DA1',
+  fill: '#F1F3F9',
+  track: '#E8EBF3',
+  heading: brand.navy,
+  text: '#1C1F2A',
+  muted: '#5A6172',
+  link: '#4D7C0F',
+  selection: brand.navy,
+  onSelection: brand.white,
+  selectionFill: '#EEF2FF',
+  chartLine: brand.navy,
+  chartMuted: '#DADFF3',
+  chartSecondary: '#B8C1EA',
+  gaugeRange: '#93B4F8',
+  backdropStart: brand.navy,
+  backdropEnd: brand.midnight,
+  scrim: 'rgba(13, 17, 43, 0.56)',
+  shadow: 'rgba(26, 33, 81, 0.05)',
+};
+
+export type Colors = typeof lightColors;
+
+export const darkColors: Colors = {
+  page: '#0B0F26',
+  card: '#161B3D',
+  border: '#272E5C',
+  borderStrong: '#3B447D',
+  controlBorder: '#7880AD',
+  fill: '#20264F',
+  track: '#2B3263',
+  heading: brand.white,
+  text: '#EEF1FF',
+  muted: '#A9B0D0',
+  link: brand.brightLime,
+  selection: brand.onNavyMuted,
+  onSelection: brand.midnight,
+  selectionFill: '#252D66',
+  chartLine: brand.brightLime,
+  chartMuted: '#3B447D',
+  chartSecondary: '#5D68B0',
+  gaugeRange: '#93B4F8',
+  backdropStart: '#252D6B',
+  backdropEnd: '#1C2258',
+  scrim: 'rgba(3, 5, 16, 0.72)',
+  shadow: 'rgba(0, 0, 0, 0.2)',
+};

@@ -1,0 +1,7 @@
+import { useContext } from 'react';
+import { ThemeContext } from './ThemeContext';
+import type { Theme } from './themes';
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
