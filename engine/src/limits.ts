@@ -21,3 +21,17 @@ export const MAX_FLASHCARD_FRONT_LENGTH = 2_000;
 export const MAX_FLASHCARD_BACK_LENGTH = 4_000;
 export const MAX_REPORT_COMMENT_LENGTH = 1_000;
 export const MAX_TUTOR_MESSAGE_LENGTH = 2_000;
+export const MAX_STEM_LENGTH = 4_000;
+export const MAX_CHOICE_KEY_LENGTH = 8;
+export const MAX_CHOICE_TEXT_LENGTH = 1_000;
+export const MAX_CHOICE_EXPLANATION_LENGTH = 1_000;
+export const MAX_RATIONALE_LENGTH = 4_000;
+export const MAX_TOPIC_LENGTH = 120;
+export const MAX_UNIT_LENGTH = 40;
+export const MAX_PASSAGE_TITLE_LENGTH = 200;
+export const MAX_PASSAGE_TEXT_LENGTH = 6_000;
+
+export const MIN_CHOICE_COUNT = 2;
+export const MAX_CHOICE_COUNT = 8;
+/** Largest absolute item difficulty, in logits. */
+export const MAX_DIFFICULTY = 4;

@@ -155,7 +155,7 @@ export interface StudyDay {
   correctCount: number;
   /** Attempts that count toward the free cap: adaptive, review and custom sessions. */
   practiceCount: number;
-  /** The part of `practiceCount` that answered a due review card. */
+  /** The part of `practiceCount` that answered a review card. */
   reviewCount: number;
   flashcardCount: number;
   /** End-of-day theta of every domain practiced so far. */
@@ -184,4 +184,10 @@ export interface ExamProgress {
   /** Keyed by item id or flashcard id. */
   cards: Record<string, StoredReviewCard>;
   days: Record<LocalDate, StudyDay>;
+}
+
+export interface ValidationIssue<Code extends string = string> {
+  /** Property names and array indexes from the validated object to the field. */
+  path: (string | number)[];
+  code: Code;
 }

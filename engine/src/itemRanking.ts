@@ -1,0 +1,82 @@
+import { computeCorrectProbability, INITIAL_THETA } from './mastery.ts';
+import { shuffleList } from './random.ts';
+import { MS_PER_DAY } from './time.ts';
+import type {
+  ExamProgress,
+  ItemSummary,
+  ProgressSummary,
+  RandomSource,
+  Timestamp,
+} from './types.ts';
+
+export const TARGET_CORRECT_PROBABILITY = 0.65;
+/** The share of new items that comes from the weak domains. */
+export const WEAK_DOMAIN_SHARE = 0.7;
+const MIN_REPEAT_INTERVAL_MS = 7 * MS_PER_DAY;
+
+export type SeenItems = ExamProgress['seenItems'];
+
+interface NearestItemsInput {
+  items: readonly ItemSummary[];
+  theta: number;
+  count: number;
+  random: RandomSource;
+}
+
+export function getTheta(summary: ProgressSummary, domainId: string): number {
+  return summary.masteryByDomainId[domainId]?.theta ?? INITIAL_THETA;
+}
+
+export function listUnseenItems(
+  items: readonly ItemSummary[],
+  seenItems: SeenItems,
+): ItemSummary[] {
+  return items.filter(item => seenItems[item.id] === undefined);
+}
+
+/** Returns the items last seen at or before `cutoff`, least recently seen first. */
+export function listItemsSeenBefore(
+  items: readonly ItemSummary[],
+  seenItems: SeenItems,
+  cutoff: Timestamp,
+): ItemSummary[] {
+  const entries = [];
+  for (const item of items) {
+    const lastSeenAt = seenItems[item.id]?.lastSeenAt;
+    if (lastSeenAt !== undefined && lastSeenAt <= cutoff) entries.push({ item, lastSeenAt });
+  }
+  return entries
+    .sort((first, second) => first.lastSeenAt - second.lastSeenAt)
+    .map(entry => entry.item);
+}
+
+/** Returns the seen items that adaptive selection may repeat, least recently seen first. */
+export function listRepeatableItems(
+  items: readonly ItemSummary[],
+  seenItems: SeenItems,
+  now: Timestamp,
+): ItemSummary[] {
+  return listItemsSeenBefore(items, seenItems, now - MIN_REPEAT_INTERVAL_MS);
+}
+
+/** Returns up to `count` items whose probability is nearest the target. Ties break at random. */
+export function selectNearestItems({
+  items,
+  theta,
+  count,
+  random,
+}: NearestItemsInput): ItemSummary[] {
+  let entries = items.map(item => {
+    const probability = computeCorrectProbability(theta, item.difficulty);
+    return { item, distance: Math.abs(probability - TARGET_CORRECT_PROBABILITY) };
+  });
+  // `count` is small, so repeated scans cost less than sorting the domain.
+  let nearestEntries: typeof entries = [];
+  while (nearestEntries.length < count && entries.length > 0) {
+    const minimum = entries.reduce((least, entry) => Math.min(least, entry.distance), Infinity);
+    const tiedEntries = entries.filter(entry => entry.distance === minimum);
+    nearestEntries = nearestEntries.concat(shuffleList(tiedEntries, random));
+    entries = entries.filter(entry => entry.distance > minimum);
+  }
+  return nearestEntries.slice(0, count).map(entry => entry.item);
+}
