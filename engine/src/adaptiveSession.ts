@@ -1,6 +1,7 @@
+import { scanCandidates } from './candidateScan.ts';
 import { EPSILON } from './math.ts';
-import { listReviewQueue } from './reviewQueue.ts';
-import { selectNextItem, type ItemSelection, type SelectionInput } from './selection.ts';
+import { createDuePredicate } from './reviewQueue.ts';
+import { selectFromScan, type ItemSelection, type SelectionInput } from './selection.ts';
 import type { LocalDate, StudyDay } from './types.ts';
 
 export const REVIEW_SHARE = 0.3;
@@ -24,13 +25,15 @@ export function shouldReviewNext(
 
 /** Selects the next step of an adaptive session: a due review in a review slot, else a new item. */
 export function selectAdaptiveStep(input: AdaptiveStepInput): ItemSelection | null {
-  const { progress, candidates, focusDomainId, now, localDate, targetDate } = input;
-  const hasUnseenItem = candidates.some(item => progress.seenItems[item.id] === undefined);
-  if (hasUnseenItem && !shouldReviewNext(progress.days[localDate])) return selectNextItem(input);
+  const { progress, focusDomainId, localDate } = input;
+  const isDue = createDuePredicate(input);
+  const scan = scanCandidates(input, isDue);
+  if (!shouldReviewNext(progress.days[localDate])) return selectFromScan(input, scan);
 
-  const bank = focusDomainId
-    ? candidates.filter(item => item.domainId === focusDomainId)
-    : candidates;
-  const [review] = listReviewQueue({ progress, bank, flashcards: [], now, localDate, targetDate });
-  return review ? { itemId: review.id, reason: 'dueReview' } : selectNextItem(input);
+  const focusItems = input.candidates.filter(item => item.domainId === focusDomainId);
+  const { oldestDueItemId } = focusDomainId
+    ? scanCandidates({ ...input, candidates: focusItems }, isDue)
+    : scan;
+  if (oldestDueItemId === null) return selectFromScan(input, scan);
+  return { itemId: oldestDueItemId, reason: 'dueReview' };
 }

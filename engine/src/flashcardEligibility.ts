@@ -1,13 +1,28 @@
 import type { ItemType } from './types.ts';
 
-// A stem that matches asks the learner to compare choices, which a flashcard does not show.
 const CHOICE_REFERENCE_PATTERNS = [
   /\b(of|among) (the following|these)\b/i,
-  /\b(choices?|options?|select all)\b/i,
+  /\b(select|choose|pick) (the|all)\b/i,
   /\b(EXCEPT|NOT)\b/,
-  /\bwhich (\w+ ){0,2}(statement|sentence|pair|word|client|patient|finding|response)s?\b/i,
-  /\b(alin|aling|sumusunod|maliban|piliin)\b/i,
+  /\b(alin|sumusunod|maliban|piliin)\b/i,
+  // Before a capitalized name, "Aling" is a title and not "which".
+  /\b[Aa]ling [a-z]/,
 ];
+
+// A period inside a number or a quotation does not end the question.
+const WHICH_QUESTION_PATTERN = /\bwhich\b([^.?]|\.\S)*\?/i;
+
+// "Which law" asks for a name that can be recalled; "which statement" asks to compare choices.
+const NAMED_ANSWER_NOUNS = [
+  'agency|antidote|approach|complication|concept|condition|crime|disease|disorder|doctrine|drug',
+  'equation|fallacy|hormone|kind|law|level|mechanism|medication|method|model|movement|number',
+  'offense|phase|philosophy|position|principle|process|right|stage|technique|term|test|theory',
+  'type|vaccine|vitamin',
+].join('|');
+const NAMED_ANSWER_PATTERN = new RegExp(
+  `\\bwhich ([\\w-]+ )?(${NAMED_ANSWER_NOUNS})\\b[^.?]*\\?`,
+  'i',
+);
 
 export interface FlashcardCandidate {
   type: ItemType;
@@ -15,8 +30,10 @@ export interface FlashcardCandidate {
   passageId: string | null;
 }
 
-/** Whether the stem can be answered without its choices or a passage. */
+/** Whether the stem can be answered without choices or a passage. A doubtful item is left out. */
 export function isFlashcardEligible({ type, stem, passageId }: FlashcardCandidate): boolean {
   if (passageId !== null || type === 'multi') return false;
-  return type === 'numeric' || !CHOICE_REFERENCE_PATTERNS.some(pattern => pattern.test(stem));
+  if (type === 'numeric') return true;
+  if (CHOICE_REFERENCE_PATTERNS.some(pattern => pattern.test(stem))) return false;
+  return !WHICH_QUESTION_PATTERN.test(stem) || NAMED_ANSWER_PATTERN.test(stem);
 }

@@ -12,7 +12,7 @@ import type {
 export const TARGET_CORRECT_PROBABILITY = 0.65;
 /** The share of new items that comes from the weak domains. */
 export const WEAK_DOMAIN_SHARE = 0.7;
-const MIN_REPEAT_INTERVAL_MS = 7 * MS_PER_DAY;
+export const MIN_REPEAT_INTERVAL_MS = 7 * MS_PER_DAY;
 
 export type SeenItems = ExamProgress['seenItems'];
 

@@ -14,13 +14,11 @@ function listReviewsBefore(days: ExamProgress['days'], localDate: LocalDate): Re
     if (reviews.length >= MAX_FIT_REVIEW_COUNT) break;
   }
   // Plain copies: the fit reads each review 41 times, which is slow through a proxy such as a draft.
-  return reviews
-    .slice(-MAX_FIT_REVIEW_COUNT)
-    .map(({ relativeElapsed, guessRate, isCorrect }) => ({
-      relativeElapsed,
-      guessRate,
-      isCorrect,
-    }));
+  return reviews.slice(-MAX_FIT_REVIEW_COUNT).map(({ relativeElapsed, guessRate, isCorrect }) => ({
+    relativeElapsed,
+    guessRate,
+    isCorrect,
+  }));
 }
 
 /** Mutates `summary` with the fit to the reviews before `localDate`, if a refit is due. */

@@ -31,6 +31,8 @@ export interface ReviewQueueEntry {
   retrievability: number | null;
 }
 
+export type DuePredicate = (card: Pick<ReviewCard, 'id' | 'dueAt'>) => boolean;
+
 function buildEntry(card: ReviewCard, domainId: string | null, now: Timestamp): ReviewQueueEntry {
   const elapsedDays = computeElapsedDays(card.lastReviewedAt, now);
   const retrievability = computeRetrievability(elapsedDays, card.stabilityDays);
@@ -62,22 +64,22 @@ function listScheduledEntries({
 }
 
 /** In the last days before the exam, a card that would fall due after it is offered once. */
-function createDuePredicate({
+export function createDuePredicate({
   progress,
   now,
   localDate,
   targetDate,
-}: ReviewQueueInput): (entry: ReviewQueueEntry) => boolean {
-  const isDue = (entry: ReviewQueueEntry): boolean => entry.dueAt <= now;
+}: Omit<ReviewQueueInput, 'bank' | 'flashcards'>): DuePredicate {
+  const isDue: DuePredicate = card => card.dueAt <= now;
   if (targetDate === null) return isDue;
   const daysToExam = countDaysBetween(localDate, targetDate);
   if (daysToExam < 0 || daysToExam > FINAL_REVIEW_DAYS) return isDue;
 
   const examAt = now + daysToExam * MS_PER_DAY;
   const startDate = shiftLocalDate(targetDate, -FINAL_REVIEW_DAYS);
-  return entry => {
-    const lastLocalDate = progress.cards[entry.id]?.lastLocalDate ?? localDate;
-    return isDue(entry) || (entry.dueAt > examAt && lastLocalDate < startDate);
+  return card => {
+    const lastLocalDate = progress.cards[card.id]?.lastLocalDate ?? localDate;
+    return isDue(card) || (card.dueAt > examAt && lastLocalDate < startDate);
   };
 }
 

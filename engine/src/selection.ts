@@ -1,15 +1,9 @@
 import { groupByDomainId, listBankDomains } from './bank.ts';
+import { scanCandidates, type CandidateScan } from './candidateScan.ts';
 import { getElement } from './collections.ts';
-import {
-  getTheta,
-  listRepeatableItems,
-  listUnseenItems,
-  selectNearestItems,
-  WEAK_DOMAIN_SHARE,
-} from './itemRanking.ts';
+import { getTheta, selectNearestItems, WEAK_DOMAIN_SHARE } from './itemRanking.ts';
 import { listWeakDomainIds } from './mastery.ts';
 import { computeSum } from './math.ts';
-import { getReviewCard } from './reviewCards.ts';
 import type {
   Blueprint,
   BlueprintDomain,
@@ -36,7 +30,7 @@ export interface SelectionInput {
   blueprint: Blueprint;
   bank: readonly ItemSummary[];
   progress: ExamProgress;
-  /** The published items that can be shown now: the phone's cache, or the whole bank. */
+  /** The items of `bank` that can be shown now: the phone's cache, or the whole bank. */
   candidates: readonly ItemSummary[];
   now: Timestamp;
   random: RandomSource;
@@ -74,12 +68,10 @@ function selectDomain(input: SelectionInput, availableDomains: BlueprintDomain[]
   return { domainId, reason: isWeak ? 'weakDomain' : 'interleaved' };
 }
 
-function selectUnseenItem(input: SelectionInput): ItemSelection | null {
-  const { blueprint, progress, candidates, random } = input;
-  const unseenByDomainId = groupByDomainId(listUnseenItems(candidates, progress.seenItems));
+function selectUnseenItem(input: SelectionInput, unseenItems: ItemSummary[]): ItemSelection {
+  const { blueprint, progress, random } = input;
+  const unseenByDomainId = groupByDomainId(unseenItems);
   const availableDomains = blueprint.domains.filter(domain => unseenByDomainId.has(domain.id));
-  if (availableDomains.length === 0) return null;
-
   const { domainId, reason } = selectDomain(input, availableDomains);
   const items = unseenByDomainId.get(domainId) ?? [];
   const theta = getTheta(progress.summary, domainId);
@@ -87,29 +79,16 @@ function selectUnseenItem(input: SelectionInput): ItemSelection | null {
   return { itemId: getElement(nearestItems, 0).id, reason };
 }
 
-function selectOldestDueItem({ progress, candidates, now }: SelectionInput): ItemSelection | null {
-  let selection: ItemSelection | null = null;
-  let oldestDueAt = now;
-  for (const item of candidates) {
-    const card = getReviewCard(progress, item.id);
-    if (card && card.dueAt <= oldestDueAt) {
-      selection = { itemId: item.id, reason: 'dueReview' };
-      oldestDueAt = card.dueAt;
-    }
-  }
-  return selection;
-}
-
-function selectLeastRecentItem({
-  progress,
-  candidates,
-  now,
-}: SelectionInput): ItemSelection | null {
-  const [item] = listRepeatableItems(candidates, progress.seenItems, now);
-  return item ? { itemId: item.id, reason: 'leastRecentlySeen' } : null;
+export function selectFromScan(input: SelectionInput, scan: CandidateScan): ItemSelection | null {
+  const { unseenItems, oldestDueItemId, leastRecentItemId } = scan;
+  if (unseenItems.length > 0) return selectUnseenItem(input, unseenItems);
+  if (oldestDueItemId !== null) return { itemId: oldestDueItemId, reason: 'dueReview' };
+  if (leastRecentItemId !== null) return { itemId: leastRecentItemId, reason: 'leastRecentlySeen' };
+  return null;
 }
 
 /** Selects an unseen item, else a due review, else a repeat. Null means nothing is left today. */
 export function selectNextItem(input: SelectionInput): ItemSelection | null {
-  return selectUnseenItem(input) ?? selectOldestDueItem(input) ?? selectLeastRecentItem(input);
+  const scan = scanCandidates(input, card => card.dueAt <= input.now);
+  return selectFromScan(input, scan);
 }
