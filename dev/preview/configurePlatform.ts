@@ -1,0 +1,26 @@
+// The preview entry imports this module first: libraries read these values as they load.
+import { BackHandler, Platform, TextInput } from 'react-native';
+
+// Below 0.87, gifted-charts loads react-native-linear-gradient, which has no browser build.
+Object.assign(Platform, { constants: { reactNativeVersion: { major: 0, minor: 87, patch: 0 } } });
+
+// The bottom sheet calls `currentlyFocusedInput`; react-native-web has only its former name.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+// Escape stands in for Android's back button: the latest listener that returns true consumes it.
+const backListeners = new Set<() => boolean | null | undefined>();
+
+BackHandler.addEventListener = (_eventName, listener) => {
+  const notifyListener = (): boolean | null | undefined =>
+    listener({ type: 'hardwareBackPress', timeStamp: Date.now() });
+  backListeners.add(notifyListener);
+  return { remove: () => backListeners.delete(notifyListener) };
+};
+
+document.addEventListener('keydown', event => {
+  if (event.key === 'Escape') {
+    [...backListeners].reverse().some(notifyListener => notifyListener());
+  }
+});

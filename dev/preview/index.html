@@ -1,0 +1,63 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Handa</title>
+    <link rel="icon" href="data:," />
+    <style>
+      @font-face {
+        font-family: BricolageGrotesque-Regular;
+        src: url('../../assets/fonts/BricolageGrotesque-Regular.ttf');
+      }
+      @font-face {
+        font-family: BricolageGrotesque-Medium;
+        src: url('../../assets/fonts/BricolageGrotesque-Medium.ttf');
+      }
+      @font-face {
+        font-family: BricolageGrotesque-Bold;
+        src: url('../../assets/fonts/BricolageGrotesque-Bold.ttf');
+      }
+      @font-face {
+        font-family: BricolageGrotesque-ExtraBold;
+        src: url('../../assets/fonts/BricolageGrotesque-ExtraBold.ttf');
+      }
+
+      /* Phones draw missing glyphs, such as Greek letters, in the system font; browsers default to a serif. */
+      [style*='BricolageGrotesque-Regular'] {
+        font-family: BricolageGrotesque-Regular, sans-serif !important;
+      }
+      [style*='BricolageGrotesque-Medium'] {
+        font-family: BricolageGrotesque-Medium, sans-serif !important;
+      }
+      [style*='BricolageGrotesque-Bold'] {
+        font-family: BricolageGrotesque-Bold, sans-serif !important;
+      }
+      [style*='BricolageGrotesque-ExtraBold'] {
+        font-family: BricolageGrotesque-ExtraBold, sans-serif !important;
+      }
+
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+      body {
+        -webkit-font-smoothing: antialiased;
+      }
+      * {
+        text-rendering: geometricPrecision;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,121 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { createStyles } from '../../theme';
+import { Button } from '../atoms/Button';
+import { IconTile } from '../atoms/IconTile';
+import { Stack } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  icon,
+  isDestructive = false,
+  isLoading = false,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  if (!isOpen) {
+    return null;
+  }
+
+  function handleRequestClose(): void {
+    if (!isLoading) {
+      onCancel();
+    }
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={handleRequestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View style={styles.dialog}>
+            <Stack align="center">
+              {icon && (
+                <IconTile icon={icon} size="large" tone={isDestructive ? 'danger' : 'info'} />
+              )}
+              <Text role="heading" variant="title" align="center">
+                {title}
+              </Text>
+            </Stack>
+            <Text tone="muted" align="center">
+              {message}
+            </Text>
+            {children}
+            <Stack gap="sm" style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'primary'}
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+              <Button
+                label={cancelLabel ?? t('cancel')}
+                variant="outline"
+                isDisabled={isLoading}
+                onPress={onCancel}
+              />
+            </Stack>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrollContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 2 * spacing.xxl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  actions: { marginTop: spacing.md },
+}));

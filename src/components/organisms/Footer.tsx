@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, type Tone, useTheme } from '../../theme';
+
+interface FooterProps {
+  tone?: Tone;
+  hasBorder?: boolean;
+  children: ReactNode;
+}
+
+/** The actions at the bottom of a screen or sheet, extended under the home indicator. */
+export function Footer({
+  tone = 'neutral',
+  hasBorder = true,
+  children,
+}: FooterProps): ReactElement {
+  const { tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        hasBorder && styles.border,
+        { backgroundColor: tones[tone].surface, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  border: { borderTopWidth: 1, borderTopColor: colors.border },
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+}));

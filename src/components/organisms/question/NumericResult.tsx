@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Answer, gradeAnswer } from '../../../../engine/src/index.ts';
+import { Stack } from '../../atoms/Stack';
+import { formatNumber } from './formatNumber';
+import { GradedChoice } from './GradedChoice';
+import type { QuestionItem } from './QuestionItem';
+
+interface NumericResultProps {
+  item: QuestionItem;
+  submittedAnswer: Answer | null;
+}
+
+export function NumericResult({ item, submittedAnswer }: NumericResultProps): ReactElement {
+  const { t } = useTranslation('question');
+  const formatQuantity = (value: number): string =>
+    `${formatNumber(value)} ${item.unit ?? ''}`.trim();
+  const submittedText =
+    typeof submittedAnswer === 'number' ? formatQuantity(submittedAnswer) : null;
+  const correctText = item.numericAnswer === null ? '' : formatQuantity(item.numericAnswer);
+  const isCorrect = submittedAnswer !== null && gradeAnswer(item, submittedAnswer);
+  const isApproximate = isCorrect && submittedText !== correctText;
+
+  return (
+    <Stack gap="sm">
+      {submittedText !== null && !isCorrect && (
+        <GradedChoice
+          letter=""
+          isMultiSelect={false}
+          state="wrong"
+          text={submittedText}
+          explanation=""
+        />
+      )}
+      <GradedChoice
+        letter=""
+        isMultiSelect={false}
+        state="correct"
+        text={correctText}
+        explanation={isApproximate ? t('numeric.closeEnough', { value: submittedText }) : ''}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,76 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../../theme';
+import { Button } from '../../atoms/Button';
+import { FadeInView } from '../../atoms/FadeInView';
+import { IconTile } from '../../atoms/IconTile';
+import { Text } from '../../atoms/Text';
+import type { ToastOptions } from './ToastContext';
+
+const TONE_ICONS = { success: CircleCheck, danger: CircleAlert, info: Info };
+
+interface ToastProps extends ToastOptions {
+  onDismiss: () => void;
+}
+
+/** Sits under the header, where it covers neither the navigation, the footer nor the keyboard. */
+export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+
+  function handleActionPress(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.container, action && styles.interactive, { top: insets.top }]}>
+      <FadeInView style={styles.toast}>
+        <IconTile icon={TONE_ICONS[tone]} tone={tone} size="small" />
+        <Text role="status" variant="noteStrong" tone="onNavy" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="link"
+            tone="onNavyAccent"
+            isCompact
+            onPress={handleActionPress}
+          />
+        )}
+      </FadeInView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ brand, colors, radii, sizes, spacing }) => ({
+  container: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    marginTop: 68,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  interactive: { pointerEvents: 'box-none' },
+  toast: {
+    maxWidth: '100%',
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: 10,
+    paddingRight: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: brand.navyGlow,
+    backgroundColor: colors.backdropStart,
+    boxShadow: `0 10px 24px -8px ${colors.scrim}`,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+}));
