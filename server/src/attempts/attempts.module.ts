@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { ProgressModule } from '../progress/progress.module.ts';
+import { UsersModule } from '../users/users.module.ts';
+import { AttemptsController } from './attempts.controller.ts';
+import { AttemptsRepository } from './attempts.repository.ts';
+import { AttemptsService } from './attempts.service.ts';
+
+@Module({
+  imports: [ProgressModule, UsersModule],
+  controllers: [AttemptsController],
+  providers: [AttemptsRepository, AttemptsService],
+  exports: [AttemptsService],
+})
+export class AttemptsModule {}

@@ -1,0 +1,59 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Answer, Confidence, SessionKind } from '../../../engine/src/index.ts';
+import { isoTimestamp } from '../database/columns.ts';
+import { itemRevisions } from '../items/items.table.ts';
+import { createUserIdColumn } from '../users/users.table.ts';
+
+export const attempts = pgTable(
+  'attempts',
+  {
+    userId: createUserIdColumn(),
+    id: uuid().notNull(),
+    examId: text().notNull(),
+    sessionId: uuid().notNull(),
+    sessionKind: text().$type<SessionKind>().notNull(),
+    itemId: uuid().notNull(),
+    itemRevision: integer().notNull(),
+    domainId: text().notNull(),
+    /** Logits; the value that the phone used. */
+    difficulty: doublePrecision().notNull(),
+    guessRate: doublePrecision().notNull(),
+    answer: jsonb().$type<Answer>().notNull(),
+    isCorrect: boolean().notNull(),
+    msTaken: integer().notNull(),
+    confidence: text().$type<Confidence>(),
+    /** The device's time. */
+    answeredAt: isoTimestamp().notNull(),
+    /** The earlier of `answeredAt` and the time of receipt. */
+    occurredAt: isoTimestamp().notNull(),
+    localDate: date().notNull(),
+    isFirstAttempt: boolean().notNull(),
+    /** Logits; the forecast's domain mean before this attempt. */
+    ability: doublePrecision().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    foreignKey({
+      name: 'attempts_item_revision_fk',
+      columns: [table.itemId, table.itemRevision],
+      foreignColumns: [itemRevisions.itemId, itemRevisions.revision],
+    }),
+    index().on(table.userId, table.examId, table.occurredAt, table.id),
+    index()
+      .on(table.itemId)
+      .where(sql`${table.isFirstAttempt}`),
+  ],
+);

@@ -1,0 +1,56 @@
+import {
+  computeGuessRate,
+  gradeAnswer,
+  isAnswerValid,
+  isPracticeSession,
+  MAX_ANSWER_DURATION_MS,
+} from '../../../engine/src/index.ts';
+import { createEventPosition } from '../progress/study-events.ts';
+import type { UploadEntry } from '../progress/study-log.service.ts';
+import type { AttemptContext } from './attempts.repository.ts';
+import type { AttemptUpload } from './attempts.schemas.ts';
+
+export interface GradingContext extends AttemptContext {
+  receivedAt: Date;
+  /** Diagnostic and mock answers become attempts only when their session is submitted. */
+  source: 'upload' | 'submission';
+}
+
+export function gradeAttempt(
+  upload: AttemptUpload,
+  context: GradingContext,
+): UploadEntry['outcome'] {
+  const { id, sessionId, itemId, itemRevision, difficulty, answer, confidence, localDate } = upload;
+  if (context.storedIds.includes(id)) return 'duplicate';
+
+  const session = context.sessions.find(candidate => candidate.id === sessionId);
+  if (!session) return 'unknown_session';
+  if (context.source === 'upload' && !isPracticeSession(session.kind))
+    return 'not_a_practice_session';
+
+  const item = context.revisions.find(
+    candidate => candidate.itemId === itemId && candidate.revision === itemRevision,
+  );
+  if (item?.examId !== session.examId) return 'unknown_item';
+
+  const answerKey = { ...item, choices: item.choiceKeys.map(key => ({ key })) };
+  if (!isAnswerValid(answerKey, answer)) return 'invalid_answer';
+
+  return {
+    kind: 'attempt',
+    ...createEventPosition(id, upload.answeredAt, context.receivedAt),
+    localDate,
+    examId: session.examId,
+    sessionId,
+    sessionKind: session.kind,
+    itemId,
+    itemRevision,
+    domainId: item.domainId,
+    difficulty,
+    guessRate: computeGuessRate(answerKey),
+    answer,
+    isCorrect: gradeAnswer(answerKey, answer),
+    msTaken: Math.min(upload.msTaken, MAX_ANSWER_DURATION_MS),
+    confidence,
+  };
+}

@@ -1,0 +1,11 @@
+export const MAILER = Symbol('MAILER');
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(message: MailMessage): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export const PURCHASE_VERIFIER = Symbol('PURCHASE_VERIFIER');
+
+export interface PurchaseVerifier {}

@@ -1,0 +1,3 @@
+export const TUTOR_MODEL = Symbol('TUTOR_MODEL');
+
+export interface TutorModel {}
