@@ -3,7 +3,7 @@ import type { ItemType } from './types.ts';
 const CHOICE_REFERENCE_PATTERNS = [
   /\b(of|among) (the following|these)\b/i,
   /\b(select|choose|pick) (the|all)\b/i,
-  /\b(EXCEPT|NOT)\b/,
+  /\b(EXCEPT|NOT|Whose)\b/,
   /\b(alin|sumusunod|maliban|piliin)\b/i,
   // Before a capitalized name, "Aling" is a title and not "which".
   /\b[Aa]ling [a-z]/,

@@ -1,5 +1,5 @@
+import { getElement } from './collections.ts';
 import { computeCorrectProbability, INITIAL_THETA } from './mastery.ts';
-import { shuffleList } from './random.ts';
 import { MS_PER_DAY } from './time.ts';
 import type {
   ExamProgress,
@@ -59,6 +59,20 @@ export function listRepeatableItems(
   return listItemsSeenBefore(items, seenItems, now - MIN_REPEAT_INTERVAL_MS);
 }
 
+function drawMinimumIndex(values: number[], random: RandomSource): number {
+  let minimum = Infinity;
+  let tiedIndexes: number[] = [];
+  for (let index = 0; index < values.length; index += 1) {
+    const value = values[index] ?? Infinity;
+    if (value < minimum) {
+      minimum = value;
+      tiedIndexes = [];
+    }
+    if (value === minimum) tiedIndexes.push(index);
+  }
+  return getElement(tiedIndexes, Math.floor(random() * tiedIndexes.length));
+}
+
 /** Returns up to `count` items whose probability is nearest the target. Ties break at random. */
 export function selectNearestItems({
   items,
@@ -66,17 +80,15 @@ export function selectNearestItems({
   count,
   random,
 }: NearestItemsInput): ItemSummary[] {
-  let entries = items.map(item => {
-    const probability = computeCorrectProbability(theta, item.difficulty);
-    return { item, distance: Math.abs(probability - TARGET_CORRECT_PROBABILITY) };
-  });
+  const distances = items.map(item =>
+    Math.abs(computeCorrectProbability(theta, item.difficulty) - TARGET_CORRECT_PROBABILITY),
+  );
+  const nearestItems = [];
   // `count` is small, so repeated scans cost less than sorting the domain.
-  let nearestEntries: typeof entries = [];
-  while (nearestEntries.length < count && entries.length > 0) {
-    const minimum = entries.reduce((least, entry) => Math.min(least, entry.distance), Infinity);
-    const tiedEntries = entries.filter(entry => entry.distance === minimum);
-    nearestEntries = nearestEntries.concat(shuffleList(tiedEntries, random));
-    entries = entries.filter(entry => entry.distance > minimum);
+  while (nearestItems.length < Math.min(count, items.length)) {
+    const index = drawMinimumIndex(distances, random);
+    nearestItems.push(getElement(items, index));
+    distances[index] = Infinity;
   }
-  return nearestEntries.slice(0, count).map(entry => entry.item);
+  return nearestItems;
 }

@@ -5,10 +5,19 @@ import {
   type FirstAttempt,
 } from './abilityFilter.ts';
 import { getScoringDifficulties } from './bank.ts';
-import { getElement, groupByKey } from './collections.ts';
+import { getElement } from './collections.ts';
 import { computeOrthantProbability } from './jointProbability.ts';
 import { computeCorrectProbability } from './mastery.ts';
-import { clampValue, computeMean, computeSum, INTERVAL_Z_SCORE } from './math.ts';
+import { clampValue, computeMean, INTERVAL_Z_SCORE } from './math.ts';
+import {
+  buildSubtest,
+  computeAbilityCovariance,
+  computeSamplingCovariance,
+  computeSectionMargin,
+  listSections,
+  type DomainEstimate,
+  type Subtest,
+} from './subtests.ts';
 import type { ForecastState } from './types.ts';
 
 export interface ForecastDomain {
@@ -36,22 +45,6 @@ export interface PassForecast {
   sectionScores: { code: string; score: number }[];
 }
 
-interface DomainEstimate {
-  filterIndex: number;
-  sectionCode: string | null;
-  weight: number;
-  score: number;
-  /** Derivative of `score` with respect to the domain's ability. */
-  slope: number;
-}
-
-/** The whole exam or one section. */
-interface Subtest {
-  domains: DomainEstimate[];
-  weight: number;
-  score: number;
-}
-
 export function listCorrectProbabilities(ability: number, itemDifficulties: number[]): number[] {
   return getScoringDifficulties(itemDifficulties).map(difficulty =>
     computeCorrectProbability(ability, difficulty),
@@ -73,41 +66,6 @@ function estimateDomain(state: ForecastState, domain: ForecastDomain): DomainEst
   };
 }
 
-function buildSubtest(domains: DomainEstimate[]): Subtest {
-  const weight = computeSum(domains.map(domain => domain.weight));
-  const score = computeSum(domains.map(domain => domain.weight * domain.score)) / weight;
-  return { domains, weight, score };
-}
-
-function listSections(domains: DomainEstimate[]): (Subtest & { code: string })[] {
-  const weightedDomains = domains.filter(domain => domain.weight > 0);
-  const sections = [];
-  for (const [code, sectionDomains] of groupByKey(weightedDomains, domain => domain.sectionCode)) {
-    if (code !== null) sections.push({ code, ...buildSubtest(sectionDomains) });
-  }
-  return sections;
-}
-
-/** The covariance of two scores that comes from uncertainty about the learner's abilities. */
-function computeAbilityCovariance(state: ForecastState, first: Subtest, second: Subtest): number {
-  let covariance = 0;
-  for (const row of first.domains) {
-    for (const column of second.domains) {
-      const entry = getElement(getElement(state.covariance, row.filterIndex), column.filterIndex);
-      covariance += row.weight * row.slope * entry * column.weight * column.slope;
-    }
-  }
-  return covariance / (first.weight * second.weight);
-}
-
-/** The binomial noise of the items that two subtests share. Subtests are nested or disjoint. */
-function computeSamplingCovariance(first: Subtest, second: Subtest, examItemCount: number): number {
-  if (!first.domains.some(domain => second.domains.includes(domain))) return 0;
-  const inner = first.weight < second.weight ? first : second;
-  const outerItemCount = examItemCount * Math.max(first.weight, second.weight);
-  return (inner.score * (1 - inner.score)) / outerItemCount;
-}
-
 /** Reads the forecast from a filter `state` that contains every domain of `exam`. */
 export function computeForecastFromState(state: ForecastState, exam: ForecastExam): PassForecast {
   const domains = exam.domains.map(domain => estimateDomain(state, domain));
@@ -117,21 +75,24 @@ export function computeForecastFromState(state: ForecastState, exam: ForecastExa
     computeAbilityCovariance(state, first, second) +
     computeSamplingCovariance(first, second, exam.examItemCount);
 
-  const requirements = [{ subtest: overall, minimum: exam.passThreshold }];
+  const requirements = [{ subtest: overall, margin: overall.score - exam.passThreshold }];
   if (exam.sectionMinimum) {
-    for (const subtest of sections) requirements.push({ subtest, minimum: exam.sectionMinimum });
+    for (const subtest of sections) {
+      const margin = computeSectionMargin(subtest, exam.sectionMinimum, exam.examItemCount);
+      requirements.push({ subtest, margin });
+    }
   }
   const passProbability = computeOrthantProbability(
-    requirements.map(({ subtest, minimum }) => subtest.score - minimum),
+    requirements.map(requirement => requirement.margin),
     requirements.map(row =>
       requirements.map(column => computeCovariance(row.subtest, column.subtest)),
     ),
   );
-  const margin = INTERVAL_Z_SCORE * Math.sqrt(computeCovariance(overall, overall));
+  const halfWidth = INTERVAL_Z_SCORE * Math.sqrt(computeCovariance(overall, overall));
   return {
     score: overall.score,
-    lowerBound: clampValue(overall.score - margin, 0, 1),
-    upperBound: clampValue(overall.score + margin, 0, 1),
+    lowerBound: clampValue(overall.score - halfWidth, 0, 1),
+    upperBound: clampValue(overall.score + halfWidth, 0, 1),
     passProbability,
     domainScores: domains.map(domain => domain.score),
     sectionScores: sections.map(({ code, score }) => ({ code, score })),

@@ -1,11 +1,13 @@
 import Papa from 'papaparse';
 import { findMaximumIndex, getElement } from '../../src/collections.ts';
 import { computeSum } from '../../src/math.ts';
+import { computeMedian } from '../median.ts';
 
 const UTF16_BYTE_ORDER_MARK = [0xff, 0xfe];
 const SEPARATOR_HINT_PATTERN = /^sep=.(?=\r?\n)/i;
 const DELIMITERS = [',', ';', '\t'];
 const DELIMITER_SAMPLE_ROW_COUNT = 10;
+const MIN_HEADER_WIDTH_SHARE = 0.75;
 
 /** A fault in the evaluated file or the arguments, reported without a stack trace. */
 export class InputError extends Error {}
@@ -41,6 +43,17 @@ function countFilledCells(row: TableRow): number {
   return row.cells.filter(cell => cell !== '').length;
 }
 
+/** Returns the first row that is about as wide as a typical row; a title row is narrower. */
+function findHeaderRow(rows: TableRow[]): TableRow {
+  if (rows.length === 0) throw new InputError('the file has no header row');
+  const cellCounts = rows.map(countFilledCells);
+  const minimumCount = computeMedian(cellCounts) * MIN_HEADER_WIDTH_SHARE;
+  return getElement(
+    rows,
+    cellCounts.findIndex(count => count >= minimumCount),
+  );
+}
+
 /** Parses a CSV file as a spreadsheet saves it. Blank rows and title rows are skipped. */
 export function parseTable(bytes: Uint8Array): Table {
   const text = decodeText(bytes);
@@ -51,8 +64,7 @@ export function parseTable(bytes: Uint8Array): Table {
   const filledRows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cell => cell.trim()) }))
     .filter(row => countFilledCells(row) > 0);
-  const headerRow = filledRows.find(row => countFilledCells(row) > 1);
-  if (!headerRow) throw new InputError('the file has no header row');
+  const headerRow = findHeaderRow(filledRows);
   const table = {
     header: headerRow.cells,
     rows: filledRows.filter(row => row.rowNumber > headerRow.rowNumber),
