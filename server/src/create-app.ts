@@ -1,22 +1,33 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
-import { ConsoleLogger, type Type } from '@nestjs/common';
+import type { LoggerService, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import { type AppDependencies, AppModule } from './app.module.ts';
 import { ApiErrorFilter } from './common/api-error.filter.ts';
+import { serializeError } from './common/serialize-error.ts';
 import { validationPipes } from './common/validation.pipes.ts';
 
 export interface AppOptions {
   additionalModules?: Type[];
-  /** Receives the request log, one JSON line per call. Defaults to standard output. */
+  /** Receives the log, one JSON line per call. Defaults to standard output. */
   logStream?: { write(line: string): void };
 }
 
 /** Logs the route pattern instead of the URL, whose query can hold a user's text. */
 function serializeRequest(request: FastifyRequest): { method: string; url?: string } {
   return { method: request.method, url: request.routeOptions.url };
+}
+
+/** Nest's own start-up messages, one per module and route, are logged at the debug level. */
+function toNestLogger(logger: FastifyBaseLogger): LoggerService {
+  return {
+    log: (message: unknown) => logger.debug(message),
+    warn: (message: unknown) => logger.warn(message),
+    error: (message: unknown) =>
+      logger.error(message instanceof Error ? serializeError(message) : message),
+  };
 }
 
 export async function createApp(
@@ -38,9 +49,7 @@ export async function createApp(
     adapter,
     { logger: false, abortOnError: false },
   );
-  if (config.LOG_LEVEL !== 'silent') {
-    app.useLogger(new ConsoleLogger({ json: true, logLevels: ['warn', 'error', 'fatal'] }));
-  }
+  app.useLogger(toNestLogger(adapter.getInstance().log));
   app.useGlobalPipes(...validationPipes);
   app.useGlobalFilters(new ApiErrorFilter());
   await app.register(helmet);

@@ -15,7 +15,7 @@ import {
 import type { ItemInput } from './item-writer.service.ts';
 
 /** Relative to the working directory, which npm sets to the package root. */
-export const CONTENT_DIRECTORY = 'content/exams';
+const CONTENT_DIRECTORY = 'content/exams';
 
 const OPTIONAL_ITEM_FIELDS = {
   choices: [],
@@ -114,10 +114,9 @@ export async function readExamDirectory(directory: string): Promise<ExamSource> 
   return { examId, exam, items: [...itemByExternalId.values()] };
 }
 
-export async function readContentDirectory(directory: string): Promise<ExamSource[]> {
-  const entries = await readdir(directory, { withFileTypes: true });
-  const examDirectories = entries.filter(entry => entry.isDirectory());
-  return Promise.all(
-    examDirectories.map(entry => readExamDirectory(path.join(directory, entry.name))),
-  );
+export async function listExamDirectories(): Promise<string[]> {
+  const entries = await readdir(CONTENT_DIRECTORY, { withFileTypes: true });
+  return entries
+    .filter(entry => entry.isDirectory())
+    .map(entry => path.join(CONTENT_DIRECTORY, entry.name));
 }
