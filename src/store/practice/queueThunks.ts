@@ -1,0 +1,87 @@
+import {
+  matchCustomSetItems,
+  MAX_FREE_CUSTOM_SET_COUNT,
+  shuffleList,
+} from '../../../engine/src/index.ts';
+import type { CustomSet } from '../../services/api/types';
+import { selectIsPro } from '../account/selectors';
+import { updateClock } from '../clock/thunks';
+import { selectActiveEnrolledExam } from '../exams/selectors';
+import { selectRemainingAllowance, selectReviewQueue } from '../progress/selectors';
+import { selectOpenTestItemIds } from '../testRuns/selectors';
+import type { AppThunk } from '../types';
+import { prefetchItems } from './prefetchThunks';
+import { startRun, type StartResult } from './startRun';
+import type { QueueEntry } from './types';
+
+export type CustomSetCriteria = Pick<CustomSet, 'count' | 'domainIds' | 'mode' | 'source'>;
+
+function buildOwnFlashcardEntry(cardId: string): QueueEntry {
+  return { type: 'flashcard', cardId, cardSource: 'flashcard', isRepeat: false };
+}
+
+function startQueuedRun(kind: 'review' | 'custom', queue: QueueEntry[]): AppThunk<StartResult> {
+  return (dispatch, getState) => {
+    const questionCount = queue.filter(entry => entry.type === 'question').length;
+    const allowedCount = Math.min(questionCount, selectRemainingAllowance(getState()) ?? Infinity);
+    const targetCount = queue.length - questionCount + allowedCount;
+    return dispatch(startRun({ kind, focusDomainId: null, queue, targetCount }));
+  };
+}
+
+/** Starts the active exam's review queue: due questions and flashcards, interleaved. */
+export function startReview(): AppThunk<Promise<StartResult>> {
+  return async (dispatch, getState) => {
+    dispatch(updateClock());
+    const testItemIds = selectOpenTestItemIds(getState());
+    const dueCards = selectReviewQueue(getState()).filter(({ id }) => !testItemIds.has(id));
+    await dispatch(
+      prefetchItems(dueCards.filter(({ source }) => source === 'item').map(({ id }) => id)),
+    );
+    const queue = dueCards.map(({ id, source }): QueueEntry =>
+      source === 'item' ? { type: 'question', itemId: id } : buildOwnFlashcardEntry(id),
+    );
+    return dispatch(startQueuedRun('review', queue));
+  };
+}
+
+/** Starts a run of the learner's own flashcards, in the given order. */
+export function startFlashcards(flashcardIds: string[]): AppThunk<Promise<StartResult>> {
+  return async dispatch =>
+    dispatch(startQueuedRun('custom', flashcardIds.map(buildOwnFlashcardEntry)));
+}
+
+/** Draws a new sample for `criteria`. Offline, it draws from the items on the phone. */
+export function startCustomSet(criteria: CustomSetCriteria): AppThunk<Promise<StartResult>> {
+  return async (dispatch, getState) => {
+    dispatch(updateClock());
+    const state = getState();
+    const { bank, progress } = selectActiveEnrolledExam(state);
+    const testItemIds = selectOpenTestItemIds(state);
+    const matchingItems = matchCustomSetItems({
+      ...criteria,
+      bank: bank.filter(({ id }) => !testItemIds.has(id)),
+      seenItems: progress.seenItems,
+      bookmarkedItemIds: Object.keys(state.bookmarks),
+    });
+    const itemIds = shuffleList(matchingItems, Math.random).map(({ id }) => id);
+    const count = selectIsPro(state)
+      ? criteria.count
+      : Math.min(criteria.count, MAX_FREE_CUSTOM_SET_COUNT);
+    await dispatch(prefetchItems(itemIds.slice(0, count)));
+
+    const { itemsById } = getState().itemCache;
+    const cachedIds = itemIds.filter(itemId => itemId in itemsById);
+    if (itemIds.length > 0 && cachedIds.length === 0) {
+      return selectRemainingAllowance(state) === 0 ? 'dailyLimit' : 'cacheEmpty';
+    }
+    const queue = cachedIds
+      .slice(0, count)
+      .map((itemId): QueueEntry =>
+        criteria.mode === 'questions'
+          ? { type: 'question', itemId }
+          : { type: 'flashcard', cardId: itemId, cardSource: 'item', isRepeat: false },
+      );
+    return dispatch(startQueuedRun('custom', queue));
+  };
+}

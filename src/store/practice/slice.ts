@@ -1,0 +1,99 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Confidence, Grade, Timestamp } from '../../../engine/src/index.ts';
+import type { AnswerDraft } from '../../utils/answerDraft';
+import { flashcardDeleted, flashcardSaved } from '../flashcards/slice';
+import type {
+  AnsweredStep,
+  EndReason,
+  GradeUndo,
+  PracticeRun,
+  PracticeStep,
+  QuestionStep,
+} from './types';
+
+interface PracticeState {
+  /** The current run, or the latest one for its summary. */
+  run: PracticeRun | null;
+}
+
+const initialState: PracticeState = { run: null };
+
+function getUnansweredStep({ run }: PracticeState): QuestionStep | null {
+  return run?.step?.type === 'question' && run.step.outcome === null ? run.step : null;
+}
+
+export const practiceSlice = createSlice({
+  name: 'practice',
+  initialState,
+  reducers: {
+    runStarted(state, { payload: run }: PayloadAction<PracticeRun>) {
+      state.run = run;
+    },
+    runResumed(state, { payload: now }: PayloadAction<Timestamp>) {
+      const step = getUnansweredStep(state);
+      if (step) step.shownAt = now;
+    },
+    runEnded({ run }, { payload }: PayloadAction<{ reason: EndReason; endedAt: Timestamp }>) {
+      if (!run) return;
+      run.ending = payload;
+      run.step = null;
+      run.gradeUndo = null;
+    },
+    stepShown({ run }, { payload }: PayloadAction<{ step: PracticeStep; queueIndex: number }>) {
+      if (run) Object.assign(run, payload);
+    },
+    draftChanged(state, { payload: draft }: PayloadAction<AnswerDraft>) {
+      const step = getUnansweredStep(state);
+      if (step) step.draft = draft;
+    },
+    confidenceChanged(state, { payload: confidence }: PayloadAction<Confidence | null>) {
+      const step = getUnansweredStep(state);
+      if (step) step.confidence = confidence;
+    },
+    questionAnswered({ run }, { payload: step }: PayloadAction<AnsweredStep>) {
+      if (!run) return;
+      run.step = step;
+      run.answers.push(step);
+      run.gradeUndo = null;
+    },
+    flashcardGraded({ run }, { payload }: PayloadAction<{ grade: Grade; gradeUndo: GradeUndo }>) {
+      if (!run) return;
+      run.grades.push(payload.grade);
+      run.gradeUndo = payload.gradeUndo;
+      if (payload.grade === 'again') {
+        const { cardId, cardSource } = payload.gradeUndo.step;
+        run.queue.push({ type: 'flashcard', cardId, cardSource, isRepeat: true });
+      }
+    },
+    gradeUndone({ run }, { payload: newStepId }: PayloadAction<string>) {
+      if (!run?.gradeUndo) return;
+      if (run.grades.pop() === 'again') run.queue.pop();
+      run.step = { ...run.gradeUndo.step, id: newStepId };
+      run.queueIndex = run.gradeUndo.queueIndex;
+      run.gradeUndo = null;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(flashcardSaved, ({ run }, { payload: { id, domainId, front, back } }) => {
+      if (run?.step?.type === 'flashcard' && run.step.cardId === id) {
+        Object.assign(run.step, { domainId, front, back });
+      }
+    });
+    builder.addCase(flashcardDeleted, ({ run }, { payload: flashcardId }) => {
+      if (run?.gradeUndo?.step.cardId === flashcardId) run.gradeUndo = null;
+    });
+  },
+});
+
+export const {
+  confidenceChanged,
+  draftChanged,
+  flashcardGraded,
+  gradeUndone,
+  questionAnswered,
+  runEnded,
+  runResumed,
+  runStarted,
+  stepShown,
+} = practiceSlice.actions;

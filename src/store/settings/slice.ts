@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** Settings of the device. They apply before sign-in and to every account on it. */
+export interface SettingsState {
+  appearance: 'system' | 'light' | 'dark';
+  disclaimerAcceptedAt: string | null;
+  isCrashReportingEnabled: boolean;
+  isHapticsEnabled: boolean;
+  isReminderEnabled: boolean;
+  /** Local wall-clock time. */
+  reminderTime: { hour: number; minute: number };
+}
+
+const initialState: SettingsState = {
+  appearance: 'system',
+  disclaimerAcceptedAt: null,
+  isCrashReportingEnabled: true,
+  isHapticsEnabled: true,
+  isReminderEnabled: false,
+  reminderTime: { hour: 19, minute: 0 },
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged(state, { payload: changes }: PayloadAction<Partial<SettingsState>>) {
+      Object.assign(state, changes);
+    },
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,33 @@
+import type { Timestamp } from '../../../engine/src/index.ts';
+import type { SessionAnswer } from '../../services/api/types';
+import { parseAnswerDraft } from '../../utils/answerDraft';
+import type { TestRun } from './types';
+
+export function isTestOpen({ session }: TestRun): boolean {
+  return session.state === 'active' || session.state === 'paused';
+}
+
+export function estimateServerTime(run: TestRun, deviceTime: Timestamp): Timestamp {
+  return Math.max(deviceTime + run.clockOffsetMs, run.latestServerTime);
+}
+
+/** Returns the time left in a mock, or `Infinity` for a diagnostic. */
+export function computeRemainingMs(run: TestRun, deviceTime: Timestamp): number {
+  if (run.session.endsAt === null) return Infinity;
+  return Math.max(0, Date.parse(run.session.endsAt) - estimateServerTime(run, deviceTime));
+}
+
+/** Returns the drafts that can be graded, in the order in which they were last changed. */
+export function listTestAnswers({ items, responsesByItemId }: TestRun): SessionAnswer[] {
+  const answers: SessionAnswer[] = [];
+  for (const item of items) {
+    const response = responsesByItemId[item.id];
+    if (!response) continue;
+    const { draft, ...fields } = response;
+    const answer = parseAnswerDraft(item.type, draft);
+    if (answer !== null) answers.push({ ...fields, answer });
+  }
+  return answers.sort(
+    (first, second) => Date.parse(first.answeredAt) - Date.parse(second.answeredAt),
+  );
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const tutorSlice = createSlice({ name: 'tutor', initialState: {}, reducers: {} });
