@@ -1,0 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
+
+import { ScreenFocusContext } from '../components/templates/ScreenFocusContext';
+import { RootStack } from './RootStack';
+
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
+function ScreenFocusProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <ScreenFocusContext value={useIsFocused()}>
+      <Suspense>{children}</Suspense>
+    </ScreenFocusContext>
+  );
+}
+
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+}
+
+/** The first route among `children` is the initial one. */
+export function StackNavigator({ children }: PropsWithChildren): ReactElement {
+  return (
+    <RootStack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+      {children}
+    </RootStack.Navigator>
+  );
+}

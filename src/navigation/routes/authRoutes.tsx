@@ -1,0 +1,7 @@
+export type AuthParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
+};
+
+export const authRoutes = <></>;

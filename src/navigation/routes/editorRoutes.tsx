@@ -1,0 +1,5 @@
+export type EditorParamList = {
+  Editor: undefined;
+};
+
+export const editorRoutes = <></>;

@@ -1,0 +1,7 @@
+export type ExamParamList = {
+  ExamPicker: undefined;
+  ExamDetail: { examId: string };
+  MyExams: undefined;
+};
+
+export const examRoutes = <></>;

@@ -1,0 +1,6 @@
+export type HomeParamList = {
+  Main: undefined;
+  ReviewQueue: undefined;
+};
+
+export const homeRoutes = <></>;

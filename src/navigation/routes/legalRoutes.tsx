@@ -1,0 +1,5 @@
+export type LegalParamList = {
+  Legal: { document: 'terms' | 'privacy' | 'disclaimer' };
+};
+
+export const legalRoutes = <></>;

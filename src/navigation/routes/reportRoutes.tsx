@@ -1,0 +1,5 @@
+export type ReportParamList = {
+  ReportCard: undefined;
+};
+
+export const reportRoutes = <></>;
