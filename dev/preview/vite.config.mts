@@ -74,7 +74,11 @@ export default defineConfig(({ mode }) => ({
   },
   build: {
     // configurePlatform.ts must run before the libraries, whichever chunks they land in.
-    rolldownOptions: { ...bundlerOptions, output: { strictExecutionOrder: true } },
+    rolldownOptions: {
+      ...bundlerOptions,
+      output: { strictExecutionOrder: true },
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
+    },
     chunkSizeWarningLimit: 4_000,
   },
   server: serverOptions,

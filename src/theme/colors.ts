@@ -11,7 +11,7 @@ export const lightColors = {
   heading: brand.navy,
   text: '#1C1F2A',
   muted: '#5A6172',
-  link: '#4D7C0F',
+  link: '#4B790E',
   selection: brand.navy,
   onSelection: brand.white,
   selectionFill: '#EEF2FF',

@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { getTextColor, type TextTone, useTheme } from '../../theme';
+import {
+  getTextColor,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type TextTone,
+  useTheme,
+} from '../../theme';
 import { useStyles } from './Button.styles';
 import { Icon } from './Icon';
 import { LimeBackdrop } from './LimeBackdrop';
@@ -81,6 +87,7 @@ export function Button({
         variant={isCompact ? 'captionStrong' : 'button'}
         tone={labelTone}
         align="center"
+        maxFontSizeMultiplier={isFlexible ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={{ flexShrink: 1 }}
       >
         {label}

@@ -62,7 +62,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
     borderWidth: 1,

@@ -13,7 +13,12 @@ import {
   useTheme,
 } from '../../theme';
 
-const LARGE_VARIANTS: TextVariant[] = ['figure', 'display'];
+/** Large variants scale less, so that a word still fits a narrow screen. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figure: MAX_COMPACT_FONT_SCALE,
+  display: MAX_COMPACT_FONT_SCALE,
+  title: 1.6,
+};
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 const DEFAULT_TONES: Record<TextVariant, TextTone> = {
   figure: 'heading',
@@ -54,9 +59,7 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        LARGE_VARIANTS.includes(variant) ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
-      }
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         theme.typography[variant],
         { color: getTextColor(theme, tone), textAlign: align },

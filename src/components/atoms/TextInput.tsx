@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { createStyles, MAX_FONT_SCALE, useTheme } from '../../theme';
 import { InsideSheetContext } from './InsideSheetContext';
+import { useOptimisticText } from './useOptimisticText';
 
 export interface TextInputHandle {
   focus: () => void;
@@ -17,15 +18,31 @@ export interface TextInputProps extends NativeTextInputProps {
 }
 
 /** A themed input without a frame. Inside a `Sheet` it keeps the sheet above the keyboard. */
-export function TextInput({ label, ref, style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({
+  label,
+  ref,
+  style,
+  value,
+  onChangeText,
+  ...inputProps
+}: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : NativeTextInput;
+  const isInsideSheet = useContext(InsideSheetContext);
+  const Input = isInsideSheet ? BottomSheetTextInput : NativeTextInput;
   const inputRef = useRef<TextInputHandle | null | undefined>(null);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
+  const [displayedValue, recordEdit] = useOptimisticText(value);
+
+  function handleSheetChangeText(text: string): void {
+    recordEdit(text);
+    onChangeText?.(text);
+  }
 
   return (
     <Input
+      value={displayedValue}
+      onChangeText={isInsideSheet ? handleSheetChangeText : onChangeText}
       ref={(input: TextInputHandle | null | undefined) => {
         inputRef.current = input;
       }}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles, type TextTone, type Tone } from '../../theme';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles, MAX_COMPACT_FONT_SCALE, type TextTone, type Tone } from '../../theme';
 import { IconTile } from '../atoms/IconTile';
 import { Text } from '../atoms/Text';
 
@@ -33,9 +33,11 @@ export function ListRowContent({
   accessory,
 }: ListRowContentProps): ReactElement {
   const styles = useStyles();
+  // Large text needs the width of the decorative tile.
+  const isTileVisible = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
   return (
     <View style={styles.row}>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && isTileVisible ? <IconTile icon={icon} tone={iconTone} /> : leading}
       <View style={styles.body}>
         <View style={styles.labels}>
           <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxLineCount}>
@@ -70,5 +72,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 1 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: 1 },
 }));

@@ -26,7 +26,13 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactE
           label={t('datePicker.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="heading" align="center" aria-live="polite" style={{ flex: 1 }}>
+        <Text
+          variant="heading"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={{ flex: 1 }}
+        >
           {format(new Date(month.getFullYear(), month.getMonth()), 'MMMM yyyy')}
         </Text>
         <IconButton

@@ -11,6 +11,8 @@ const BAR_WIDTH_RATIO = 0.78;
 const MAX_BAR_WIDTH_DP = 56;
 const MIN_BAR_HEIGHT_DP = 4;
 const LABEL_HEIGHT_DP = 20;
+/** Centers the library's bars between the two rows of labels. */
+const PLOT_OFFSET_DP = 8;
 
 export interface Bar {
   label: string;
@@ -43,7 +45,13 @@ export function BarChart({ summary, bars, maxValue, height = 72 }: BarChartProps
     }));
     return (
       <>
-        <View style={{ position: 'absolute', top: LABEL_HEIGHT_DP - PLOT_TOP_DP }}>
+        <View
+          style={{
+            position: 'absolute',
+            top: PLOT_OFFSET_DP,
+            left: (slotWidth - barWidth) / 2,
+          }}
+        >
           <GiftedBarChart
             data={data}
             width={width}
@@ -51,7 +59,8 @@ export function BarChart({ summary, bars, maxValue, height = 72 }: BarChartProps
             maxValue={height}
             barWidth={barWidth}
             spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
+            initialSpacing={0}
+            yAxisExtraHeight={PLOT_TOP_DP}
             endSpacing={0}
             barBorderRadius={radii.small}
             yAxisLabelWidth={0}

@@ -66,6 +66,8 @@ export function LinePlot({
   const getLeft = (x: number): number => PLOT_LEFT_DP + scaleX(x);
   const getTop = (y: number): number => PLOT_TOP_DP + height - scaleY(y);
   const canvasHeight = height + 2 * PLOT_TOP_DP;
+  const lineStart = getLeft(points[0]?.x ?? 0);
+  const lineWidth = getLeft(points.at(-1)?.x ?? 0) - lineStart;
   const data = points.map((point, index) => ({
     value: scaleY(point.y),
     spacing: scaleX(points[index + 1]?.x ?? point.x) - scaleX(point.x),
@@ -87,12 +89,16 @@ export function LinePlot({
         ))}
       </Svg>
       {points.length > 1 && (
-        <View style={[styles.layer, { left: PLOT_LEFT_DP }]}>
+        <View style={[styles.layer, { left: lineStart }]}>
           <GiftedLineChart
             data={data}
             width={plotWidth}
             height={height}
             maxValue={height}
+            yAxisExtraHeight={PLOT_TOP_DP}
+            overflowBottom={1}
+            // The area is closed at this mean spacing, not at the points' own.
+            spacing={lineWidth / (points.length - 1)}
             initialSpacing={0}
             endSpacing={0}
             color={colors.chartLine}

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Tokens } from 'react-native-marked';
 import { MAX_FONT_SCALE } from '../../../theme';
+import { Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';
+import { useLayoutSize } from '../../atoms/useLayoutSize';
 import { renderInlineTokens } from './renderInlineTokens';
 import { useMarkdownStyles } from './useMarkdownStyles';
 
@@ -14,6 +17,9 @@ export function MarkdownTable({
   header,
   rows,
 }: Pick<Tokens.Table, 'header' | 'rows'>): ReactElement {
+  const { t } = useTranslation('question');
+  const [viewportWidth, measureViewport] = useLayoutSize('width');
+  const [tableWidth, measureTable] = useLayoutSize('width');
   const styles = useMarkdownStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const allRows = [header, ...rows];
@@ -25,34 +31,41 @@ export function MarkdownTable({
   });
 
   return (
-    <ScrollView
-      horizontal
-      nestedScrollEnabled
-      persistentScrollbar
-      style={styles.table}
-      contentContainerStyle={styles.tableContent}
-    >
-      <View role="table" style={styles.tableContent}>
-        {allRows.map((row, rowIndex) => {
-          const isHeader = rowIndex === 0;
-          return (
-            <View key={rowIndex} role="row" style={isHeader ? styles.headerRow : styles.bodyRow}>
-              {row.map((cell, columnIndex) => (
-                <Text
-                  key={columnIndex}
-                  role={isHeader ? 'columnheader' : 'cell'}
-                  variant={isHeader ? 'noteStrong' : 'note'}
-                  tone={isHeader ? 'heading' : 'text'}
-                  align={cell.align ?? 'left'}
-                  style={[styles.cell, { width: columnWidths[columnIndex] }]}
-                >
-                  {renderInlineTokens(cell.tokens, styles)}
-                </Text>
-              ))}
-            </View>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <Stack gap="xs" onLayout={measureViewport}>
+      <ScrollView
+        horizontal
+        nestedScrollEnabled
+        persistentScrollbar
+        style={styles.table}
+        contentContainerStyle={styles.tableContent}
+      >
+        <View role="table" onLayout={measureTable} style={styles.tableContent}>
+          {allRows.map((row, rowIndex) => {
+            const isHeader = rowIndex === 0;
+            return (
+              <View key={rowIndex} role="row" style={isHeader ? styles.headerRow : styles.bodyRow}>
+                {row.map((cell, columnIndex) => (
+                  <Text
+                    key={columnIndex}
+                    role={isHeader ? 'columnheader' : 'cell'}
+                    variant={isHeader ? 'noteStrong' : 'note'}
+                    tone={isHeader ? 'heading' : 'text'}
+                    align={cell.align ?? 'left'}
+                    style={[styles.cell, { width: columnWidths[columnIndex] }]}
+                  >
+                    {renderInlineTokens(cell.tokens, styles)}
+                  </Text>
+                ))}
+              </View>
+            );
+          })}
+        </View>
+      </ScrollView>
+      {tableWidth > viewportWidth && (
+        <Text variant="footnote" align="right">
+          {t('tableScrollHint')}
+        </Text>
+      )}
+    </Stack>
   );
 }

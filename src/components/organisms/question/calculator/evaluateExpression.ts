@@ -7,7 +7,8 @@ export type ExpressionToken = string | number;
 
 const PARSER_SYMBOLS: Record<string, string> = {
   '×': '*',
-  '÷': '/',
+  // The space keeps a following asterisk from opening a comment.
+  '÷': '/ ',
   '−': '-',
   π: '(PI)',
   e: '(E)',
