@@ -7,6 +7,7 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     globalSetup: ['test/support/global-setup.ts'],
     setupFiles: ['test/support/setup.ts'],
+    silent: 'passed-only',
     testTimeout: TIMEOUT_MS,
     hookTimeout: TIMEOUT_MS,
   },
