@@ -24,3 +24,10 @@ document.addEventListener('keydown', event => {
     [...backListeners].reverse().some(notifyListener => notifyListener());
   }
 });
+
+// react-native-svg's browser build spells this attribute with a hyphen. React sets it correctly,
+// but its development build logs an error for the spelling.
+const logError = console.error;
+console.error = (...values: unknown[]) => {
+  if (values[1] !== 'transform-origin') logError(...values);
+};
