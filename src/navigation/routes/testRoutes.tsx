@@ -1,3 +1,13 @@
+import { lazy } from 'react';
+
+import { RootStack } from '../RootStack';
+
+const DiagnosticIntroScreen = lazy(() =>
+  import('../../screens/Tests/DiagnosticIntro/DiagnosticIntroScreen').then(m => ({
+    default: m.DiagnosticIntroScreen,
+  })),
+);
+
 export type TestParamList = {
   DiagnosticIntro: undefined;
   DiagnosticRunner: { sessionId: string };
@@ -8,4 +18,8 @@ export type TestParamList = {
   ScoreReport: { sessionId: string };
 };
 
-export const testRoutes = <></>;
+export const testRoutes = (
+  <>
+    <RootStack.Screen name="DiagnosticIntro" component={DiagnosticIntroScreen} />
+  </>
+);

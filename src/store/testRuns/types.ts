@@ -2,6 +2,8 @@ import type { Timestamp } from '../../../engine/src/index.ts';
 import type { Item, Session, SessionAnswer } from '../../services/api/types';
 import type { AnswerDraft } from '../../utils/answerDraft';
 
+export type TestKind = 'diagnostic' | 'mock';
+
 /** A `SessionAnswer` that can still change. */
 export interface TestResponse extends Omit<SessionAnswer, 'answer'> {
   draft: AnswerDraft;
