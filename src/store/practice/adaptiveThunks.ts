@@ -3,6 +3,7 @@ import { updateClock } from '../clock/thunks';
 import { selectActiveEnrolledExam } from '../exams/selectors';
 import { selectUnseenCachedIds } from '../itemCache/selectors';
 import { selectDailyPlan, selectRemainingAllowance } from '../progress/selectors';
+import { selectOpenTestItemIds } from '../testRuns/selectors';
 import type { AppThunk, RootState } from '../types';
 import { prefetchForRun, prefetchItems } from './prefetchThunks';
 import { runResumed } from './slice';
@@ -20,6 +21,10 @@ function limitToAllowance(state: RootState, questionCount: number): number {
 function hasResumableRun(state: RootState): boolean {
   const { run } = state.practice;
   if (run?.kind !== 'adaptive' || run.ending || run.focusDomainId !== null) return false;
+  // A test that started since then may contain the current question.
+  if (run.step?.type === 'question' && selectOpenTestItemIds(state).has(run.step.item.id)) {
+    return false;
+  }
   const { exam } = selectActiveEnrolledExam(state);
   return run.examId === exam.id && run.localDate === state.clock.localDate;
 }

@@ -22,9 +22,13 @@ function buildOwnFlashcardEntry(cardId: string): QueueEntry {
 
 function startQueuedRun(kind: 'review' | 'custom', queue: QueueEntry[]): AppThunk<StartResult> {
   return (dispatch, getState) => {
-    const questionCount = queue.filter(entry => entry.type === 'question').length;
-    const allowedCount = Math.min(questionCount, selectRemainingAllowance(getState()) ?? Infinity);
-    const targetCount = queue.length - questionCount + allowedCount;
+    const state = getState();
+    const questions = queue.filter(entry => entry.type === 'question');
+    const cachedCount = questions.filter(
+      ({ itemId }) => itemId in state.itemCache.itemsById,
+    ).length;
+    const allowedCount = Math.min(cachedCount, selectRemainingAllowance(state) ?? Infinity);
+    const targetCount = queue.length - questions.length + allowedCount;
     return dispatch(startRun({ kind, focusDomainId: null, queue, targetCount }));
   };
 }
@@ -49,6 +53,11 @@ export function startReview(): AppThunk<Promise<StartResult>> {
 export function startFlashcards(flashcardIds: string[]): AppThunk<Promise<StartResult>> {
   return async dispatch =>
     dispatch(startQueuedRun('custom', flashcardIds.map(buildOwnFlashcardEntry)));
+}
+
+/** Starts a run of one cached question of the active exam. */
+export function startQuestion(itemId: string): AppThunk<Promise<StartResult>> {
+  return async dispatch => dispatch(startQueuedRun('custom', [{ type: 'question', itemId }]));
 }
 
 /** Draws a new sample for `criteria`. Offline, it draws from the items on the phone. */

@@ -3,6 +3,7 @@ import { updateClock } from '../clock/thunks';
 import { mutationEnqueued } from '../outbox/slice';
 import type { AppThunk } from '../types';
 import { findNextStep } from './nextStep';
+import { countResults } from './runResults';
 import { runEnded, stepShown } from './slice';
 import type { EndReason } from './types';
 
@@ -11,7 +12,7 @@ export function endPractice(reason: EndReason = 'endedByLearner'): AppThunk {
     const { run } = getState().practice;
     if (!run || run.ending) return;
     const { now } = dispatch(updateClock());
-    const hasResults = run.answers.length + run.grades.length > 0;
+    const hasResults = countResults(run) > 0;
     dispatch(
       mutationEnqueued({
         kind: 'updateSession',

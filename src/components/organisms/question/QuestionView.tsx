@@ -17,7 +17,7 @@ import type { QuestionItem } from './QuestionItem';
 import { type ExamTools, QuestionTools } from './QuestionTools';
 import { RationaleCard } from './RationaleCard';
 
-interface QuestionViewProps extends ExamTools {
+export interface QuestionViewProps extends ExamTools {
   item: QuestionItem;
   /** Choice keys in display order. Defaults to the item's own order. */
   choiceOrder?: string[];

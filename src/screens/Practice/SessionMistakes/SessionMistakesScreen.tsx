@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../components/templates/Screen';
+import type { RouteProps } from '../../../navigation/types';
+import { CardList } from '../../Library/components/CardList';
+import { MistakeCard } from './components/MistakeCard';
+
+export function SessionMistakesScreen({
+  navigation,
+  route,
+}: RouteProps<'SessionMistakes'>): ReactElement {
+  const { t } = useTranslation('practice', { keyPrefix: 'mistakes' });
+  const { mistakes } = route.params;
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('count', { count: mistakes.length })}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      hasPadding={false}
+    >
+      <CardList
+        data={mistakes}
+        keyExtractor={step => step.id}
+        renderItem={({ item: step }) => <MistakeCard step={step} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Grade } from '../../../../../engine/src/index.ts';
+import { Card } from '../../../../components/atoms/Card';
+import { Row } from '../../../../components/atoms/Row';
+import { Text } from '../../../../components/atoms/Text';
+import { SectionHeader } from '../../../../components/molecules/SectionHeader';
+import { createStyles, MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
+import { GRADE_TONES } from '../../components/gradeTones';
+
+export function GradeCounts({ grades }: { grades: Grade[] }): ReactElement {
+  const { t } = useTranslation('practice');
+  const { tones } = useTheme();
+  const styles = useStyles();
+  return (
+    <Card>
+      <SectionHeader variant="overline" title={t('summary.flashcards')} />
+      <Row>
+        {GRADE_TONES.map(({ grade, tone }) => {
+          const gradeName = t(`grade.${grade}`);
+          const cardCount = grades.filter(givenGrade => givenGrade === grade).length;
+          return (
+            <View
+              key={grade}
+              accessible
+              aria-label={`${gradeName}: ${cardCount}`}
+              style={[styles.tile, { backgroundColor: tones[tone].background }]}
+            >
+              <Text variant="title" tone={tone}>
+                {cardCount}
+              </Text>
+              <Text variant="caption" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {gradeName}
+              </Text>
+            </View>
+          );
+        })}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  tile: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.tile },
+}));
