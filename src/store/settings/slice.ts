@@ -1,11 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { userStateCleared } from '../actions';
+
 /** Settings of the device. They apply before sign-in and to every account on it. */
 export interface SettingsState {
   appearance: 'system' | 'light' | 'dark';
   disclaimerAcceptedAt: string | null;
   isCrashReportingEnabled: boolean;
   isHapticsEnabled: boolean;
+  /** Lasts until sign-out, so the offer follows each sign-in by e-mail. */
+  isPasskeyOfferDismissed: boolean;
   isReminderEnabled: boolean;
   /** Local wall-clock time. */
   reminderTime: { hour: number; minute: number };
@@ -16,6 +20,7 @@ const initialState: SettingsState = {
   disclaimerAcceptedAt: null,
   isCrashReportingEnabled: true,
   isHapticsEnabled: true,
+  isPasskeyOfferDismissed: false,
   isReminderEnabled: false,
   reminderTime: { hour: 19, minute: 0 },
 };
@@ -27,7 +32,15 @@ export const settingsSlice = createSlice({
     settingsChanged(state, { payload: changes }: PayloadAction<Partial<SettingsState>>) {
       Object.assign(state, changes);
     },
+    passkeyOfferDismissed(state) {
+      state.isPasskeyOfferDismissed = true;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(userStateCleared, state => {
+      state.isPasskeyOfferDismissed = false;
+    });
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { passkeyOfferDismissed, settingsChanged } = settingsSlice.actions;
