@@ -1,6 +1,13 @@
+import { MainScreen } from '../MainScreen';
+import { RootStack } from '../RootStack';
+
 export type HomeParamList = {
   Main: undefined;
   ReviewQueue: undefined;
 };
 
-export const homeRoutes = <></>;
+export const homeRoutes = (
+  <>
+    <RootStack.Screen name="Main" component={MainScreen} />
+  </>
+);

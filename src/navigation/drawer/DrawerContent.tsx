@@ -1,0 +1,58 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import type { ReactElement } from 'react';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsPro } from '../../store/account/selectors';
+import { createStyles } from '../../theme';
+import { DrawerMenu } from './DrawerMenu';
+import { DrawerProfile } from './DrawerProfile';
+import { SyncStatus } from './SyncStatus';
+import { UpgradeCard } from './UpgradeCard';
+
+export function DrawerContent({ onClose }: { onClose: () => void }): ReactElement {
+  const navigation = useRootNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  const isOpen = useDrawerStatus() === 'open';
+  const isPro = useAppSelector(selectIsPro);
+
+  function openPaywall(): void {
+    onClose();
+    navigation.navigate('Paywall', { reason: 'upgrade' });
+  }
+
+  return (
+    <View
+      aria-hidden={!isOpen}
+      style={{
+        flex: 1,
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
+    >
+      {isOpen && <StatusBar barStyle="light-content" />}
+      <ScrollView contentContainerStyle={styles.content}>
+        <DrawerProfile />
+        <DrawerMenu onClose={onClose} />
+        {!isPro && <UpgradeCard onPress={openPaywall} />}
+      </ScrollView>
+      <View style={styles.status}>
+        <SyncStatus />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+  },
+  status: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+}));

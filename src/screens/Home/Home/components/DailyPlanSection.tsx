@@ -1,0 +1,79 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { FREE_DAILY_ANSWER_LIMIT } from '../../../../../engine/src/index.ts';
+import { Button } from '../../../../components/atoms/Button';
+import { Card } from '../../../../components/atoms/Card';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { Text } from '../../../../components/atoms/Text';
+import { useChangeTargetDate } from '../../../../hooks/useEnrollments';
+import { useStartPractice } from '../../../../hooks/useStartPractice';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
+import { startAdaptivePractice } from '../../../../store/practice/adaptiveThunks';
+import { selectDailyPlan, selectRemainingAllowance } from '../../../../store/progress/selectors';
+import { MAX_COMPACT_FONT_SCALE } from '../../../../theme';
+import { ExamDateSheet } from '../../../Exams/components/ExamDateSheet';
+import { DailyCounter } from './DailyCounter';
+import { ExamCountdown } from './ExamCountdown';
+import { Greeting } from './Greeting';
+import { PlanBadges } from './PlanBadges';
+import { PlanNotice } from './PlanNotice';
+
+export function DailyPlanSection(): ReactElement {
+  const { t } = useTranslation('home', { keyPrefix: 'plan' });
+  const { exam, enrollment } = useAppSelector(selectActiveEnrolledExam);
+  const plan = useAppSelector(selectDailyPlan);
+  const isCapReached = useAppSelector(state => selectRemainingAllowance(state) === 0);
+  const { startPractice, isStarting } = useStartPractice();
+  const dateChange = useChangeTargetDate();
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+  const SummaryLayout = hasLargeText ? Stack : Row;
+
+  return (
+    <>
+      <Card variant="navy">
+        <SummaryLayout>
+          <Stack gap="xs" isFlexible={!hasLargeText}>
+            <ExamCountdown
+              plan={plan}
+              isSaving={dateChange.isPending}
+              onPress={() => setIsDateSheetOpen(true)}
+            />
+            <Greeting />
+            <PlanBadges plan={plan} isCapReached={isCapReached} />
+          </Stack>
+          <DailyCounter plan={plan} />
+        </SummaryLayout>
+        {isCapReached && (
+          <Text variant="caption" tone="onNavyMuted">
+            {t('capReached', { count: FREE_DAILY_ANSWER_LIMIT })}
+          </Text>
+        )}
+        <Button
+          label={t('start')}
+          icon={isCapReached ? Lock : Play}
+          isLoading={isStarting}
+          onPress={() => startPractice(startAdaptivePractice())}
+        />
+      </Card>
+      <PlanNotice
+        plan={plan}
+        targetDate={enrollment.targetDate}
+        onEditDate={() => setIsDateSheetOpen(true)}
+      />
+      <ExamDateSheet
+        isOpen={isDateSheetOpen}
+        onClose={() => setIsDateSheetOpen(false)}
+        exam={exam}
+        value={enrollment.targetDate}
+        onChange={targetDate => dateChange.mutate({ enrollment, targetDate })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BandResult, ReadinessForecast } from '../../../../../engine/src/index.ts';
+import { Badge } from '../../../../components/atoms/Badge';
+import { convertToPercent } from '../../../../components/atoms/convertToPercent';
+import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
+import { Text } from '../../../../components/atoms/Text';
+import { BandBadge } from '../../../../components/molecules/BandBadge';
+import { Callout } from '../../../../components/molecules/Callout';
+import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
+import { useAppSelector } from '../../../../hooks/useStore';
+import { getBandCaption, getLoweredBandMessage, getPassMarkLabel } from '../../../../i18n/bandText';
+import { formatPercent } from '../../../../i18n/formatters';
+import type { Exam } from '../../../../services/api/types';
+import { formatWeeklyChange } from '../formatWeeklyChange';
+import { selectWeeklyChange } from '../selectors';
+
+interface ForecastSummaryProps extends BandResult {
+  exam: Exam;
+  forecast: ReadinessForecast;
+}
+
+/** A section of one domain takes that domain's name, which is what the rest of Home shows. */
+function getSectionName({ domains, sections }: Exam, sectionCode: string): string {
+  const [firstDomain, secondDomain] = domains.filter(domain => domain.sectionCode === sectionCode);
+  if (firstDomain && !secondDomain) return firstDomain.shortName;
+  return sections.find(({ code }) => code === sectionCode)?.name ?? sectionCode;
+}
+
+export function ForecastSummary({
+  exam,
+  forecast,
+  band,
+  loweredReason,
+}: ForecastSummaryProps): ReactElement {
+  const { t } = useTranslation('home', { keyPrefix: 'forecast' });
+  const weeklyChangeText = formatWeeklyChange(useAppSelector(selectWeeklyChange)?.forecastScore);
+  const { score, lowerBound, upperBound, sectionCodesBelowMinimum } = forecast;
+  const chanceText = t(exam.benchmarkName === null ? 'chanceToPass' : 'chanceToReach', {
+    chance: formatPercent(forecast.displayedPassProbability),
+  });
+  const bandCaption = getBandCaption(exam);
+
+  return (
+    <>
+      <Row justify="space-between" shouldWrap>
+        <Row>
+          <Text variant="figure">{formatPercent(score)}</Text>
+          <Text variant="caption">
+            {t('range', { low: convertToPercent(lowerBound), high: convertToPercent(upperBound) })}
+          </Text>
+        </Row>
+        <Badge tone="info" label={chanceText} />
+      </Row>
+      <ScoreGauge
+        score={score}
+        range={{ low: lowerBound, high: upperBound }}
+        passMark={exam.passThreshold}
+        passMarkLabel={getPassMarkLabel(exam)}
+      />
+      <Row shouldWrap>
+        <BandBadge band={band} />
+        {weeklyChangeText !== null && <Text variant="caption">{weeklyChangeText}</Text>}
+      </Row>
+      {loweredReason !== null && (
+        <Text variant="caption" tone="text">
+          {getLoweredBandMessage(loweredReason)}
+        </Text>
+      )}
+      {exam.sectionMinimum !== null && sectionCodesBelowMinimum.length > 0 && (
+        <Callout
+          tone="warning"
+          title={sectionCodesBelowMinimum.map(code => getSectionName(exam, code)).join(', ')}
+          message={t('sectionMinimum', {
+            count: sectionCodesBelowMinimum.length,
+            minimum: formatPercent(exam.sectionMinimum),
+          })}
+        />
+      )}
+      <Stack gap="xs">
+        <Text variant="footnote">{t('scope')}</Text>
+        {bandCaption !== null && <Text variant="footnote">{bandCaption}</Text>}
+      </Stack>
+    </>
+  );
+}
