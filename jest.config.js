@@ -21,7 +21,7 @@ const UNTRANSPILED_PACKAGES = [
 const appProject = {
   displayName: 'app',
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test'],
+  roots: ['<rootDir>/src'],
   resolver: 'react-native-reanimated/jest/resolver.js',
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-import { API_PORT, buildDatabaseUrl, PREVIEW_PORT } from './support/environment';
+import { API_PORT, buildDatabaseUrl, PREVIEW_PORT } from '../test/environment';
 
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts --logLevel warn';
 const SERVER_START_TIMEOUT_MS = 300_000;
@@ -11,9 +11,9 @@ const runningPreviewUrl = process.env.PREVIEW_URL;
 
 const webServers = [
   {
-    command: 'npm run dev:fresh --prefix server',
+    command: 'npm run database:drop --prefix server && npm run dev --prefix server',
     cwd: '..',
-    env: { PORT: String(API_PORT), DATABASE_URL: buildDatabaseUrl('handa_e2e') },
+    env: { PORT: String(API_PORT), DATABASE_URL: buildDatabaseUrl('handa_test_e2e') },
     url: `http://127.0.0.1:${API_PORT}/health`,
     timeout: SERVER_START_TIMEOUT_MS,
   },

@@ -3,35 +3,20 @@ import MockAdapter from 'axios-mock-adapter';
 import { createApiClient } from '../src/services/api/apiClient';
 import { createQueryClient } from '../src/services/api/queryClient';
 import type { User } from '../src/services/api/types';
-import { userStateCleared } from '../src/store/actions';
 import { loadStoredState } from '../src/store/auth/thunks';
 import { createStore, type AppStore } from '../src/store/createStore';
 import { handleConnectionChange } from '../src/store/sync/deviceThunks';
 import { synchronize } from '../src/store/sync/thunks';
-import type { AppThunk } from '../src/store/types';
 import type { InMemoryServer } from './api/createInMemoryApi';
 import { getToken } from './api/rows';
 import { createMemoryDatabases, createMemoryTokenStorage } from './createMemoryStorage';
 import { createMockDeviceServices } from './createMockDeviceServices';
+import { terminateApp } from './terminateApp';
 
 /** Only `offline` is visible to the operating system; in the other modes requests just fail. */
 export type NetworkMode = 'online' | 'offline' | 'unresponsive' | 'captivePortal' | 'responsesLost';
 
 const runningStores = new Set<AppStore>();
-
-/** Ends an app process: pending writes finish, and its requests and timers stop. */
-export function terminateApp(): AppThunk<Promise<void>> {
-  return async (
-    dispatch,
-    _getState,
-    { apiClient, devicePersistor, queryClient, userPersistor },
-  ) => {
-    apiClient.setToken(null);
-    await Promise.all([devicePersistor.close(), userPersistor.close()]);
-    dispatch(userStateCleared());
-    queryClient.clear();
-  };
-}
 
 afterEach(async () => {
   for (const store of runningStores) await store.dispatch(terminateApp());

@@ -1,3 +1,5 @@
+import { URL } from 'node:url';
+
 // These ports differ from those of `npm run dev`, so that both can run at once.
 export const API_PORT = 3900;
 export const PREVIEW_PORT = 5190;
