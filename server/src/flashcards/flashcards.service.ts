@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { createValidationError } from '../common/validation.pipes.ts';
 import { ExamsService } from '../exams/exams.service.ts';
 import { assertOwner, isEditSuperseded } from '../progress/synced-record.ts';
 import { UserLockService } from '../users/user-lock.service.ts';
@@ -20,6 +21,12 @@ export class FlashcardsService {
     await this.userLockService.runWithLock(userId, async lock => {
       const stored = await this.flashcardsRepository.findFlashcard(lock, id);
       assertOwner(stored, userId);
+      // The card's grades and review schedule belong to the progress of its exam.
+      if (stored && stored.examId !== request.examId) {
+        throw createValidationError([
+          { path: 'examId', message: `examId must remain ${stored.examId}` },
+        ]);
+      }
       const isSuperseded = stored && isEditSuperseded(stored, request.updatedAt);
       await this.flashcardsRepository.saveFlashcard(
         lock,

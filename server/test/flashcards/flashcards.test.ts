@@ -41,6 +41,16 @@ describe('flashcards', () => {
     expect(await getProgress(learner)).toMatchObject({ flashcards: [], deletedFlashcardIds: [id] });
   });
 
+  it('refuses to move a card to another exam', async () => {
+    const { learner, id } = await createLearnerWithFlashcard();
+
+    const response = await learner.api
+      .put(`/flashcards/${id}`)
+      .send(buildFlashcard({ examId: 'admission' }));
+
+    expect(response).toMatchObject({ status: 422, body: { issues: [{ path: 'examId' }] } });
+  });
+
   it('accepts the deletion of a card that was never uploaded', async () => {
     const learner = await createLearner(server);
 
