@@ -1,12 +1,7 @@
-import {
-  matchCustomSetItems,
-  MAX_FREE_CUSTOM_SET_COUNT,
-  shuffleList,
-} from '../../../engine/src/index.ts';
+import { matchCustomSetItems, shuffleList } from '../../../engine/src/index.ts';
 import type { CustomSet } from '../../services/api/types';
-import { selectIsPro } from '../account/selectors';
 import { updateClock } from '../clock/thunks';
-import { selectActiveEnrolledExam } from '../exams/selectors';
+import { selectCustomSetPool, selectMaxCustomSetCount } from '../customSets/selectors';
 import { selectRemainingAllowance, selectReviewQueue } from '../progress/selectors';
 import { selectOpenTestItemIds } from '../testRuns/selectors';
 import type { AppThunk } from '../types';
@@ -65,18 +60,9 @@ export function startCustomSet(criteria: CustomSetCriteria): AppThunk<Promise<St
   return async (dispatch, getState) => {
     dispatch(updateClock());
     const state = getState();
-    const { bank, progress } = selectActiveEnrolledExam(state);
-    const testItemIds = selectOpenTestItemIds(state);
-    const matchingItems = matchCustomSetItems({
-      ...criteria,
-      bank: bank.filter(({ id }) => !testItemIds.has(id)),
-      seenItems: progress.seenItems,
-      bookmarkedItemIds: Object.keys(state.bookmarks),
-    });
+    const matchingItems = matchCustomSetItems({ ...criteria, ...selectCustomSetPool(state) });
     const itemIds = shuffleList(matchingItems, Math.random).map(({ id }) => id);
-    const count = selectIsPro(state)
-      ? criteria.count
-      : Math.min(criteria.count, MAX_FREE_CUSTOM_SET_COUNT);
+    const count = Math.min(criteria.count, selectMaxCustomSetCount(state));
     await dispatch(prefetchItems(itemIds.slice(0, count)));
 
     const { itemsById } = getState().itemCache;

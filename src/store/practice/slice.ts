@@ -30,9 +30,12 @@ export const practiceSlice = createSlice({
     runStarted(state, { payload: run }: PayloadAction<PracticeRun>) {
       state.run = run;
     },
-    runResumed(state, { payload: now }: PayloadAction<Timestamp>) {
-      const step = getUnansweredStep(state);
-      if (step) step.shownAt = now;
+    /** Shifts the run's times, so that its durations leave out the time that the app was closed. */
+    runResumed({ run }, { payload: now }: PayloadAction<Timestamp>) {
+      if (run?.step?.type !== 'question') return;
+      const idleMs = now - run.step.shownAt - (run.step.outcome?.msTaken ?? 0);
+      run.startedAt += idleMs;
+      run.step.shownAt += idleMs;
     },
     runEnded({ run }, { payload }: PayloadAction<{ reason: EndReason; endedAt: Timestamp }>) {
       if (!run) return;

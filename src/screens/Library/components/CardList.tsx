@@ -8,11 +8,20 @@ function Separator(): ReactElement {
   return <View style={{ height: useTheme().spacing.md }} />;
 }
 
+interface CardListProps<Entry> extends FlashListProps<Entry> {
+  isRefreshing?: boolean;
+}
+
 /** A virtualized list of cards, for a `Screen` that neither scrolls nor has padding. */
-export function CardList<Entry>(listProps: FlashListProps<Entry>): ReactElement {
+export function CardList<Entry extends { id: string }>({
+  isRefreshing,
+  ...listProps
+}: CardListProps<Entry>): ReactElement {
   const { spacing } = useTheme();
   return (
     <FlashList
+      keyExtractor={entry => entry.id}
+      refreshing={isRefreshing}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={{ padding: spacing.gutter }}
       keyboardDismissMode="on-drag"

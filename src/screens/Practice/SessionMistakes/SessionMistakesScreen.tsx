@@ -22,7 +22,7 @@ export function SessionMistakesScreen({
     >
       <CardList
         data={mistakes}
-        keyExtractor={step => step.id}
+
         renderItem={({ item: step }) => <MistakeCard step={step} />}
       />
     </Screen>
