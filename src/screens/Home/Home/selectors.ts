@@ -4,7 +4,7 @@ import { computeWeeklyChange, type TrendScores } from '../../../../engine/src/in
 import type { Session } from '../../../services/api/types';
 import { selectLocalDate } from '../../../store/clock/selectors';
 import { selectActiveEnrolledExam, selectActiveExam } from '../../../store/exams/selectors';
-import type { RootState } from '../../../store/rootReducer';
+import type { RootState } from '../../../store/types';
 import { getLocalDate } from '../../../utils/localDate';
 
 export const selectWeeklyChange = createSelector(

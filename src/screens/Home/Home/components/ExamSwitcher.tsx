@@ -15,6 +15,7 @@ import { Sheet } from '../../../../components/organisms/Sheet';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveExam, selectEnrolledExams } from '../../../../store/exams/selectors';
+import { activeExamChanged } from '../../../../store/exams/slice';
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 
 export function ExamSwitcher(): ReactElement {
