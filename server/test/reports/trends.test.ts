@@ -1,0 +1,84 @@
+import { describe, expect, it } from 'vitest';
+import { trendsSchema } from '../../src/reports/reports.schemas.ts';
+import { answerItems, WRONG_ANSWER } from '../support/attempts.ts';
+import { EXAM_ID, OTHER_EXAM_ID } from '../support/fixture-content.ts';
+import { listItems } from '../support/items.ts';
+import { startTestServer } from '../support/test-server.ts';
+import { createLearner, type TestUser } from '../support/users.ts';
+
+const server = await startTestServer();
+const items = await listItems(server);
+
+function requestTrends(user: TestUser, examId = EXAM_ID) {
+  return user.api.get('/reports/trends').query({ examId });
+}
+
+async function getTrends(user: TestUser) {
+  const response = await requestTrends(user).expect(200);
+  return trendsSchema.parse(response.body);
+}
+
+describe('trends', () => {
+  it('give the mastery at the end of each day of study', async () => {
+    const learner = await createLearner(server, { isPro: true });
+    await answerItems(learner, items.slice(0, 1), { localDate: '2027-01-08' });
+    await answerItems(learner, items.slice(1, 2));
+
+    const { scores } = await getTrends(learner);
+
+    expect(scores).toMatchObject([
+      { localDate: '2027-01-08', masteryByDomainId: { 'nursing-a': expect.closeTo(0.55, 3) } },
+      { localDate: '2027-01-10', masteryByDomainId: { 'nursing-a': expect.closeTo(0.594, 3) } },
+    ]);
+  });
+
+  it('count the answers of each day', async () => {
+    const learner = await createLearner(server, { isPro: true });
+    await answerItems(learner, items.slice(0, 3), { localDate: '2027-01-08' });
+    await answerItems(learner, items.slice(3, 5));
+
+    const { activity } = await getTrends(learner);
+
+    expect(activity).toEqual([
+      { localDate: '2027-01-08', attemptCount: 3, flashcardCount: 0 },
+      { localDate: '2027-01-10', attemptCount: 2, flashcardCount: 0 },
+    ]);
+  });
+
+  it('give the accuracy of the answers that have a confidence', async () => {
+    const learner = await createLearner(server, { isPro: true });
+    await answerItems(learner, items.slice(0, 2), { confidence: 'high' });
+    await answerItems(learner, items.slice(2, 3), { confidence: 'high', answer: WRONG_ANSWER });
+    await answerItems(learner, items.slice(3, 4), { confidence: 'low', answer: WRONG_ANSWER });
+    await answerItems(learner, items.slice(4, 5), { confidence: null });
+
+    const { confidence } = await getTrends(learner);
+
+    expect(confidence).toEqual([
+      { confidence: 'high', attemptCount: 3, correctCount: 2 },
+      { confidence: 'low', attemptCount: 1, correctCount: 0 },
+    ]);
+  });
+
+  it("omit another user's answers", async () => {
+    await answerItems(await createLearner(server), items.slice(0, 1), { confidence: 'mid' });
+
+    const trends = await getTrends(await createLearner(server, { isPro: true }));
+
+    expect(trends).toEqual({ scores: [], confidence: [], activity: [] });
+  });
+
+  it('are refused to a free learner', async () => {
+    const response = await requestTrends(await createLearner(server));
+
+    expect(response).toMatchObject({ status: 403, body: { code: 'pro_required' } });
+  });
+
+  it('are not found for an exam without an enrollment', async () => {
+    const learner = await createLearner(server, { isPro: true });
+
+    const response = await requestTrends(learner, OTHER_EXAM_ID);
+
+    expect(response).toMatchObject({ status: 404, body: { code: 'not_found' } });
+  });
+});
