@@ -11,7 +11,7 @@ interface TargetDateChange {
   targetDate: LocalDate | null;
 }
 
-export function useChangeTargetDate(): UseMutationResult<void, Error, TargetDateChange> {
+export function useChangeTargetDate(): UseMutationResult<void, unknown, TargetDateChange> {
   const dispatch = useAppDispatch();
   return useMutation({
     mutationFn: ({ enrollment, targetDate }) => dispatch(changeTargetDate(enrollment, targetDate)),
@@ -19,7 +19,7 @@ export function useChangeTargetDate(): UseMutationResult<void, Error, TargetDate
   });
 }
 
-export function useRemoveEnrollment(): UseMutationResult<void, Error, Enrollment> {
+export function useRemoveEnrollment(): UseMutationResult<void, unknown, Enrollment> {
   const dispatch = useAppDispatch();
   return useMutation({
     mutationFn: enrollment => dispatch(removeEnrollment(enrollment)),

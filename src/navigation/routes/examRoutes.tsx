@@ -1,7 +1,18 @@
+import { ExamDetailScreen } from '../../screens/Exams/ExamDetail/ExamDetailScreen';
+import { ExamPickerScreen } from '../../screens/Exams/ExamPicker/ExamPickerScreen';
+import { MyExamsScreen } from '../../screens/Exams/MyExams/MyExamsScreen';
+import { RootStack } from '../RootStack';
+
 export type ExamParamList = {
   ExamPicker: undefined;
   ExamDetail: { examId: string };
   MyExams: undefined;
 };
 
-export const examRoutes = <></>;
+export const examRoutes = (
+  <>
+    <RootStack.Screen name="ExamPicker" component={ExamPickerScreen} />
+    <RootStack.Screen name="ExamDetail" component={ExamDetailScreen} />
+    <RootStack.Screen name="MyExams" component={MyExamsScreen} />
+  </>
+);

@@ -1,3 +1,4 @@
+import { ReviewQueueScreen } from '../../screens/Review/ReviewQueue/ReviewQueueScreen';
 import { MainScreen } from '../MainScreen';
 import { RootStack } from '../RootStack';
 
@@ -9,5 +10,6 @@ export type HomeParamList = {
 export const homeRoutes = (
   <>
     <RootStack.Screen name="Main" component={MainScreen} />
+    <RootStack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
   </>
 );
