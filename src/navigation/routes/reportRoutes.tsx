@@ -1,5 +1,17 @@
+import { lazy } from 'react';
+
+import { RootStack } from '../RootStack';
+
+const ReportCardScreen = lazy(() =>
+  import('../../screens/Reports/ReportCard/ReportCardScreen').then(m => ({
+    default: m.ReportCardScreen,
+  })),
+);
+
+export type ReportCardTab = 'mastery' | 'trends' | 'history' | 'mocks';
+
 export type ReportParamList = {
-  ReportCard: undefined;
+  ReportCard: { tab: ReportCardTab } | undefined;
 };
 
-export const reportRoutes = <></>;
+export const reportRoutes = <RootStack.Screen name="ReportCard" component={ReportCardScreen} />;

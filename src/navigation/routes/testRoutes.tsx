@@ -7,6 +7,24 @@ const DiagnosticIntroScreen = lazy(() =>
     default: m.DiagnosticIntroScreen,
   })),
 );
+const MockListScreen = lazy(() =>
+  import('../../screens/Tests/MockList/MockListScreen').then(m => ({ default: m.MockListScreen })),
+);
+const MockRulesScreen = lazy(() =>
+  import('../../screens/Tests/MockRules/MockRulesScreen').then(m => ({
+    default: m.MockRulesScreen,
+  })),
+);
+const TestRunnerScreen = lazy(() =>
+  import('../../screens/Tests/TestRunner/TestRunnerScreen').then(m => ({
+    default: m.TestRunnerScreen,
+  })),
+);
+const TestReportScreen = lazy(() =>
+  import('../../screens/Reports/TestReport/TestReportScreen').then(m => ({
+    default: m.TestReportScreen,
+  })),
+);
 
 export type TestParamList = {
   DiagnosticIntro: undefined;
@@ -21,5 +39,11 @@ export type TestParamList = {
 export const testRoutes = (
   <>
     <RootStack.Screen name="DiagnosticIntro" component={DiagnosticIntroScreen} />
+    <RootStack.Screen name="DiagnosticRunner" component={TestRunnerScreen} />
+    <RootStack.Screen name="DiagnosticResult" component={TestReportScreen} />
+    <RootStack.Screen name="MockList" component={MockListScreen} />
+    <RootStack.Screen name="MockRules" component={MockRulesScreen} />
+    <RootStack.Screen name="MockRunner" component={TestRunnerScreen} />
+    <RootStack.Screen name="ScoreReport" component={TestReportScreen} />
   </>
 );

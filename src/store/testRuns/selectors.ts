@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { RootState } from '../types';
 import { isTestOpen } from './testRun';
-import type { TestRun } from './types';
+import type { TestKind, TestRun } from './types';
 
 export const selectOpenTestRuns = createSelector(
   [(state: RootState) => state.testRuns],
@@ -13,11 +13,15 @@ export const selectOpenTestRuns = createSelector(
 export function selectOpenTestRun(
   state: RootState,
   examId: string,
-  kind: 'diagnostic' | 'mock',
+  kind: TestKind,
 ): TestRun | undefined {
   return selectOpenTestRuns(state).find(
     ({ session }) => session.examId === examId && session.kind === kind,
   );
+}
+
+export function selectPendingReportSessionId(state: RootState): string | undefined {
+  return Object.values(state.testRuns).find(run => run.isReportPending)?.session.id;
 }
 
 export const selectOpenTestItemIds = createSelector(

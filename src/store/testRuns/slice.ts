@@ -43,6 +43,15 @@ export const testRunsSlice = createSlice({
       const run = state[session.id];
       if (run) run.session = session;
     },
+    mockExpired(state, { payload: sessionId }: PayloadAction<string>) {
+      const run = state[sessionId];
+      // The mock of a removed exam has no result to show.
+      if (run?.session.result) run.isReportPending = true;
+    },
+    pendingReportOpened(state, { payload: sessionId }: PayloadAction<string>) {
+      const run = state[sessionId];
+      if (run) run.isReportPending = false;
+    },
     /** If the device's clock was set back, the offset grows so that the countdown continues. */
     testClockRecorded(state, { payload: { sessionId, now } }: RunAction<{ now: Timestamp }>) {
       const run = state[sessionId];
@@ -57,6 +66,8 @@ export const testRunsSlice = createSlice({
 });
 
 export const {
+  mockExpired,
+  pendingReportOpened,
   serverClockMeasured,
   testClockRecorded,
   testFlagToggled,

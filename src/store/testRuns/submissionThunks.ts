@@ -11,7 +11,7 @@ import { buildAttemptEvent } from '../progress/attemptEvent';
 import { progressDiverged, studyEventsRecorded } from '../progress/slice';
 import type { AppThunk, RootState } from '../types';
 import { selectOpenTestRuns } from './selectors';
-import { testClockRecorded, testSessionChanged } from './slice';
+import { mockExpired, testClockRecorded, testSessionChanged } from './slice';
 import { computeRemainingMs, estimateServerTime, isTestOpen, listTestAnswers } from './testRun';
 import type { TestRun } from './types';
 
@@ -97,6 +97,7 @@ export function enforceMockDeadlines(): AppThunk {
       const elapsedMs = now + run.clockOffsetMs - run.latestServerTime;
       if (computeRemainingMs(run, now) === 0) {
         dispatch(submitTest(sessionId));
+        dispatch(mockExpired(sessionId));
       } else if (elapsedMs < 0 || elapsedMs >= CLOCK_RECORD_INTERVAL_MS) {
         dispatch(testClockRecorded({ sessionId, now }));
       }

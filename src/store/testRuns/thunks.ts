@@ -13,11 +13,11 @@ import { selectOpenTestRun } from './selectors';
 import { testItemShown, testResponseChanged, testRunCreated } from './slice';
 import { recordDiagnosticState } from './submissionThunks';
 import { computeRemainingMs, estimateServerTime, isTestOpen, listTestAnswers } from './testRun';
-import type { TestRun } from './types';
+import type { TestKind, TestRun } from './types';
 
 export interface TestRequest {
   examId: string;
-  kind: 'diagnostic' | 'mock';
+  kind: TestKind;
   /** Selects one section's paper instead of the full mock. */
   sectionCode?: string;
 }
@@ -45,6 +45,7 @@ function buildTestRun(
     itemTimerStartedAt: now,
     clockOffsetMs: Date.parse(serverTime) - now,
     latestServerTime: Date.parse(serverTime),
+    isReportPending: false,
   };
 }
 
@@ -72,6 +73,14 @@ export function startTest(request: TestRequest): AppThunk<Promise<Session>> {
 export function showTestItem(sessionId: string, itemIndex: number): AppThunk {
   return (dispatch, _getState, { clock }) => {
     dispatch(testItemShown({ sessionId, itemIndex, now: clock.now() }));
+  };
+}
+
+/** Reads a mock's remaining time without changing the store, so that a tick renders no subscriber. */
+export function getRemainingMs(sessionId: string): AppThunk<number> {
+  return (_dispatch, getState, { clock }) => {
+    const run = getState().testRuns[sessionId];
+    return run ? computeRemainingMs(run, clock.now()) : 0;
   };
 }
 

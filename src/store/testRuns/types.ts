@@ -22,4 +22,6 @@ export interface TestRun {
   clockOffsetMs: number;
   /** The latest server time that the run has seen. Its clock never goes back before it. */
   latestServerTime: Timestamp;
+  /** The mock was submitted because its time ran out, and its report has not been opened yet. */
+  isReportPending: boolean;
 }

@@ -1,10 +1,7 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Timer from 'lucide-react-native/icons/timer';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TestPlan } from '../../../../engine/src/index.ts';
-import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
 import { Row } from '../../../components/atoms/Row';
 import { Stack } from '../../../components/atoms/Stack';
@@ -15,6 +12,7 @@ import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectActiveExam } from '../../../store/exams/selectors';
+import { TestPlanBadges } from './TestPlanBadges';
 import { TestPlanTable } from './TestPlanTable';
 
 interface TestBriefingProps {
@@ -53,15 +51,7 @@ export function TestBriefing({
           </Text>
         </Stack>
       </Row>
-      <Row shouldWrap>
-        <Badge
-          tone="onNavy"
-          icon={ListChecks}
-          label={t('questionCount', { count: plan.itemCount })}
-        />
-        <Badge tone="onNavy" icon={Timer} label={timeLabel} />
-        {plan.isShortened && <Badge tone="warning" label={t('mock.shortened')} />}
-      </Row>
+      <TestPlanBadges plan={plan} timeLabel={timeLabel} />
     </Stack>
   );
 

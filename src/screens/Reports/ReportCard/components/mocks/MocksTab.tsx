@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Stack } from '../../../../../components/atoms/Stack';
+import { SectionHeader } from '../../../../../components/molecules/SectionHeader';
+import { StateView } from '../../../../../components/organisms/StateView';
+import { useMockHistory } from '../../../../../hooks/useReports';
+import { useRootNavigation } from '../../../../../hooks/useRootNavigation';
+import { useAppSelector } from '../../../../../hooks/useStore';
+import { selectActiveExam } from '../../../../../store/exams/selectors';
+import { useTheme } from '../../../../../theme';
+import { CardList } from '../../../components/CardList';
+import { QueryFallback } from '../../../components/QueryFallback';
+import { usePaywallOnRefusal } from '../../hooks/usePaywallOnRefusal';
+import { usePullToRefetch } from '../../hooks/usePullToRefetch';
+import { TabScrollView } from '../TabScrollView';
+import { FullMockChart } from './FullMockChart';
+import { MockRow } from './MockRow';
+
+export function MocksTab(): ReactElement {
+  const { t } = useTranslation('reports', { keyPrefix: 'mocks' });
+  const navigation = useRootNavigation();
+  const { spacing } = useTheme();
+  const exam = useAppSelector(selectActiveExam);
+  const query = useMockHistory(exam.id);
+  const { isRefreshing, onRefresh } = usePullToRefetch(query.refetch);
+  usePaywallOnRefusal(query);
+  const mocks = query.data;
+  const takeMockAction = {
+    label: t('take'),
+    onPress: () => navigation.navigate('MockList', undefined, { pop: true }),
+  };
+
+  if (!mocks?.length) {
+    return (
+      <TabScrollView>
+        {mocks ? (
+          <StateView
+            illustration="mock"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={takeMockAction}
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </TabScrollView>
+    );
+  }
+  return (
+    <CardList
+      data={mocks}
+      keyExtractor={mock => mock.id}
+      renderItem={({ item: mock }) => <MockRow exam={exam} mock={mock} />}
+      ListHeaderComponent={
+        <Stack gap="lg" style={{ paddingBottom: spacing.md }}>
+          <FullMockChart mocks={mocks} />
+          <SectionHeader title={t('reports')} link={takeMockAction} />
+        </Stack>
+      }
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../../../components/molecules/ListRow';
+import { formatMinutes, formatPercent } from '../../../../i18n/formatters';
+import type { Exam } from '../../../../services/api/types';
+import { useTestPlan } from '../../hooks/useTestPlan';
+
+interface PaperRowProps {
+  section: Exam['sections'][number];
+  lastScore: number | undefined;
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+export function PaperRow({ section, lastScore, isLocked, onPress }: PaperRowProps): ReactElement {
+  const { t } = useTranslation('tests');
+  const plan = useTestPlan('mock', section.code);
+  const details = [t('questionCount', { count: plan.itemCount }), formatMinutes(plan.minutes)];
+  if (plan.isShortened) details.push(t('mock.shortened'));
+  if (lastScore !== undefined)
+    details.push(t('mockList.lastScore', { score: formatPercent(lastScore) }));
+  return (
+    <ListRow
+      title={section.name}
+      subtitle={details.join(' · ')}
+      icon={isLocked ? Lock : FileText}
+      iconTone={isLocked ? 'neutral' : 'info'}
+      onPress={onPress}
+    />
+  );
+}

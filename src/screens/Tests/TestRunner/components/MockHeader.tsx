@@ -1,0 +1,67 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { IconButton } from '../../../../components/atoms/IconButton';
+import { Row } from '../../../../components/atoms/Row';
+import { Text } from '../../../../components/atoms/Text';
+import { Header } from '../../../../components/organisms/Header';
+import { useAppDispatch } from '../../../../hooks/useStore';
+import { testFlagToggled } from '../../../../store/testRuns/slice';
+import { MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
+import { MockTimer } from '../../components/MockTimer';
+import { getPaperName } from '../../getPaperName';
+import type { RunnerState } from '../runnerState';
+
+/** In a narrower window "Question 100 of 100" does not fit beside the timer. */
+const MIN_FULL_LABEL_WIDTH_DP = 375;
+
+export function MockHeader({
+  run,
+  onExit,
+}: {
+  run: RunnerState;
+  onExit: () => void;
+}): ReactElement {
+  const { t } = useTranslation('tests', { keyPrefix: 'runner' });
+  const dispatch = useAppDispatch();
+  const { spacing } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const { session, exam, item, items, currentItemIndex } = run;
+  const isFlagged = session.flagged.includes(item.id);
+  const positionKey = width / fontScale < MIN_FULL_LABEL_WIDTH_DP ? 'shortPosition' : 'position';
+
+  return (
+    <Header
+      variant="navy"
+      titleAlign="left"
+      titleContent={
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          tone="onNavy"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {getPaperName(exam, session.sectionCode)}
+        </Text>
+      }
+      subtitle={t(positionKey, { position: currentItemIndex + 1, count: items.length })}
+      onBack={onExit}
+      actions={
+        <Row style={{ marginLeft: spacing.xs, marginRight: spacing.md }}>
+          <MockTimer sessionId={session.id} />
+          <IconButton
+            icon={Flag}
+            label={t(isFlagged ? 'unflag' : 'flag')}
+            background={isFlagged ? 'warning' : 'onNavy'}
+            isFilled={isFlagged}
+            onPress={() => dispatch(testFlagToggled({ sessionId: session.id, itemId: item.id }))}
+          />
+        </Row>
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '../../../../components/atoms/Button';
+import { Row } from '../../../../components/atoms/Row';
+import { Callout } from '../../../../components/molecules/Callout';
+import { ChipGroup } from '../../../../components/molecules/ChipGroup';
+import { Sheet } from '../../../../components/organisms/Sheet';
+import type { TestKind } from '../../../../store/testRuns/types';
+import { useTheme } from '../../../../theme';
+import type { ItemStatus } from '../runnerState';
+import { NavigatorCell } from './NavigatorCell';
+
+type Filter = 'all' | 'unanswered' | 'flagged';
+
+const FILTERS_BY_KIND: Record<TestKind, Filter[]> = {
+  diagnostic: ['all', 'unanswered'],
+  mock: ['all', 'unanswered', 'flagged'],
+};
+const MIN_CELL_WIDTH_DP = 56;
+
+interface NavigatorSheetProps {
+  kind: TestKind;
+  statuses: ItemStatus[];
+  currentItemIndex: number;
+  onShowItem: (itemIndex: number) => void;
+  onSubmit: () => void;
+  onClose: () => void;
+}
+
+export function NavigatorSheet({
+  kind,
+  statuses,
+  currentItemIndex,
+  onShowItem,
+  onSubmit,
+  onClose,
+}: NavigatorSheetProps): ReactElement {
+  const { t } = useTranslation('tests');
+  const { sizes, spacing } = useTheme();
+  const { width } = useWindowDimensions();
+  const [filter, setFilter] = useState<Filter>('all');
+  const gridWidth = Math.min(width, sizes.maxContentWidth) - 2 * (spacing.gutter - spacing.xs);
+  const cellWidth = Math.floor(gridWidth / Math.floor(gridWidth / MIN_CELL_WIDTH_DP));
+  const statusesByFilter = {
+    all: statuses,
+    unanswered: statuses.filter(status => !status.isAnswered),
+    flagged: statuses.filter(status => status.isFlagged),
+  };
+  const options = FILTERS_BY_KIND[kind].map(value => ({
+    value,
+    label: t(`navigator.filters.${value}`, { count: statusesByFilter[value].length }),
+  }));
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={t('navigator.title')}
+      pinnedContent={
+        <ChipGroup
+          label={t('navigator.filter')}
+          options={options}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      footer={<Button variant="outline" label={t(`runner.submit.${kind}`)} onPress={onSubmit} />}
+    >
+      {filter !== 'all' && statusesByFilter[filter].length === 0 ? (
+        <Callout tone="neutral" message={t(`navigator.empty.${filter}`)} />
+      ) : (
+        <Row gap="none" shouldWrap style={{ marginHorizontal: -spacing.xs }}>
+          {statusesByFilter[filter].map(status => (
+            <NavigatorCell
+              key={status.itemIndex}
+              {...status}
+              isCurrent={status.itemIndex === currentItemIndex}
+              width={cellWidth}
+              onPress={onShowItem}
+            />
+          ))}
+        </Row>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '../../../../components/molecules/Callout';
+import { ConfirmDialog } from '../../../../components/organisms/ConfirmDialog';
+import type { ItemStatus } from '../runnerState';
+
+interface SubmitDialogProps {
+  isOpen: boolean;
+  statuses: ItemStatus[];
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function SubmitDialog({ statuses, ...dialogProps }: SubmitDialogProps): ReactElement {
+  const { t } = useTranslation('tests', { keyPrefix: 'submitDialog' });
+  const unansweredCount = statuses.filter(status => !status.isAnswered).length;
+  const flaggedCount = statuses.filter(status => status.isFlagged).length;
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      icon={ClipboardCheck}
+      title={t('title')}
+      message={unansweredCount > 0 ? t('unanswered', { count: unansweredCount }) : t('complete')}
+      confirmLabel={t('confirm')}
+      cancelLabel={t('cancel')}
+    >
+      {flaggedCount > 0 && (
+        <Callout tone="warning" icon={Flag} message={t('flagged', { count: flaggedCount })} />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { useToast } from '../../../../components/organisms/toast/useToast';
+import { useRootNavigation } from '../../../../hooks/useRootNavigation';
+import { useAppDispatch } from '../../../../hooks/useStore';
+import { saveTestDrafts, showTestItem } from '../../../../store/testRuns/thunks';
+import type { TestKind } from '../../../../store/testRuns/types';
+import type { RunnerState } from '../runnerState';
+
+/** Uploads the drafts when the learner leaves, and keeps time away out of the answer's duration. */
+export function useRunnerLifecycle(kind: TestKind, run: RunnerState): void {
+  const { t } = useTranslation('tests');
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
+  const { showToast } = useToast();
+  const sessionId = run.session.id;
+
+  const restartItemTimer = useEffectEvent(() =>
+    dispatch(showTestItem(sessionId, run.currentItemIndex)),
+  );
+  const handleExit = useEffectEvent(() => {
+    dispatch(saveTestDrafts(sessionId));
+    showToast({ tone: 'info', message: t(`runner.saved.${kind}`) });
+  });
+
+  useEffect(() => navigation.addListener('beforeRemove', () => handleExit()), [navigation]);
+
+  useEffect(() => {
+    restartItemTimer();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') restartItemTimer();
+      if (appState === 'background') dispatch(saveTestDrafts(sessionId));
+    });
+    return () => subscription.remove();
+  }, [dispatch, sessionId]);
+}
