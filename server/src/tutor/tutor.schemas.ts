@@ -49,6 +49,11 @@ const tutorMessageSchema = z
   .meta({ id: 'TutorMessage' });
 export type TutorMessage = z.infer<typeof tutorMessageSchema>;
 
+const tutorExchangeSchema = z
+  .object({ message: tutorMessageSchema, reply: tutorMessageSchema })
+  .meta({ id: 'TutorExchange', description: "A learner's message and the reply to it" });
+export type TutorExchange = z.infer<typeof tutorExchangeSchema>;
+
 export const tutorQuotaSchema = z
   .object({ remainingCount: z.int(), resetsAt: dateTimeSchema })
   .meta({ id: 'TutorQuota' });
@@ -59,16 +64,8 @@ const deltaEventSchema = z
   .meta({ id: 'TutorDeltaEvent' });
 
 const doneEventSchema = z
-  .object({
-    type: z.literal('done'),
-    message: tutorMessageSchema,
-    reply: tutorMessageSchema,
-    quota: tutorQuotaSchema,
-  })
+  .object({ type: z.literal('done'), exchange: tutorExchangeSchema, quota: tutorQuotaSchema })
   .meta({ id: 'TutorDoneEvent' });
-export type TutorDoneEvent = z.infer<typeof doneEventSchema>;
-/** A learner's message and the reply to it. */
-export type TutorExchange = Pick<TutorDoneEvent, 'message' | 'reply'>;
 
 const errorEventSchema = z
   .object({ type: z.literal('error'), code: z.literal('tutor_unavailable') })
@@ -112,13 +109,13 @@ export const tutorThreadDetailSchema = z
 export type TutorThreadDetail = z.infer<typeof tutorThreadDetailSchema>;
 export type TutorQuestion = NonNullable<TutorThreadDetail['question']>;
 
-export const tutorMessageListSchema = z
+export const tutorExchangeListSchema = z
   .object({
-    messages: z.array(tutorMessageSchema).describe('Newest first'),
+    exchanges: z.array(tutorExchangeSchema).describe('Newest first'),
     nextCursor: z.int().nullable(),
   })
-  .meta({ id: 'TutorMessageList' });
-export type TutorMessageList = z.infer<typeof tutorMessageListSchema>;
+  .meta({ id: 'TutorExchangeList' });
+export type TutorExchangeList = z.infer<typeof tutorExchangeListSchema>;
 
 export const createTutorReportSchema = z
   .object({
