@@ -2,6 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { userStateCleared } from '../actions';
 
+/** Local wall-clock time. `hour` is 0 to 23. */
+export interface ReminderTime {
+  hour: number;
+  minute: number;
+}
+
 /** Settings of the device. They apply before sign-in and to every account on it. */
 export interface SettingsState {
   appearance: 'system' | 'light' | 'dark';
@@ -11,8 +17,7 @@ export interface SettingsState {
   /** Lasts until sign-out, so the offer follows each sign-in by e-mail. */
   isPasskeyOfferDismissed: boolean;
   isReminderEnabled: boolean;
-  /** Local wall-clock time. */
-  reminderTime: { hour: number; minute: number };
+  reminderTime: ReminderTime;
 }
 
 const initialState: SettingsState = {

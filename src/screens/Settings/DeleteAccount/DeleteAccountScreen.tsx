@@ -1,0 +1,107 @@
+import { useMutation } from '@tanstack/react-query';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Layers from 'lucide-react-native/icons/layers';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { Icon } from '../../../components/atoms/Icon';
+import { Row } from '../../../components/atoms/Row';
+import { Stack } from '../../../components/atoms/Stack';
+import { Text } from '../../../components/atoms/Text';
+import { Callout } from '../../../components/molecules/Callout';
+import { ListGroup } from '../../../components/molecules/ListGroup';
+import { SectionHeader } from '../../../components/molecules/SectionHeader';
+import { ConfirmDialog } from '../../../components/organisms/ConfirmDialog';
+import { useToast } from '../../../components/organisms/toast/useToast';
+import { Screen } from '../../../components/templates/Screen';
+import { useErrorHandler } from '../../../hooks/useErrorHandler';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { RouteProps } from '../../../navigation/types';
+import { selectUser } from '../../../store/account/selectors';
+import { deleteAccountAndLocalData } from '../../../store/settings/accountThunks';
+import { useManageSubscription } from '../../Paywall/hooks/useManageSubscription';
+import { ExportRow } from '../components/ExportRow';
+
+const ERASED_CATEGORIES = [
+  { name: 'progress', icon: ChartLine },
+  { name: 'library', icon: Layers },
+  { name: 'tutor', icon: Sparkles },
+  { name: 'identity', icon: UserRound },
+] as const;
+
+export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactElement {
+  const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
+  const dispatch = useAppDispatch();
+  const handleError = useErrorHandler();
+  const { showToast } = useToast();
+  const { email } = useAppSelector(selectUser);
+  const manageSubscription = useManageSubscription();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () => dispatch(deleteAccountAndLocalData()),
+    onSuccess: () => showToast({ tone: 'success', message: t('done') }),
+    onError: handleError,
+  });
+
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    deletion.mutate();
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('action')}
+          isLoading={deletion.isPending}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      <Stack gap="xs">
+        <Text role="heading" variant="title">
+          {t('heading')}
+        </Text>
+        <Text tone="muted">{t('message', { email })}</Text>
+      </Stack>
+      <Callout
+        tone="warning"
+        title={t('billingTitle')}
+        message={t('billingMessage')}
+        action={manageSubscription}
+      />
+      <SectionHeader variant="overline" title={t('erasedTitle')} />
+      <Card>
+        {ERASED_CATEGORIES.map(({ name, icon }) => (
+          <Row key={name} gap="md">
+            <Icon icon={icon} size={18} tone="danger" />
+            <Text style={{ flex: 1 }}>{t(name)}</Text>
+          </Row>
+        ))}
+      </Card>
+      <ListGroup title={t('copyTitle')}>
+        <ExportRow />
+      </ListGroup>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        icon={Trash}
+        title={t('confirmTitle')}
+        message={t('confirmMessage')}
+        confirmLabel={t('confirm')}
+        cancelLabel={t('cancel')}
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
