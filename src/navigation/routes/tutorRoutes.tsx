@@ -1,9 +1,28 @@
-import type { Answer } from '../../../engine/src/index.ts';
-import type { Item } from '../../services/api/types';
+import { lazy } from 'react';
+
+import type { TutorQuestion } from '../../services/api/tutorApi';
+import { RootStack } from '../RootStack';
 
 export type TutorParamList = {
   TutorThreads: undefined;
-  TutorChat: { threadId?: string; question?: { item: Item; answer: Answer | null } };
+  /** With neither parameter, it starts a standalone thread about the active exam. */
+  TutorChat: { threadId?: string; question?: TutorQuestion };
 };
 
-export const tutorRoutes = <></>;
+const TutorChatScreen = lazy(() =>
+  import('../../screens/Tutor/TutorChat/TutorChatScreen').then(m => ({
+    default: m.TutorChatScreen,
+  })),
+);
+const TutorThreadsScreen = lazy(() =>
+  import('../../screens/Tutor/TutorThreads/TutorThreadsScreen').then(m => ({
+    default: m.TutorThreadsScreen,
+  })),
+);
+
+export const tutorRoutes = (
+  <>
+    <RootStack.Screen name="TutorThreads" component={TutorThreadsScreen} />
+    <RootStack.Screen name="TutorChat" component={TutorChatScreen} />
+  </>
+);

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { Chip } from '../../../../components/atoms/Chip';
+import { Stack } from '../../../../components/atoms/Stack';
+import { ChipRow } from '../../../../components/molecules/ChipRow';
+import { Screen } from '../../../../components/templates/Screen';
+import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
+import { useAppSelector } from '../../../../hooks/useStore';
+import type { TutorLanguage } from '../../../../services/api/tutorApi';
+import { selectUser } from '../../../../store/account/selectors';
+import type { ThreadContext } from '../../../../store/tutor/slice';
+import { createStyles } from '../../../../theme';
+import { useTutorQuota } from '../../hooks/useTutorQuota';
+import { useChat } from '../hooks/useChat';
+import { useReplyLanguage } from '../hooks/useReplyLanguage';
+import { useSuggestions, type Suggestion } from '../hooks/useSuggestions';
+import { ChatHeader } from './ChatHeader';
+import { Composer } from './Composer';
+import { ConsentScreen } from './ConsentScreen';
+import { ExchangeList } from './ExchangeList';
+import { LimitNotice } from './LimitNotice';
+import { Welcome } from './Welcome';
+
+interface ChatProps {
+  context: ThreadContext;
+  threadLanguage?: TutorLanguage;
+}
+
+export function Chat({ context, threadLanguage }: ChatProps): ReactElement {
+  const styles = useStyles();
+  const hasConsent = useAppSelector(state => selectUser(state).tutorConsentAt !== null);
+  const quota = useTutorQuota();
+  const replyLanguage = useReplyLanguage(context, threadLanguage);
+  const chat = useChat(context, replyLanguage.language);
+  const { discardDialog } = useDiscardGuard(chat.draft.trim() !== '');
+  const suggestions = useSuggestions(context).filter(suggestion =>
+    chat.exchanges.every(({ message }) => message.text !== suggestion.message),
+  );
+  const sendSuggestion = ({ message, intent }: Suggestion): void =>
+    chat.sendMessage(message, intent);
+
+  const header = <ChatHeader quota={quota} replyLanguage={replyLanguage} />;
+  if (!hasConsent) return <ConsentScreen header={header} overlay={discardDialog} />;
+
+  const isAtLimit = quota?.remainingCount === 0;
+  const hasChips = chat.exchanges.length > 0 && !chat.pendingExchange && !isAtLimit;
+  return (
+    <Screen
+      header={header}
+      footer={
+        isAtLimit ? (
+          <LimitNotice resetsAt={quota.resetsAt} />
+        ) : (
+          <Composer chat={chat} hasQuestion={context.question !== null} />
+        )
+      }
+      overlay={discardDialog}
+      isScrollable={false}
+      hasPadding={false}
+    >
+      <ExchangeList
+        context={context}
+        chat={chat}
+        emptyState={
+          <Welcome
+            context={context}
+            suggestions={suggestions}
+            isDisabled={isAtLimit}
+            onSelect={sendSuggestion}
+          />
+        }
+      />
+      {hasChips && (
+        <Stack style={styles.chips}>
+          <ChipRow isScrollable>
+            {suggestions.map(suggestion => (
+              <Chip
+                key={suggestion.label}
+                label={suggestion.label}
+                onPress={() => sendSuggestion(suggestion)}
+              />
+            ))}
+          </ChipRow>
+        </Stack>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  chips: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+}));

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListGroup } from '../../../../components/molecules/ListGroup';
+import { ListRow } from '../../../../components/molecules/ListRow';
+import { StateView } from '../../../../components/organisms/StateView';
+import { useAppSelector } from '../../../../hooks/useStore';
+import type { ThreadContext } from '../../../../store/tutor/slice';
+import { createStyles } from '../../../../theme';
+import type { Suggestion } from '../hooks/useSuggestions';
+
+interface WelcomeProps {
+  context: ThreadContext;
+  suggestions: Suggestion[];
+  isDisabled: boolean;
+  onSelect: (suggestion: Suggestion) => void;
+}
+
+export function Welcome({
+  context,
+  suggestions,
+  isDisabled,
+  onSelect,
+}: WelcomeProps): ReactElement {
+  const { t } = useTranslation('tutor', { keyPrefix: 'welcome' });
+  const styles = useStyles();
+  const exam = useAppSelector(state => state.exams.examsById[context.examId]?.shortName);
+  const kind = context.question ? 'question' : 'standalone';
+  return (
+    <View style={styles.container}>
+      <StateView
+        illustration="tutor"
+        title={t(`${kind}Title`)}
+        message={t(`${kind}Message`, { exam })}
+        isCompact
+      />
+      <ListGroup>
+        {suggestions.map(suggestion => (
+          <ListRow
+            key={suggestion.label}
+            icon={suggestion.icon}
+            iconTone={suggestion.tone}
+            title={suggestion.label}
+            subtitle={suggestion.description}
+            accessibilityLabel={suggestion.label}
+            isDisabled={isDisabled}
+            onPress={() => onSelect(suggestion)}
+          />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  container: { flexGrow: 1, paddingBottom: spacing.lg },
+}));
