@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { runStatement, type Statement, type Transaction } from '../database/database.ts';
 import type { ItemContent } from '../items/items.schemas.ts';
 import { items } from '../items/items.table.ts';
@@ -43,6 +43,11 @@ const WRITE_ITEMS: Statement = {
     where content is not null`,
 };
 
+/** Binds one array parameter, where `inArray` would bind one parameter per id. */
+export function hasItemId(ids: string[]): SQL {
+  return sql`${items.id} = any(${sql.param(ids)})`;
+}
+
 @Injectable()
 export class ItemWriterRepository {
   findItems(
@@ -63,5 +68,26 @@ export class ItemWriterRepository {
       const batch = writes.slice(offset, offset + WRITE_BATCH_SIZE);
       await runStatement(transaction, WRITE_ITEMS, [JSON.stringify(batch)]);
     }
+  }
+
+  /** Sorted, so that concurrent transactions lock the exams in the same order. */
+  async listExamIds(transaction: Transaction, itemIds: string[]): Promise<string[]> {
+    const rows = await transaction
+      .selectDistinct({ examId: items.examId })
+      .from(items)
+      .where(hasItemId(itemIds));
+    return rows.map(row => row.examId).sort();
+  }
+
+  async writeStatus(
+    transaction: Transaction,
+    itemIds: string[],
+    { examId, status, updatedAt }: Pick<StoredItem, 'examId' | 'status' | 'updatedAt'>,
+  ): Promise<number> {
+    const { rowCount } = await transaction
+      .update(items)
+      .set({ status, updatedAt, origin: 'editor' })
+      .where(and(eq(items.examId, examId), hasItemId(itemIds), ne(items.status, status)));
+    return rowCount ?? 0;
   }
 }

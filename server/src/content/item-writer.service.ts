@@ -25,6 +25,7 @@ export interface ItemBatch {
 export interface SavedItem {
   id: string;
   revision: number;
+  status: ItemStatus;
   outcome: 'created' | 'updated' | 'unchanged';
 }
 
@@ -38,10 +39,42 @@ export class ItemWriterService {
   ) {}
 
   /** Upserts by `externalId` and returns one result per input. Changed content gets a new revision. */
-  async saveItems(
+  async saveItems(transaction: Transaction, batch: ItemBatch): Promise<SavedItem[]> {
+    const { writes, results } = await this.planWrites(transaction, batch);
+    if (writes.length > 0) {
+      await this.writerRepository.writeItems(transaction, writes);
+      await this.examsRepository.incrementContentVersion(transaction, batch.examId);
+    }
+    return results;
+  }
+
+  /** Returns what `saveItems` would return, and writes nothing. */
+  async previewItems(transaction: Transaction, batch: ItemBatch): Promise<SavedItem[]> {
+    const { results } = await this.planWrites(transaction, batch);
+    return results;
+  }
+
+  /** Sets `status` on behalf of an editor, and returns the number of items that changed. */
+  async saveStatus(transaction: Transaction, ids: string[], status: ItemStatus): Promise<number> {
+    const updatedAt = this.clock.now().toISOString();
+    let changedCount = 0;
+    for (const examId of await this.writerRepository.listExamIds(transaction, ids)) {
+      await this.examsRepository.lockExam(transaction, examId);
+      const rowCount = await this.writerRepository.writeStatus(transaction, ids, {
+        examId,
+        status,
+        updatedAt,
+      });
+      if (rowCount > 0) await this.examsRepository.incrementContentVersion(transaction, examId);
+      changedCount += rowCount;
+    }
+    return changedCount;
+  }
+
+  private async planWrites(
     transaction: Transaction,
     { examId, origin, inputs }: ItemBatch,
-  ): Promise<SavedItem[]> {
+  ): Promise<{ writes: ItemWrite[]; results: SavedItem[] }> {
     await this.examsRepository.lockExam(transaction, examId);
     const externalIds = inputs.map(input => input.externalId);
     const storedItems = await this.writerRepository.findItems(transaction, examId, externalIds);
@@ -59,7 +92,12 @@ export class ItemWriterService {
       const isChanged = isNewContent || status !== stored.status;
       const isProtected = stored?.origin === 'editor' && origin === 'contentFile';
       if (stored && (isProtected || !isChanged)) {
-        results.push({ id: stored.id, revision: stored.revision, outcome: 'unchanged' });
+        results.push({
+          id: stored.id,
+          revision: stored.revision,
+          status: stored.status,
+          outcome: 'unchanged',
+        });
         continue;
       }
 
@@ -77,13 +115,8 @@ export class ItemWriterService {
         updatedAt,
         content,
       });
-      results.push({ id, revision, outcome: stored ? 'updated' : 'created' });
+      results.push({ id, revision, status, outcome: stored ? 'updated' : 'created' });
     }
-
-    if (writes.length > 0) {
-      await this.writerRepository.writeItems(transaction, writes);
-      await this.examsRepository.incrementContentVersion(transaction, examId);
-    }
-    return results;
+    return { writes, results };
   }
 }

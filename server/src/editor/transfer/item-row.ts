@@ -1,0 +1,53 @@
+import { parseNumericAnswer } from '../../../../engine/src/index.ts';
+import type { CellIssue } from '../spreadsheets/file-errors.ts';
+import type { Cell } from '../spreadsheets/sheet.ts';
+import type { Column } from './columns.ts';
+
+const MAX_QUOTED_LENGTH = 40;
+const EXPONENT_PATTERN = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
+/** `1,500` is 1500 or 1.5, depending on the locale that saved the file. */
+const AMBIGUOUS_NUMBER_PATTERN = /^[+\-−]?[1-9]\d{0,2},\d{3}$/;
+
+/** One data row of an imported file, with the issues found in it so far. */
+export class ItemRow {
+  readonly cells = new Map<Column, Cell>();
+  readonly issues: CellIssue[] = [];
+
+  constructor(readonly rowNumber: number) {}
+
+  /** Keeps only the first issue of a column, because later ones follow from it. */
+  addIssue(column: string, message: string): void {
+    if (this.issues.some(issue => issue.column === column)) return;
+    this.issues.push({ rowNumber: this.rowNumber, column, message });
+  }
+
+  /** Reports that the cell does not hold what `expectation` describes. */
+  rejectCell(column: Column, expectation: string): void {
+    const text = this.getText(column).slice(0, MAX_QUOTED_LENGTH);
+    this.addIssue(
+      column,
+      `Expected ${expectation}, but ${text ? `found "${text}"` : 'the cell is empty'}.`,
+    );
+  }
+
+  getText(column: Column): string {
+    return this.cells.get(column)?.text ?? '';
+  }
+
+  /** Returns null for an empty cell, and for an invalid one after reporting it. */
+  parseNumber(column: Column, expectation = 'a number without a unit or % sign'): number | null {
+    const cell = this.cells.get(column);
+    if (!cell) return null;
+    const { text, number } = cell;
+    if (number !== undefined) return number;
+    if (AMBIGUOUS_NUMBER_PATTERN.test(text)) {
+      this.rejectCell(column, `either ${text.replace(',', '')} or ${text.replace(',', '.')}`);
+      return null;
+    }
+    const value = EXPONENT_PATTERN.test(text)
+      ? Number(text.replace(',', '.'))
+      : parseNumericAnswer(text);
+    if (value === null) this.rejectCell(column, expectation);
+    return value;
+  }
+}
