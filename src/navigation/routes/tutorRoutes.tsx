@@ -1,5 +1,5 @@
-import { lazy } from 'react';
-
+import { TutorChatScreen } from '../../screens/Tutor/TutorChat/TutorChatScreen';
+import { TutorThreadsScreen } from '../../screens/Tutor/TutorThreads/TutorThreadsScreen';
 import type { TutorQuestion } from '../../services/api/tutorApi';
 import { RootStack } from '../RootStack';
 
@@ -8,17 +8,6 @@ export type TutorParamList = {
   /** With neither parameter, it starts a standalone thread about the active exam. */
   TutorChat: { threadId?: string; question?: TutorQuestion };
 };
-
-const TutorChatScreen = lazy(() =>
-  import('../../screens/Tutor/TutorChat/TutorChatScreen').then(m => ({
-    default: m.TutorChatScreen,
-  })),
-);
-const TutorThreadsScreen = lazy(() =>
-  import('../../screens/Tutor/TutorThreads/TutorThreadsScreen').then(m => ({
-    default: m.TutorThreadsScreen,
-  })),
-);
 
 export const tutorRoutes = (
   <>

@@ -47,7 +47,7 @@ async function composeStandaloneReply(prompt: TutorPrompt, phrases: Phrases): Pr
     phrases.introduceTopic(formatBold(item.topic)),
     item.stem.replace(/^/gm, '> '),
     phrases.introduceCorrectAnswer(formatCorrectAnswer(item)),
-    formatRationale(item.rationale),
+    formatRationale(item.rationale, phrases),
     phrases.recallCheck,
   ];
 }

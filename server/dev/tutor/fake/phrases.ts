@@ -1,6 +1,28 @@
 import type { TutorLanguage } from '../../../src/tutor/tutor.schemas.ts';
 
+const TAGALOG_CONNECTORS: [RegExp, string][] = [
+  [/, so (?!that)/g, ', kaya '],
+  [/ because (?!of)/g, ' kasi '],
+  [/, but /g, ', pero '],
+  [/, not /g, ', hindi '],
+  [/, and /g, ', at '],
+  [/, then /g, ', tapos '],
+  [/, while /g, ', habang '],
+  [/ such as /g, ' gaya ng '],
+  [/ (rather than|instead of) /g, ' imbes na '],
+];
+
+function replaceConnectors(englishText: string): string {
+  let text = englishText;
+  for (const [pattern, connector] of TAGALOG_CONNECTORS) text = text.replace(pattern, connector);
+  return text;
+}
+
 const englishPhrases = {
+  /** Adapts a sentence of the item's rationale or explanations. */
+  adaptSentence: (sentence: string): string => sentence,
+  stepOpenings: ['Start here: '],
+  praise: 'Good news: you got this one right.',
   introduceCorrectAnswer: (answer: string): string => `The answer is ${answer}. Here is why:`,
   introduceWrongAnswer: (answer: string): string =>
     `It's easy to land on ${answer}, so let's find where it breaks down.`,
@@ -42,12 +64,15 @@ export type Phrases = typeof englishPhrases;
 
 // Each opening has enough Tagalog before any quoted English to pass the server's language check.
 const taglishPhrases: Phrases = {
+  adaptSentence: replaceConnectors,
+  stepOpenings: ['Tandaan mo muna ito: ', 'Tapos, i-connect mo dito: ', 'Isa pa: '],
+  praise: 'Good news, tama naman ang sagot mo.',
   introduceCorrectAnswer: answer => `Ang tamang sagot dito ay ${answer}. Ganito kasi yan:`,
   introduceWrongAnswer: answer =>
     `Marami talaga ang nalilito dito, kaya i-check natin yung sagot mo na ${answer}. Ito ang problema:`,
   introduceChoice: choice => `Sige, i-test natin kung pasok ba sa tanong yung ${choice}.`,
   introduceConcept: topic =>
-    `Kalimutan muna natin yung choices. Ang tine-test talaga dito ay ${topic}, kaya doon tayo magsimula:`,
+    `Kalimutan muna natin yung choices. Ang tine-test talaga dito ay ${topic}:`,
   introduceTopic: topic =>
     `Pasok yan sa ${topic}. Mas madali itong ma-gets kapag nakita mo kung paano siya tinatanong sa exam:`,
   introducePlan: subject =>
@@ -62,7 +87,7 @@ const taglishPhrases: Phrases = {
   answerTip:
     'Sa susunod, sagutin mo muna sa isip bago basahin ang choices, para hindi ka ma-distract.',
   calculationTip: 'Isulat mo ang units sa bawat step, tapos sa dulo ka lang mag-round off.',
-  recallCheck: 'Ikaw naman: kaya mo ba itong i-explain in one sentence nang hindi tumitingin?',
+  recallCheck: 'Ikaw naman: paano mo ito ie-explain in one sentence?',
   planSteps: [
     'Tapusin mo muna yung **due reviews** bago mo pa sila makalimutan.',
     'Mag-**adaptive session** araw-araw, at basahin ang bawat rationale.',

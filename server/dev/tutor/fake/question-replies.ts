@@ -19,8 +19,12 @@ export function formatCorrectAnswer(item: ItemContent): string {
   return describeCorrectAnswer(item).map(formatBold).join('; ');
 }
 
-function formatChoices(choices: ItemContent['choices']): string {
-  return formatBullets(choices.map(choice => `${formatBold(choice.text)}: ${choice.explanation}`));
+function formatChoices(choices: ItemContent['choices'], phrases: Phrases): string {
+  return formatBullets(
+    choices.map(
+      choice => `${formatBold(choice.text)}: ${phrases.adaptSentence(choice.explanation)}`,
+    ),
+  );
 }
 
 function listDistractors(item: ItemContent): ItemContent['choices'] {
@@ -31,15 +35,15 @@ function explainCorrectAnswer(item: ItemContent, phrases: Phrases): string[] {
   const distractors = listDistractors(item);
   const ending =
     distractors.length > 0
-      ? [phrases.otherChoices, formatChoices(distractors)]
+      ? [phrases.otherChoices, formatChoices(distractors, phrases)]
       : [phrases.recallCheck];
   const introduction = phrases.introduceCorrectAnswer(formatCorrectAnswer(item));
-  return [introduction, formatRationale(item.rationale), ...ending];
+  return [introduction, formatRationale(item.rationale, phrases), ...ending];
 }
 
 function contrastWithCorrectAnswer(item: ItemContent, phrases: Phrases): string[] {
   const introduction = phrases.contrastAnswer(formatCorrectAnswer(item));
-  return [introduction, formatRationale(item.rationale), phrases.answerTip];
+  return [introduction, formatRationale(item.rationale, phrases), phrases.answerTip];
 }
 
 function explainWrongAnswer(item: ItemContent, answer: Answer, phrases: Phrases): string[] {
@@ -47,23 +51,33 @@ function explainWrongAnswer(item: ItemContent, answer: Answer, phrases: Phrases)
   const paragraphs = [phrases.introduceWrongAnswer(answerText)];
   if (typeof answer === 'number') {
     const conclusion = phrases.concludeAnswer(formatCorrectAnswer(item));
-    return [...paragraphs, formatRationale(item.rationale), conclusion, phrases.calculationTip];
+    return [
+      ...paragraphs,
+      formatRationale(item.rationale, phrases),
+      conclusion,
+      phrases.calculationTip,
+    ];
   }
 
   const wrongChoices = listDistractors(item).filter(choice => answer.includes(choice.key));
-  paragraphs.push(...wrongChoices.map(choice => choice.explanation));
+  paragraphs.push(...wrongChoices.map(choice => phrases.adaptSentence(choice.explanation)));
   const missedChoices = item.choices.filter(
     choice => item.correctKeys.includes(choice.key) && !answer.includes(choice.key),
   );
   if (item.type === 'multi' && missedChoices.length > 0) {
-    return [...paragraphs, phrases.missedChoices, formatChoices(missedChoices), item.rationale];
+    return [
+      ...paragraphs,
+      phrases.missedChoices,
+      formatChoices(missedChoices, phrases),
+      phrases.answerTip,
+    ];
   }
   return [...paragraphs, ...contrastWithCorrectAnswer(item, phrases)];
 }
 
 function explainStepByStep(item: ItemContent, introduction: string, phrases: Phrases): string[] {
   const conclusion = phrases.concludeAnswer(formatCorrectAnswer(item));
-  return [introduction, formatRationale(item.rationale), conclusion, phrases.recallCheck];
+  return [introduction, formatRationale(item.rationale, phrases), conclusion, phrases.recallCheck];
 }
 
 /** Returns the paragraphs of a reply that is built from the item's rationale and explanations. */
@@ -75,15 +89,20 @@ export function composeQuestionReply(
   const namedChoice = findBestMatch(prompt.text, item.choices, choice => choice.text);
   if (!prompt.intent && namedChoice && !item.correctKeys.includes(namedChoice.key)) {
     const introduction = phrases.introduceChoice(formatBold(namedChoice.text));
-    return [introduction, namedChoice.explanation, ...contrastWithCorrectAnswer(item, phrases)];
+    return [
+      introduction,
+      phrases.adaptSentence(namedChoice.explanation),
+      ...contrastWithCorrectAnswer(item, phrases),
+    ];
   }
 
   switch (prompt.intent ?? guessIntent(prompt.text)) {
     case 'whyRight':
       return explainCorrectAnswer(item, phrases);
     case 'whyWrong':
-      return answer === null || gradeAnswer(item, answer)
-        ? explainCorrectAnswer(item, phrases)
+      if (answer === null) return explainCorrectAnswer(item, phrases);
+      return gradeAnswer(item, answer)
+        ? [phrases.praise, ...explainCorrectAnswer(item, phrases)]
         : explainWrongAnswer(item, answer, phrases);
     case 'firstPrinciples':
       return explainStepByStep(item, phrases.introduceConcept(formatBold(item.topic)), phrases);

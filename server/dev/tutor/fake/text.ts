@@ -1,3 +1,5 @@
+import type { Phrases } from './phrases.ts';
+
 const KEYWORD_PATTERN = /\p{L}{4,}/gu;
 const STOP_WORDS = new Set(
   `about answer bakit basics between difference does explain from have mali natin paano please right
@@ -22,9 +24,13 @@ export function formatSteps(steps: string[]): string {
 }
 
 /** Numbers the sentences of `rationale`, unless it is one sentence or has its own layout. */
-export function formatRationale(rationale: string): string {
-  const sentences = Array.from(sentenceSegmenter.segment(rationale), part => part.segment.trim());
-  return sentences.length === 1 || rationale.includes('\n') ? rationale : formatSteps(sentences);
+export function formatRationale(rationale: string, phrases: Phrases): string {
+  const text = phrases.adaptSentence(rationale);
+  const sentences = Array.from(sentenceSegmenter.segment(text), part => part.segment.trim());
+  if (sentences.length === 1 || text.includes('\n')) return text;
+  return formatSteps(
+    sentences.map((sentence, index) => (phrases.stepOpenings[index] ?? '') + sentence),
+  );
 }
 
 function listKeywords(text: string): string[] {

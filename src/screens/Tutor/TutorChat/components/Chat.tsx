@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '../../../../components/atoms/Chip';
-import { Stack } from '../../../../components/atoms/Stack';
 import { ChipRow } from '../../../../components/molecules/ChipRow';
 import { Screen } from '../../../../components/templates/Screen';
 import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
@@ -9,7 +8,6 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import type { TutorLanguage } from '../../../../services/api/tutorApi';
 import { selectUser } from '../../../../store/account/selectors';
 import type { ThreadContext } from '../../../../store/tutor/slice';
-import { createStyles } from '../../../../theme';
 import { useTutorQuota } from '../../hooks/useTutorQuota';
 import { useChat } from '../hooks/useChat';
 import { useReplyLanguage } from '../hooks/useReplyLanguage';
@@ -27,7 +25,6 @@ interface ChatProps {
 }
 
 export function Chat({ context, threadLanguage }: ChatProps): ReactElement {
-  const styles = useStyles();
   const hasConsent = useAppSelector(state => selectUser(state).tutorConsentAt !== null);
   const quota = useTutorQuota();
   const replyLanguage = useReplyLanguage(context, threadLanguage);
@@ -43,50 +40,44 @@ export function Chat({ context, threadLanguage }: ChatProps): ReactElement {
   if (!hasConsent) return <ConsentScreen header={header} overlay={discardDialog} />;
 
   const isAtLimit = quota?.remainingCount === 0;
-  const hasChips = chat.exchanges.length > 0 && !chat.pendingExchange && !isAtLimit;
+  const isAwaitingFollowUp =
+    chat.exchanges.length > 0 && !chat.pendingExchange && chat.draft === '';
+  const footer = isAtLimit ? (
+    <LimitNotice resetsAt={quota.resetsAt} />
+  ) : (
+    <>
+      {isAwaitingFollowUp && suggestions.length > 0 && (
+        <ChipRow isScrollable>
+          {suggestions.map(suggestion => (
+            <Chip
+              key={suggestion.label}
+              label={suggestion.label}
+              onPress={() => sendSuggestion(suggestion)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <Composer chat={chat} hasQuestion={context.question !== null} />
+    </>
+  );
+  const welcome = (
+    <Welcome
+      context={context}
+      suggestions={suggestions}
+      isDisabled={isAtLimit}
+      onSelect={sendSuggestion}
+    />
+  );
+
   return (
     <Screen
       header={header}
-      footer={
-        isAtLimit ? (
-          <LimitNotice resetsAt={quota.resetsAt} />
-        ) : (
-          <Composer chat={chat} hasQuestion={context.question !== null} />
-        )
-      }
+      footer={footer}
       overlay={discardDialog}
       isScrollable={false}
       hasPadding={false}
     >
-      <ExchangeList
-        context={context}
-        chat={chat}
-        emptyState={
-          <Welcome
-            context={context}
-            suggestions={suggestions}
-            isDisabled={isAtLimit}
-            onSelect={sendSuggestion}
-          />
-        }
-      />
-      {hasChips && (
-        <Stack style={styles.chips}>
-          <ChipRow isScrollable>
-            {suggestions.map(suggestion => (
-              <Chip
-                key={suggestion.label}
-                label={suggestion.label}
-                onPress={() => sendSuggestion(suggestion)}
-              />
-            ))}
-          </ChipRow>
-        </Stack>
-      )}
+      <ExchangeList context={context} chat={chat} emptyState={welcome} />
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  chips: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-}));

@@ -7,10 +7,9 @@ import { MAX_TUTOR_MESSAGE_LENGTH } from '../../../../../engine/src/index.ts';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
-import { Callout } from '../../../../components/molecules/Callout';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import type { ChatState } from '../hooks/useChat';
 import { MessageInput } from './MessageInput';
-import { OfflineNotice } from './OfflineNotice';
 
 const MIN_COUNTED_LENGTH = 0.9 * MAX_TUTOR_MESSAGE_LENGTH;
 
@@ -34,8 +33,18 @@ export function Composer({ chat, hasQuestion }: ComposerProps): ReactElement {
   return (
     <>
       {!chat.pendingExchange && <OfflineNotice />}
-      {isTooLong && (
-        <Callout tone="danger" message={t('tooLong', { limit: MAX_TUTOR_MESSAGE_LENGTH })} />
+      {text.length >= MIN_COUNTED_LENGTH && (
+        <Text
+          role={isTooLong ? 'alert' : undefined}
+          variant="captionStrong"
+          tone={isTooLong ? 'danger' : 'muted'}
+          isTabular
+        >
+          {t(isTooLong ? 'tooLong' : 'length', {
+            length: text.length,
+            limit: MAX_TUTOR_MESSAGE_LENGTH,
+          })}
+        </Text>
       )}
       <Row align="flex-end">
         <MessageInput
@@ -52,11 +61,6 @@ export function Composer({ chat, hasQuestion }: ComposerProps): ReactElement {
           onPress={sendDraft}
         />
       </Row>
-      {text.length >= MIN_COUNTED_LENGTH && (
-        <Text variant="footnote" tone={isTooLong ? 'danger' : 'muted'} isTabular>
-          {t('length', { length: text.length, limit: MAX_TUTOR_MESSAGE_LENGTH })}
-        </Text>
-      )}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { useErrorHandler } from '../../../../hooks/useErrorHandler';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { updateProfile } from '../../../../store/account/thunks';
-import { OfflineNotice } from './OfflineNotice';
+import { OfflineNotice } from '../../components/OfflineNotice';
 
 export function ConsentScreen(screenProps: Pick<ScreenProps, 'header' | 'overlay'>): ReactElement {
   const { t } = useTranslation('tutor', { keyPrefix: 'consent' });

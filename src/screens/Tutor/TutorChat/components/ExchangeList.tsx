@@ -11,6 +11,7 @@ import type { ThreadContext } from '../../../../store/tutor/slice';
 import { createStyles } from '../../../../theme';
 import { useAutoScroll } from '../hooks/useAutoScroll';
 import type { ChatState } from '../hooks/useChat';
+import { useIsTallWindow } from '../hooks/useIsTallWindow';
 import { PendingExchangeView } from './PendingExchangeView';
 import { QuestionCard } from './QuestionCard';
 import { StoredExchangeView } from './StoredExchangeView';
@@ -26,6 +27,7 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
   const { t } = useTranslation(['tutor', 'common']);
   const styles = useStyles();
   const isOffline = useAppSelector(selectIsOffline);
+  const isQuestionPinned = useIsTallWindow();
   const { exchanges, exchangesQuery: query, pendingExchange } = chat;
   const lastExchange = pendingExchange ?? exchanges.at(-1);
   const {
@@ -42,9 +44,10 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
     void query.fetchNextPage();
   }
 
+  const questionCard = context.question && <QuestionCard question={context.question} />;
   const header = (
     <>
-      {context.question && <QuestionCard question={context.question} />}
+      {!isQuestionPinned && questionCard}
       {query.isError && !isOffline && (
         <Callout
           tone="warning"
@@ -75,26 +78,30 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
   );
 
   return (
-    <FlatList
-      ref={listRef}
-      data={exchanges.filter(exchange => exchange !== lastExchange)}
-      keyExtractor={({ message }) => message.id}
-      renderItem={({ item }) => <StoredExchangeView context={context} exchange={item} />}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={lastExchange ? null : emptyState}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={isPaused ? { minIndexForVisible: 0 } : undefined}
-      onContentSizeChange={handleContentSizeChange}
-      onLayout={handleListLayout}
-      onScrollBeginDrag={pauseScroll}
-    />
+    <>
+      {isQuestionPinned && <View style={styles.pinned}>{questionCard}</View>}
+      <FlatList
+        ref={listRef}
+        data={exchanges.filter(exchange => exchange !== lastExchange)}
+        keyExtractor={({ message }) => message.id}
+        renderItem={({ item }) => <StoredExchangeView context={context} exchange={item} />}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={lastExchange ? null : emptyState}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={isPaused ? { minIndexForVisible: 0 } : undefined}
+        onContentSizeChange={handleContentSizeChange}
+        onLayout={handleListLayout}
+        onScrollBeginDrag={pauseScroll}
+      />
+    </>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  pinned: { paddingHorizontal: spacing.gutter },
   callout: { marginTop: spacing.md },
   footer: { paddingBottom: spacing.md },
 }));

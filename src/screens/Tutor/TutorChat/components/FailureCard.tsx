@@ -34,14 +34,21 @@ export function FailureCard({ exchange }: { exchange: PendingExchange }): ReactE
           <Text variant="caption">{t(`failure.${failureReason}.message`)}</Text>
         </Stack>
       </Row>
-      <Row justify="flex-end" shouldWrap>
-        <Button label={t('common:edit')} variant="outline" isCompact onPress={editMessage} />
+      <Row align="stretch">
+        <Button
+          label={t('common:edit')}
+          variant="outline"
+          isCompact
+          isFlexible
+          onPress={editMessage}
+        />
         {canRetry && (
           <Button
             label={t('common:retry')}
             icon={RotateCw}
             variant="navy"
             isCompact
+            isFlexible
             onPress={retryMessage}
           />
         )}

@@ -5,7 +5,7 @@ import { Text } from '../../../../components/atoms/Text';
 import { TextInput } from '../../../../components/atoms/TextInput';
 import { createStyles } from '../../../../theme';
 
-const MAX_HEIGHT = 136;
+const MAX_HEIGHT = 114;
 
 interface MessageInputProps {
   label: string;

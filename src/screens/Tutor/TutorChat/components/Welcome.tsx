@@ -8,6 +8,7 @@ import { StateView } from '../../../../components/organisms/StateView';
 import { useAppSelector } from '../../../../hooks/useStore';
 import type { ThreadContext } from '../../../../store/tutor/slice';
 import { createStyles } from '../../../../theme';
+import { useIsTallWindow } from '../hooks/useIsTallWindow';
 import type { Suggestion } from '../hooks/useSuggestions';
 
 interface WelcomeProps {
@@ -27,15 +28,19 @@ export function Welcome({
   const styles = useStyles();
   const exam = useAppSelector(state => state.exams.examsById[context.examId]?.shortName);
   const kind = context.question ? 'question' : 'standalone';
+  // Under a question card, a short window has room only for the suggestions.
+  const hasIntroduction = useIsTallWindow() || !context.question;
   return (
     <View style={styles.container}>
-      <StateView
-        illustration="tutor"
-        title={t(`${kind}Title`)}
-        message={t(`${kind}Message`, { exam })}
-        isCompact
-      />
-      <ListGroup>
+      {hasIntroduction && (
+        <StateView
+          illustration="tutor"
+          title={t(`${kind}Title`)}
+          message={t(`${kind}Message`, { exam })}
+          isCompact
+        />
+      )}
+      <ListGroup title={hasIntroduction ? undefined : t('questionTitle')}>
         {suggestions.map(suggestion => (
           <ListRow
             key={suggestion.label}
@@ -54,5 +59,5 @@ export function Welcome({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  container: { flexGrow: 1, paddingBottom: spacing.lg },
+  container: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
 }));

@@ -65,9 +65,11 @@ export function useChat(context: ThreadContext, language: TutorLanguage): ChatSt
   }
 
   function buildPendingExchange(message: UnsentMessage): PendingExchange {
+    // The server may have finished the reply to a message from an earlier visit.
+    const isCheckingForReply = exchangesQuery.isFetching && !stream.errorCode && !isOffline;
     return {
       message,
-      streamedText: stream.streamedText,
+      streamedText: stream.streamedText ?? (isCheckingForReply ? '' : null),
       failureReason: getFailureReason(),
       retryMessage: () => submitMessage({ ...message, language }),
       editMessage() {

@@ -15,8 +15,10 @@ import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { getErrorMessage } from '../../../../i18n/getErrorMessage';
 import { selectActiveExam } from '../../../../store/exams/selectors';
+import { selectIsOffline } from '../../../../store/sync/selectors';
 import { createStyles } from '../../../../theme';
 import { LoadFailure } from '../../components/LoadFailure';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { useTutorQuota } from '../../hooks/useTutorQuota';
 import { useTutorThreads } from '../hooks/useTutorThreads';
 import { DeleteThreadDialog } from './DeleteThreadDialog';
@@ -28,6 +30,7 @@ export function ThreadList(): ReactElement {
   const styles = useStyles();
   const navigation = useRootNavigation();
   const exam = useAppSelector(selectActiveExam);
+  const isOffline = useAppSelector(selectIsOffline);
   const quota = useTutorQuota();
   const { threads, query } = useTutorThreads();
   const [threadIdToDelete, setThreadIdToDelete] = useState<string | null>(null);
@@ -62,7 +65,8 @@ export function ThreadList(): ReactElement {
   const header = (
     <Stack gap="lg">
       <NewChatCard exam={exam} onPress={startChat} />
-      {query.isError && (
+      <OfflineNotice />
+      {query.isError && !isOffline && (
         <Callout
           tone="warning"
           message={getErrorMessage(query.error)}
