@@ -50,6 +50,10 @@ test('Exam Detail', async ({ page }) => {
   await getButton(page, /%$/).first().click();
   await scrollToHeading(page, 'What it covers');
   await captureScreen(page, 'exams/detail-topics');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'About Civil Service').click();
+  await page.getByRole('radio', { name: 'Sub-Professional' }).click();
+  await captureScreen(page, 'exams/detail-levels');
 });
 
 test('My Exams of a free learner', async ({ page }) => {

@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { getButton } from '../support/actions';
+import { enterAnyAnswer, getButton } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
-import { setAirplaneMode } from '../support/device';
+import { restartApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { type LearnerOptions, openAsNewLearner, readFromApi } from '../support/learners';
+import { startDiagnostic, startFullMock, submitFromNavigator } from '../support/testActions';
 
 /** Opens Home as Bea, whose first exam is `daysToExam` days away. */
 async function openHome(page: Page, options: LearnerOptions, daysToExam = 47) {
@@ -95,4 +96,27 @@ test('Review Queue', async ({ page }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'home/review-scrolled');
+});
+
+test('Home with an unfinished diagnostic and a running mock', async ({ page }) => {
+  await openHome(page, { isPro: true });
+  await startDiagnostic(page);
+  await enterAnyAnswer(page);
+  await restartApp(page);
+  await startFullMock(page);
+  await enterAnyAnswer(page);
+  await restartApp(page);
+  await expect(getButton(page, /^Continue your mock/)).toBeVisible();
+  await captureScreen(page, 'home/home-open-tests');
+});
+
+test('Home after a mock', async ({ page }) => {
+  await openHome(page, { isPro: true, historyDayCount: 0 });
+  await startFullMock(page);
+  await submitFromNavigator(page);
+  await restartApp(page);
+  await expect(getButton(page, /^See your Score Report/)).toBeVisible();
+  await captureScreen(page, 'home/home-mock-submitted');
+  await getButton(page, 'Not now').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home/home-passkey-offer');
 });

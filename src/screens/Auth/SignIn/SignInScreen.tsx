@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { SIGN_IN_CODE_LENGTH } from '../../../../engine/src/index.ts';
-import { Button } from '../../../components/atoms/Button';
 import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { Callout } from '../../../components/molecules/Callout';
 import { TextField } from '../../../components/molecules/TextField';
-import { SignInTemplate } from '../../../components/templates/SignInTemplate';
 import { useRequestSignInCode } from '../../../hooks/useCodeSignIn';
 import type { RouteProps } from '../../../navigation/types';
 import { LegalLinks } from '../components/LegalLinks';
+import { SignInForm } from '../components/SignInForm';
 import { getSignInErrorMessage } from '../getSignInErrorMessage';
 
 /** The longest address that SMTP can deliver to. */
@@ -38,11 +37,10 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
   });
 
   return (
-    <SignInTemplate
+    <SignInForm
       title={t('title')}
       subtitle={t('subtitle', { count: SIGN_IN_CODE_LENGTH })}
-      onBack={() => navigation.goBack()}
-      footer={<Button label={t('send')} isLoading={codeRequest.isPending} onPress={submitForm} />}
+      submitButton={{ label: t('send'), isLoading: codeRequest.isPending, onPress: submitForm }}
     >
       <Controller
         control={control}
@@ -76,6 +74,6 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
         </Text>
         <LegalLinks />
       </Stack>
-    </SignInTemplate>
+    </SignInForm>
   );
 }

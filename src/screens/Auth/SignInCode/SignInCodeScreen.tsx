@@ -5,10 +5,10 @@ import { SIGN_IN_CODE_LENGTH } from '../../../../engine/src/index.ts';
 import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Row';
 import { Callout } from '../../../components/molecules/Callout';
-import { SignInTemplate } from '../../../components/templates/SignInTemplate';
 import { useRequestSignInCode, useVerifySignInCode } from '../../../hooks/useCodeSignIn';
 import type { RouteProps } from '../../../navigation/types';
 import { getErrorCode } from '../../../services/api/apiError';
+import { SignInForm } from '../components/SignInForm';
 import { getSignInErrorMessage } from '../getSignInErrorMessage';
 import { CodeInput } from './components/CodeInput';
 import { useResendCountdown } from './hooks/useResendCountdown';
@@ -50,18 +50,15 @@ export function SignInCodeScreen({ navigation, route }: RouteProps<'SignInCode'>
   }
 
   return (
-    <SignInTemplate
+    <SignInForm
       title={t('title')}
       subtitle={t('subtitle', { count: SIGN_IN_CODE_LENGTH, email })}
-      onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          label={t('submit')}
-          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
-          isLoading={verification.isPending}
-          onPress={() => submitCode(code)}
-        />
-      }
+      submitButton={{
+        label: t('submit'),
+        isDisabled: code.length < SIGN_IN_CODE_LENGTH,
+        isLoading: verification.isPending,
+        onPress: () => submitCode(code),
+      }}
     >
       <CodeInput
         label={t('label')}
@@ -87,6 +84,6 @@ export function SignInCodeScreen({ navigation, route }: RouteProps<'SignInCode'>
           onPress={() => navigation.goBack()}
         />
       </Row>
-    </SignInTemplate>
+    </SignInForm>
   );
 }

@@ -15,6 +15,7 @@ import { BlueprintCard } from './components/BlueprintCard';
 import { ExamHero } from './components/ExamHero';
 import { ExamStats } from './components/ExamStats';
 import { FormatList } from './components/FormatList';
+import { LevelSwitch } from './components/LevelSwitch';
 import { NotesCard } from './components/NotesCard';
 
 export function ExamDetailScreen({ navigation, route }: RouteProps<'ExamDetail'>): ReactElement {
@@ -40,6 +41,11 @@ export function ExamDetailScreen({ navigation, route }: RouteProps<'ExamDetail'>
   return (
     <NavyScreen {...headerProps} hero={<ExamHero exam={exam} />}>
       <ExamStats exam={exam} enrolledExam={enrolledExam} />
+      <LevelSwitch
+        exam={exam}
+        catalog={catalogQuery.data ?? []}
+        onChange={levelId => navigation.setParams({ examId: levelId })}
+      />
       <BlueprintCard domains={exam.domains} />
       <NotesCard title={t('scoring.title')} summary={exam.scoringSummary} notes={exam.notes} />
       {exam.notCovered.length > 0 && (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../../components/templates/Screen';
 import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { PasskeyOfferCard } from '../../Settings/components/PasskeyOfferCard';
 import { SyncBanner } from '../../Sync/SyncBanner';
 import { DailyPlanSection } from './components/DailyPlanSection';
 import { DiagnosticShortcut } from './components/DiagnosticShortcut';
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactElement {
       <StudyTiles />
       <ForecastCard />
       <FocusNext />
+      <PasskeyOfferCard />
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ export function EnrollmentHeading({
         <Stack gap="none" isFlexible>
           <Row shouldWrap style={{ rowGap: 0 }}>
             <Text role="heading" variant="heading" style={{ flexShrink: 1 }}>
-              {exam.shortName}
+              {exam.family?.name ?? exam.shortName}
             </Text>
             {isActive && <Badge tone="lime" label={t('active')} />}
           </Row>

@@ -10,6 +10,7 @@ import { MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 
 /** A longer fraction, such as "112 / 140", needs smaller type to fit inside the ring. */
 const MAX_FULL_SIZE_LENGTH = 7;
+const LINE_HEIGHT_DP = 18;
 
 /** Free: answers across all exams against the cap. Pro: this exam's answers against its goal. */
 export function DailyCounter({ plan }: { plan: DailyPlan }): ReactElement {
@@ -31,6 +32,7 @@ export function DailyCounter({ plan }: { plan: DailyPlan }): ReactElement {
         variant={fraction.length > MAX_FULL_SIZE_LENGTH ? 'captionStrong' : 'button'}
         tone="onNavy"
         align="center"
+        style={{ lineHeight: LINE_HEIGHT_DP }}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {`${fraction}\n`}

@@ -14,9 +14,21 @@ import { ExamIconTile } from '../../../../components/molecules/ExamIconTile';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { selectActiveExam, selectEnrolledExams } from '../../../../store/exams/selectors';
+import type { Exam } from '../../../../services/api/types';
+import {
+  type EnrolledExam,
+  selectActiveExam,
+  selectEnrolledExams,
+} from '../../../../store/exams/selectors';
 import { activeExamChanged } from '../../../../store/exams/slice';
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
+
+/** A level's full name is too long for the header, so it keeps only the part that identifies it. */
+function getHeaderName({ family, shortName }: Exam, enrolledExams: EnrolledExam[]): string {
+  if (!family) return shortName;
+  const enrolledLevels = enrolledExams.filter(({ exam }) => exam.family?.name === family.name);
+  return enrolledLevels.length > 1 ? family.levelName : family.name;
+}
 
 export function ExamSwitcher(): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'switcher' });
@@ -51,7 +63,7 @@ export function ExamSwitcher(): ReactElement {
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.name}
           >
-            {activeExam.shortName}
+            {getHeaderName(activeExam, enrolledExams)}
           </Text>
           <Icon icon={ChevronDown} size={18} />
         </Row>

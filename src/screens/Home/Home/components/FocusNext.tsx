@@ -34,6 +34,7 @@ export function FocusNext(): ReactElement {
     <Stack style={{ marginTop: spacing.xs }}>
       <SectionHeader
         title={t('title')}
+        subtitle={t('subtitle')}
         link={{ label: t('reportCard'), onPress: () => navigation.navigate('ReportCard') }}
       />
       <ListGroup>

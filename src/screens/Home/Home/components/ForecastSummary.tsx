@@ -8,7 +8,6 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { BandBadge } from '../../../../components/molecules/BandBadge';
-import { Callout } from '../../../../components/molecules/Callout';
 import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { getBandCaption, getLoweredBandMessage, getPassMarkLabel } from '../../../../i18n/bandText';
@@ -16,17 +15,11 @@ import { formatPercent } from '../../../../i18n/formatters';
 import type { Exam } from '../../../../services/api/types';
 import { formatWeeklyChange } from '../formatWeeklyChange';
 import { selectWeeklyChange } from '../selectors';
+import { SectionMinimumNotice } from './SectionMinimumNotice';
 
 interface ForecastSummaryProps extends BandResult {
   exam: Exam;
   forecast: ReadinessForecast;
-}
-
-/** A section of one domain takes that domain's name, which is what the rest of Home shows. */
-function getSectionName({ domains, sections }: Exam, sectionCode: string): string {
-  const [firstDomain, secondDomain] = domains.filter(domain => domain.sectionCode === sectionCode);
-  if (firstDomain && !secondDomain) return firstDomain.shortName;
-  return sections.find(({ code }) => code === sectionCode)?.name ?? sectionCode;
 }
 
 export function ForecastSummary({
@@ -37,7 +30,7 @@ export function ForecastSummary({
 }: ForecastSummaryProps): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'forecast' });
   const weeklyChangeText = formatWeeklyChange(useAppSelector(selectWeeklyChange)?.forecastScore);
-  const { score, lowerBound, upperBound, sectionCodesBelowMinimum } = forecast;
+  const { score, lowerBound, upperBound } = forecast;
   const chanceText = t(exam.benchmarkName === null ? 'chanceToPass' : 'chanceToReach', {
     chance: formatPercent(forecast.displayedPassProbability),
   });
@@ -65,20 +58,9 @@ export function ForecastSummary({
         {weeklyChangeText !== null && <Text variant="caption">{weeklyChangeText}</Text>}
       </Row>
       {loweredReason !== null && (
-        <Text variant="caption" tone="text">
-          {getLoweredBandMessage(loweredReason)}
-        </Text>
+        <Text variant="caption">{getLoweredBandMessage(loweredReason)}</Text>
       )}
-      {exam.sectionMinimum !== null && sectionCodesBelowMinimum.length > 0 && (
-        <Callout
-          tone="warning"
-          title={sectionCodesBelowMinimum.map(code => getSectionName(exam, code)).join(', ')}
-          message={t('sectionMinimum', {
-            count: sectionCodesBelowMinimum.length,
-            minimum: formatPercent(exam.sectionMinimum),
-          })}
-        />
-      )}
+      <SectionMinimumNotice exam={exam} forecast={forecast} />
       <Stack gap="xs">
         <Text variant="footnote">{t('scope')}</Text>
         {bandCaption !== null && <Text variant="footnote">{bandCaption}</Text>}

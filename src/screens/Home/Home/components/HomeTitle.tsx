@@ -16,11 +16,7 @@ export function HomeTitle(): ReactElement {
   const streakDayCount = useAppSelector(selectStreak);
   const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
   return (
-    <Row
-      justify="space-between"
-      shouldWrap={hasLargeText}
-      style={{ marginLeft: spacing.xs, marginRight: spacing.md }}
-    >
+    <Row justify="space-between" shouldWrap={hasLargeText} style={{ marginLeft: spacing.xs }}>
       <ExamSwitcher />
       {streakDayCount > 0 && (
         <Badge tone="warning" icon={Flame} label={t('streak', { count: streakDayCount })} />

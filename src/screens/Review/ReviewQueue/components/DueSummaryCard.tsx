@@ -11,6 +11,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { formatMinutes } from '../../../../i18n/formatters';
 import { selectActiveExam } from '../../../../store/exams/selectors';
 import { selectRemainingAllowance } from '../../../../store/progress/selectors';
+import { selectUpcomingReviewDays } from '../selectors';
 import { UpcomingReviewsChart } from './UpcomingReviewsChart';
 
 const MINUTES_PER_FLASHCARD = 0.25;
@@ -19,6 +20,8 @@ export function DueSummaryCard({ queue }: { queue: ReviewQueueEntry[] }): ReactE
   const { t } = useTranslation('review');
   const exam = useAppSelector(selectActiveExam);
   const remainingAllowance = useAppSelector(selectRemainingAllowance);
+  const [today] = useAppSelector(selectUpcomingReviewDays);
+  const laterTodayCount = today ? today.dueCount - queue.length : 0;
   const questionCount = queue.filter(({ source }) => source === 'item').length;
   const flashcardCount = queue.length - questionCount;
   const minutesPerQuestion = exam.mockMinutes / exam.mockItemCount;
@@ -43,6 +46,9 @@ export function DueSummaryCard({ queue }: { queue: ReviewQueueEntry[] }): ReactE
         </Stack>
       </Row>
       <UpcomingReviewsChart />
+      {laterTodayCount > 0 && (
+        <Text variant="caption">{t('laterToday', { count: laterTodayCount })}</Text>
+      )}
       {remainingAllowance !== null && questionCount > remainingAllowance && (
         <Callout message={t('allowance', { count: remainingAllowance })} />
       )}
