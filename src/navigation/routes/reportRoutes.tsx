@@ -1,12 +1,5 @@
-import { lazy } from 'react';
-
+import { ReportCardScreen } from '../../screens/Reports/ReportCard/ReportCardScreen';
 import { RootStack } from '../RootStack';
-
-const ReportCardScreen = lazy(() =>
-  import('../../screens/Reports/ReportCard/ReportCardScreen').then(m => ({
-    default: m.ReportCardScreen,
-  })),
-);
 
 export type ReportCardTab = 'mastery' | 'trends' | 'history' | 'mocks';
 

@@ -1,30 +1,9 @@
-import { lazy } from 'react';
-
+import { TestReportScreen } from '../../screens/Reports/TestReport/TestReportScreen';
+import { DiagnosticIntroScreen } from '../../screens/Tests/DiagnosticIntro/DiagnosticIntroScreen';
+import { MockListScreen } from '../../screens/Tests/MockList/MockListScreen';
+import { MockRulesScreen } from '../../screens/Tests/MockRules/MockRulesScreen';
+import { TestRunnerScreen } from '../../screens/Tests/TestRunner/TestRunnerScreen';
 import { RootStack } from '../RootStack';
-
-const DiagnosticIntroScreen = lazy(() =>
-  import('../../screens/Tests/DiagnosticIntro/DiagnosticIntroScreen').then(m => ({
-    default: m.DiagnosticIntroScreen,
-  })),
-);
-const MockListScreen = lazy(() =>
-  import('../../screens/Tests/MockList/MockListScreen').then(m => ({ default: m.MockListScreen })),
-);
-const MockRulesScreen = lazy(() =>
-  import('../../screens/Tests/MockRules/MockRulesScreen').then(m => ({
-    default: m.MockRulesScreen,
-  })),
-);
-const TestRunnerScreen = lazy(() =>
-  import('../../screens/Tests/TestRunner/TestRunnerScreen').then(m => ({
-    default: m.TestRunnerScreen,
-  })),
-);
-const TestReportScreen = lazy(() =>
-  import('../../screens/Reports/TestReport/TestReportScreen').then(m => ({
-    default: m.TestReportScreen,
-  })),
-);
 
 export type TestParamList = {
   DiagnosticIntro: undefined;

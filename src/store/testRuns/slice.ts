@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { clampValue, type Timestamp } from '../../../engine/src/index.ts';
 import type { Session } from '../../services/api/types';
-import { estimateServerTime, isTestOpen } from './testRun';
+import { buildTestResponse, estimateServerTime, isTestOpen } from './testRun';
 import type { TestResponse, TestRun } from './types';
 
 type RunAction<Fields> = PayloadAction<{ sessionId: string } & Fields>;
@@ -39,6 +39,16 @@ export const testRunsSlice = createSlice({
       const otherIds = session.flagged.filter(flaggedId => flaggedId !== itemId);
       session.flagged = session.flagged.includes(itemId) ? otherIds : [...otherIds, itemId];
     },
+    /** For each item, the later of the phone's draft and the server's is kept. */
+    serverDraftsReceived(state, { payload: session }: PayloadAction<Session>) {
+      const run = state[session.id];
+      if (!run || !isTestOpen(run)) return;
+      for (const answer of session.answers) {
+        const response = run.responsesByItemId[answer.itemId];
+        if (response && Date.parse(response.answeredAt) >= Date.parse(answer.answeredAt)) continue;
+        run.responsesByItemId[answer.itemId] = buildTestResponse(answer);
+      }
+    },
     testSessionChanged(state, { payload: session }: PayloadAction<Session>) {
       const run = state[session.id];
       if (run) run.session = session;
@@ -69,6 +79,7 @@ export const {
   mockExpired,
   pendingReportOpened,
   serverClockMeasured,
+  serverDraftsReceived,
   testClockRecorded,
   testFlagToggled,
   testItemShown,

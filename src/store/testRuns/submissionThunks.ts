@@ -11,7 +11,7 @@ import { buildAttemptEvent } from '../progress/attemptEvent';
 import { progressDiverged, studyEventsRecorded } from '../progress/slice';
 import type { AppThunk, RootState } from '../types';
 import { selectOpenTestRuns } from './selectors';
-import { mockExpired, testClockRecorded, testSessionChanged } from './slice';
+import { mockExpired, serverDraftsReceived, testClockRecorded, testSessionChanged } from './slice';
 import { computeRemainingMs, estimateServerTime, isTestOpen, listTestAnswers } from './testRun';
 import type { TestRun } from './types';
 
@@ -105,11 +105,15 @@ export function enforceMockDeadlines(): AppThunk {
   };
 }
 
-/** Replaces the phone's copy of a test with the server's submission: the first one wins. */
+/** Merges the server's drafts, or takes its submission in place of the phone's: the first wins. */
 export function acceptServerSession(session: Session): AppThunk {
   return (dispatch, getState) => {
     const run = getState().testRuns[session.id];
-    if (!run || session.state !== 'submitted') return;
+    if (!run) return;
+    if (session.state !== 'submitted') {
+      dispatch(serverDraftsReceived(session));
+      return;
+    }
     const serverAnswerTimes = new Map(
       session.answers.map(({ id, answeredAt }) => [id, answeredAt]),
     );

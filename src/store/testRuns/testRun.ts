@@ -1,7 +1,7 @@
 import type { Timestamp } from '../../../engine/src/index.ts';
 import type { SessionAnswer } from '../../services/api/types';
-import { parseAnswerDraft } from '../../utils/answerDraft';
-import type { TestRun } from './types';
+import { createAnswerDraft, parseAnswerDraft } from '../../utils/answerDraft';
+import type { TestResponse, TestRun } from './types';
 
 export function isTestOpen({ session }: TestRun): boolean {
   return session.state === 'active' || session.state === 'paused';
@@ -15,6 +15,10 @@ export function estimateServerTime(run: TestRun, deviceTime: Timestamp): Timesta
 export function computeRemainingMs(run: TestRun, deviceTime: Timestamp): number {
   if (run.session.endsAt === null) return Infinity;
   return Math.max(0, Date.parse(run.session.endsAt) - estimateServerTime(run, deviceTime));
+}
+
+export function buildTestResponse({ answer, ...fields }: SessionAnswer): TestResponse {
+  return { ...fields, draft: createAnswerDraft(answer) };
 }
 
 /** Returns the drafts that can be graded, in the order in which they were last changed. */

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { clampValue, MAX_ANSWER_DURATION_MS, type Timestamp } from '../../../engine/src/index.ts';
 import { createSession } from '../../services/api/sessionsApi';
 import type { Session, SessionDetail } from '../../services/api/types';
-import { createAnswerDraft, type AnswerDraft } from '../../utils/answerDraft';
+import type { AnswerDraft } from '../../utils/answerDraft';
 import { createChoiceOrder } from '../../utils/createChoiceOrder';
 import { formatIsoTime, getLocalDate } from '../../utils/localDate';
 import { choiceOrdersShown } from '../itemCache/slice';
@@ -12,7 +12,13 @@ import type { AppThunk } from '../types';
 import { selectOpenTestRun } from './selectors';
 import { testItemShown, testResponseChanged, testRunCreated } from './slice';
 import { recordDiagnosticState } from './submissionThunks';
-import { computeRemainingMs, estimateServerTime, isTestOpen, listTestAnswers } from './testRun';
+import {
+  buildTestResponse,
+  computeRemainingMs,
+  estimateServerTime,
+  isTestOpen,
+  listTestAnswers,
+} from './testRun';
 import type { TestKind, TestRun } from './types';
 
 export interface TestRequest {
@@ -28,10 +34,7 @@ function buildTestRun(
   now: Timestamp,
 ): TestRun {
   const responsesByItemId = Object.fromEntries(
-    session.answers.map(({ answer, ...fields }) => [
-      fields.itemId,
-      { ...fields, draft: createAnswerDraft(answer) },
-    ]),
+    session.answers.map(answer => [answer.itemId, buildTestResponse(answer)]),
   );
   const unansweredIndex = items.findIndex(item => !(item.id in responsesByItemId));
   return {
@@ -103,6 +106,13 @@ export function changeTestAnswer(sessionId: string, itemId: string, draft: Answe
       localDate: getLocalDate(now),
     };
     dispatch(testResponseChanged({ sessionId, response, now }));
+  };
+}
+
+/** Marks the session active. The response carries the drafts that another device has saved. */
+export function requestServerDrafts(sessionId: string): AppThunk {
+  return dispatch => {
+    dispatch(mutationEnqueued({ kind: 'updateSession', sessionId, update: { state: 'active' } }));
   };
 }
 

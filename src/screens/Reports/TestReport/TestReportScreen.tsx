@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
+import { NavyBackdrop } from '../../../components/atoms/NavyBackdrop';
+import { Header } from '../../../components/organisms/Header';
 import { Screen } from '../../../components/templates/Screen';
 import { formatDate } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
@@ -25,30 +28,35 @@ export function TestReportScreen({
   const { t } = useTranslation('reports', { keyPrefix: 'report' });
   const { report, query } = useTestReport(route.params.sessionId);
   const kind = route.name === 'ScoreReport' ? 'mock' : 'diagnostic';
-  const screenProps = {
-    title: t(`title.${kind}`),
-    onBack: navigation.goBack,
-    footer: kind === 'diagnostic' && (
-      <Button label={t('goHome')} onPress={() => navigation.popTo('Main')} />
-    ),
-  };
 
-  if (!report) {
-    return (
-      <Screen {...screenProps} headerVariant="navy">
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
+  const header = (
+    <View>
+      <NavyBackdrop />
+      <Header
+        variant="onNavy"
+        title={t(`title.${kind}`)}
+        subtitle={report ? formatSubtitle(report) : undefined}
+        onBack={navigation.goBack}
+      />
+    </View>
+  );
+  const footer = kind === 'diagnostic' && (
+    <Button label={t('goHome')} onPress={() => navigation.popTo('Main')} />
+  );
+
   return (
     <Screen
-      {...screenProps}
+      header={header}
       headerVariant="navy"
-      subtitle={formatSubtitle(report)}
-      isScrollable={false}
-      hasPadding={false}
+      footer={footer}
+      isScrollable={!report}
+      hasPadding={!report}
     >
-      <ReportBody key={report.session.id} kind={kind} report={report} />
+      {report ? (
+        <ReportBody key={report.session.id} kind={kind} report={report} />
+      ) : (
+        <QueryFallback query={query} />
+      )}
     </Screen>
   );
 }

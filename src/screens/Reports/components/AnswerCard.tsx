@@ -15,15 +15,12 @@ import { Row } from '../../../components/atoms/Row';
 import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { ChipRow } from '../../../components/molecules/ChipRow';
-import { convertMarkdownToText } from '../../../components/organisms/markdown/convertMarkdownToText';
 import { MarkdownText } from '../../../components/organisms/markdown/MarkdownText';
 import { useProGate } from '../../../hooks/useProGate';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Item } from '../../../services/api/types';
 import { createStyles, type Tone, useTheme } from '../../../theme';
 import { formatAnswer, formatCorrectAnswer } from '../../../utils/formatAnswer';
-
-const MAX_STEM_LINE_COUNT = 6;
 
 interface AnswerCardProps {
   title: string;
@@ -65,7 +62,7 @@ export function AnswerCard({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card role="listitem" style={styles.card}>
       <Row shouldWrap>
         <View accessible style={styles.titles}>
           <Text role="heading" variant="overline" tone="heading">
@@ -80,7 +77,7 @@ export function AnswerCard({
           <Badge tone="danger" icon={X} label={t('wrong')} />
         )}
       </Row>
-      <Text numberOfLines={MAX_STEM_LINE_COUNT}>{convertMarkdownToText(item.stem)}</Text>
+      <MarkdownText variant="body" text={item.stem} />
       <Stack gap="xs">
         <AnswerLine tone={isCorrect ? 'success' : 'danger'} text={answerText} />
         {!isCorrect && (

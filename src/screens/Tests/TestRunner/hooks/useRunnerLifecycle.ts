@@ -5,11 +5,15 @@ import { AppState } from 'react-native';
 import { useToast } from '../../../../components/organisms/toast/useToast';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch } from '../../../../hooks/useStore';
-import { saveTestDrafts, showTestItem } from '../../../../store/testRuns/thunks';
+import {
+  requestServerDrafts,
+  saveTestDrafts,
+  showTestItem,
+} from '../../../../store/testRuns/thunks';
 import type { TestKind } from '../../../../store/testRuns/types';
 import type { RunnerState } from '../runnerState';
 
-/** Uploads the drafts when the learner leaves, and keeps time away out of the answer's duration. */
+/** Exchanges drafts when the runner opens and closes, and keeps time away out of `msTaken`. */
 export function useRunnerLifecycle(kind: TestKind, run: RunnerState): void {
   const { t } = useTranslation('tests');
   const dispatch = useAppDispatch();
@@ -29,6 +33,7 @@ export function useRunnerLifecycle(kind: TestKind, run: RunnerState): void {
 
   useEffect(() => {
     restartItemTimer();
+    dispatch(requestServerDrafts(sessionId));
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') restartItemTimer();
       if (appState === 'background') dispatch(saveTestDrafts(sessionId));

@@ -1,0 +1,151 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { addReportRoutes } from '../../../../test/api/reportRoutes';
+import { launchTestApp, type TestApp, type TestAppOptions } from '../../../../test/launchTestApp';
+import { renderRoute } from '../../../../test/renderApp';
+import { completeTest, practiceQuestions, WRONG_DRAFT } from '../../../../test/studyActions';
+import { synchronize } from '../../../store/sync/thunks';
+
+async function launchApp(options: TestAppOptions = {}) {
+  const app = await launchTestApp(options);
+  addReportRoutes(app.api, { pageSize: 2 });
+  return app;
+}
+
+async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openTab(app: TestApp, name: string) {
+  await app.store.dispatch(synchronize());
+  const navigation = await renderRoute(app, 'ReportCard');
+  await pressControl('tab', name);
+  return navigation;
+}
+
+describe('Mastery', () => {
+  it('shows a free learner the overall band and one per subject, offline', async () => {
+    const app = await launchApp();
+    await completeTest(app, 'diagnostic', WRONG_DRAFT);
+    app.device.setNetworkMode('offline');
+
+    await openTab(app, 'Mastery');
+
+    expect(screen.getAllByText('Well below')).toHaveLength(6);
+  });
+
+  it('shows no band for a subject with fewer than 5 answers', async () => {
+    const app = await launchApp();
+    await practiceQuestions(app, 4);
+
+    await openTab(app, 'Mastery');
+
+    expect(screen.getAllByText('Not enough data')).toHaveLength(5);
+  });
+});
+
+describe.each([
+  ['Trends', 'Forgetting forecast'],
+  ['Mocks', 'Every Score Report'],
+])('%s without Pro', (tabName, featureName) => {
+  it('opens the Paywall', async () => {
+    const navigation = await openTab(await launchApp(), tabName);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Paywall',
+      params: { reason: 'reportCard' },
+    });
+  });
+
+  it('shows what it offers behind the Paywall', async () => {
+    const navigation = await openTab(await launchApp(), tabName);
+
+    await act(async () => navigation.goBack());
+
+    expect(await screen.findByText(featureName)).toBeOnTheScreen();
+  });
+
+  it('opens the Paywall when only the server knows of the lapse', async () => {
+    const app = await launchApp({ isPro: true });
+    const navigation = await openTab(app, 'Mastery');
+    app.account.entitlement = { pro: false, expiresAt: null, source: 'none' };
+
+    await pressControl('tab', tabName);
+
+    await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Paywall'));
+  });
+});
+
+describe('Trends', () => {
+  it('forecasts decay up to the exam date', async () => {
+    const app = await launchApp({ isPro: true, targetDate: '2027-02-26' });
+    await completeTest(app, 'diagnostic');
+    await openTab(app, 'Trends');
+
+    await pressControl('radio', 'Exam day');
+
+    expect(screen.getByText('Mastery now and in 47 days without practice')).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after a failure', async () => {
+    const app = await launchApp({ isPro: true });
+    app.device.setNetworkMode('unresponsive');
+    await openTab(app, 'Trends');
+    await screen.findByText(/We couldn't reach Handa/);
+    app.device.setNetworkMode('online');
+
+    await pressControl('button', 'Try again');
+
+    expect(await screen.findByRole('heading', { name: 'No trends yet' })).toBeOnTheScreen();
+  });
+});
+
+describe('History', () => {
+  it("lists a free learner's answers with rationales, across pages", async () => {
+    const app = await launchApp();
+    await practiceQuestions(app, 3);
+
+    await openTab(app, 'History');
+
+    await waitFor(() => expect(screen.getAllByText(/injure the parathyroid/)).toHaveLength(3));
+  });
+
+  it('opens the Paywall when a free learner filters', async () => {
+    const navigation = await openTab(await launchApp(), 'History');
+
+    await pressControl('button', 'Filter with Pro');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Paywall');
+  });
+
+  it('says so when no answer matches a filter', async () => {
+    const app = await launchApp({ isPro: true });
+    await practiceQuestions(app, 1);
+    await openTab(app, 'History');
+    await pressControl('button', 'Result');
+
+    await pressControl('radio', 'Wrong');
+
+    expect(await screen.findByText('No answers match')).toBeOnTheScreen();
+  });
+
+  it('gains an answer that is uploaded while it is open', async () => {
+    const app = await launchApp();
+    await openTab(app, 'History');
+    await screen.findByText('No answers yet');
+
+    await act(() => practiceQuestions(app, 1));
+
+    expect(await screen.findByText('You: Calcium gluconate')).toBeOnTheScreen();
+  });
+});
+
+it("Mocks opens a past mock's Score Report", async () => {
+  const app = await launchApp({ isPro: true });
+  await completeTest(app, 'mock', WRONG_DRAFT);
+  await openTab(app, 'Mocks');
+
+  await pressControl('button', 'Full mock, Jan 10, 0%, Well below');
+
+  expect(await screen.findByText('0 of 25')).toBeOnTheScreen();
+});

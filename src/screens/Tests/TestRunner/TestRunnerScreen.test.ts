@@ -1,0 +1,108 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { renderRoute } from '../../../../test/renderApp';
+import { answerTestItems } from '../../../../test/studyActions';
+import { launchWithTest, MINUTE_MS } from '../../../../test/testRunActions';
+import * as questionViewModule from '../../../components/organisms/question/QuestionView';
+import { enforceMockDeadlines } from '../../../store/testRuns/submissionThunks';
+import type { TestKind } from '../../../store/testRuns/types';
+import { RUNNER_ROUTE_NAMES } from '../testRouteNames';
+
+async function renderRunner(kind: TestKind, answerCount = 0) {
+  const app = await launchWithTest(kind);
+  answerTestItems(app, app.sessionId, answerCount);
+  await renderRoute(app, RUNNER_ROUTE_NAMES[kind], { sessionId: app.sessionId });
+  await screen.findByRole('button', { name: 'All questions' });
+  return app;
+}
+
+async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the diagnostic runner', () => {
+  it('shows no rationale after an answer', async () => {
+    await renderRunner('diagnostic');
+
+    await pressControl('radio', /Potassium chloride/);
+
+    expect(screen.queryByText(/parathyroid/)).not.toBeOnTheScreen();
+  });
+
+  it('shows the earlier selection on the previous question', async () => {
+    await renderRunner('diagnostic');
+    await pressControl('radio', /Levothyroxine/);
+    await pressControl('button', 'Next');
+
+    await pressControl('button', 'Previous question');
+
+    expect(screen.getByRole('radio', { name: /Levothyroxine/ })).toBeChecked();
+  });
+
+  it('uploads the drafts when paused', async () => {
+    const { account, sessionId } = await renderRunner('diagnostic', 3);
+
+    await pressControl('button', 'Pause');
+
+    await waitFor(() => expect(account.sessions[sessionId]?.state).toBe('paused'));
+    expect(account.sessions[sessionId]?.answers).toHaveLength(3);
+  });
+
+  it('ends on the Diagnostic Result', async () => {
+    await renderRunner('diagnostic', 60);
+    await pressControl('button', 'Finish');
+
+    await pressControl('button', 'Submit');
+
+    expect(await screen.findByRole('heading', { name: 'Diagnostic result' })).toBeOnTheScreen();
+  });
+});
+
+describe('the mock runner', () => {
+  it('does not render the question when the timer ticks', async () => {
+    const renderQuestion = jest.spyOn(questionViewModule, 'QuestionView');
+    const { clock, store } = await renderRunner('mock');
+    expect(renderQuestion).toHaveBeenCalled();
+    renderQuestion.mockClear();
+
+    clock.advanceTime(MINUTE_MS);
+    await act(async () => store.dispatch(enforceMockDeadlines()));
+    await screen.findByRole('timer', { name: 'Time left 29:00' });
+
+    expect(renderQuestion).not.toHaveBeenCalled();
+  });
+
+  it('moves to the question chosen in the navigator', async () => {
+    await renderRunner('mock');
+    await pressControl('button', 'All questions');
+
+    await pressControl('button', 'Question 17, unanswered');
+
+    expect(await screen.findByText(/17 of 25$/)).toBeOnTheScreen();
+  });
+
+  it('filters the navigator by flag', async () => {
+    await renderRunner('mock', 2);
+    await pressControl('button', 'Flag for review');
+    await pressControl('button', 'All questions');
+
+    await pressControl('radio', 'Flagged 1');
+
+    expect(screen.getByRole('button', { name: /^Question \d+/ })).toHaveAccessibleName(
+      'Question 3, unanswered, flagged',
+    );
+  });
+
+  it('states the unanswered count before submitting', async () => {
+    await renderRunner('mock', 21);
+    await pressControl('button', 'All questions');
+
+    await pressControl('button', 'Submit this paper');
+
+    expect(
+      await screen.findByText('4 questions are unanswered and will count as wrong.'),
+    ).toBeOnTheScreen();
+  });
+});
