@@ -1,33 +1,10 @@
-import { lazy } from 'react';
-
+import { BookmarksScreen } from '../../screens/Library/Bookmarks/BookmarksScreen';
+import { CustomSetBuilderScreen } from '../../screens/Library/CustomSetBuilder/CustomSetBuilderScreen';
+import { CustomSetsScreen } from '../../screens/Library/CustomSets/CustomSetsScreen';
+import { FlashcardEditorScreen } from '../../screens/Library/FlashcardEditor/FlashcardEditorScreen';
+import { FlashcardsScreen } from '../../screens/Library/Flashcards/FlashcardsScreen';
 import type { FlashcardContent } from '../../store/flashcards/thunks';
 import { RootStack } from '../RootStack';
-
-const CustomSetsScreen = lazy(() =>
-  import('../../screens/Library/CustomSets/CustomSetsScreen').then(m => ({
-    default: m.CustomSetsScreen,
-  })),
-);
-const CustomSetBuilderScreen = lazy(() =>
-  import('../../screens/Library/CustomSetBuilder/CustomSetBuilderScreen').then(m => ({
-    default: m.CustomSetBuilderScreen,
-  })),
-);
-const FlashcardsScreen = lazy(() =>
-  import('../../screens/Library/Flashcards/FlashcardsScreen').then(m => ({
-    default: m.FlashcardsScreen,
-  })),
-);
-const FlashcardEditorScreen = lazy(() =>
-  import('../../screens/Library/FlashcardEditor/FlashcardEditorScreen').then(m => ({
-    default: m.FlashcardEditorScreen,
-  })),
-);
-const BookmarksScreen = lazy(() =>
-  import('../../screens/Library/Bookmarks/BookmarksScreen').then(m => ({
-    default: m.BookmarksScreen,
-  })),
-);
 
 export type LibraryParamList = {
   CustomSets: undefined;

@@ -1,35 +1,12 @@
-import { lazy } from 'react';
-
 import type { Answer } from '../../../engine/src/index.ts';
+import { PracticeScreen } from '../../screens/Practice/Practice/PracticeScreen';
+import { PracticeUnavailableScreen } from '../../screens/Practice/PracticeUnavailable/PracticeUnavailableScreen';
+import { QuestionDetailScreen } from '../../screens/Practice/QuestionDetail/QuestionDetailScreen';
+import { SessionMistakesScreen } from '../../screens/Practice/SessionMistakes/SessionMistakesScreen';
+import { SessionSummaryScreen } from '../../screens/Practice/SessionSummary/SessionSummaryScreen';
 import type { Item } from '../../services/api/types';
 import type { AnsweredStep, UnavailableReason } from '../../store/practice/types';
 import { RootStack } from '../RootStack';
-
-const PracticeScreen = lazy(() =>
-  import('../../screens/Practice/Practice/PracticeScreen').then(m => ({
-    default: m.PracticeScreen,
-  })),
-);
-const PracticeUnavailableScreen = lazy(() =>
-  import('../../screens/Practice/PracticeUnavailable/PracticeUnavailableScreen').then(m => ({
-    default: m.PracticeUnavailableScreen,
-  })),
-);
-const SessionSummaryScreen = lazy(() =>
-  import('../../screens/Practice/SessionSummary/SessionSummaryScreen').then(m => ({
-    default: m.SessionSummaryScreen,
-  })),
-);
-const SessionMistakesScreen = lazy(() =>
-  import('../../screens/Practice/SessionMistakes/SessionMistakesScreen').then(m => ({
-    default: m.SessionMistakesScreen,
-  })),
-);
-const QuestionDetailScreen = lazy(() =>
-  import('../../screens/Practice/QuestionDetail/QuestionDetailScreen').then(m => ({
-    default: m.QuestionDetailScreen,
-  })),
-);
 
 export type PracticeParamList = {
   Practice: undefined;

@@ -8,7 +8,6 @@ import { Screen } from '../../../components/templates/Screen';
 import { useAppDispatch } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { synchronize } from '../../../store/sync/thunks';
-import { SyncBanner } from '../../Sync/SyncBanner';
 
 export function PracticeUnavailableScreen({
   navigation,
@@ -41,7 +40,7 @@ export function PracticeUnavailableScreen({
   };
 
   return (
-    <Screen title={t('unavailable.title')} onBack={navigation.goBack} banner={<SyncBanner />}>
+    <Screen title={t('unavailable.title')} onBack={navigation.goBack}>
       <StateView
         illustration={isCacheEmpty ? 'offline' : 'caughtUp'}
         title={t(`unavailable.${reason}.title`)}

@@ -49,6 +49,7 @@ export function SessionSummaryScreen({
 
   return (
     <NavyScreen
+      title={t('summary.screenTitle')}
       hero={<SummaryHero run={run} endReason={run.ending.reason} />}
       banner={<SyncBanner />}
       footer={footer}

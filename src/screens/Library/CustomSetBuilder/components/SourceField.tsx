@@ -5,6 +5,7 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from '../../../../components/atoms/Card';
 import { Icon } from '../../../../components/atoms/Icon';
@@ -17,10 +18,12 @@ import { SOURCES } from '../hooks/useCustomSetForm';
 import { useMatchCounter } from '../hooks/useMatchCounter';
 import type { FormPartProps } from './FormPartProps';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.1;
 const SOURCE_ICONS = { all: Library, unseen: EyeOff, missed: CircleX, bookmarked: Bookmark };
 
 export function SourceField({ control }: FormPartProps): ReactElement {
   const { t } = useTranslation('library');
+  const tileBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '45%';
   const countMatches = useMatchCounter(control);
   const { field } = useController({ control, name: 'source' });
 
@@ -39,7 +42,7 @@ export function SourceField({ control }: FormPartProps): ReactElement {
               label={`${sourceName}, ${size}`}
               aria-checked={isSelected}
               onPress={() => field.onChange(source)}
-              style={{ flexGrow: 1, minWidth: '48%' }}
+              style={{ flexGrow: 1, flexBasis: tileBasis }}
             >
               <Card padding="compact" variant={isSelected ? 'selected' : 'plain'}>
                 <Row>

@@ -14,7 +14,14 @@ import type { Tone } from '../../../../theme';
 import { DomainBadge } from '../../../Practice/components/DomainBadge';
 import type { FlashcardEntry } from '../hooks/useFlashcardEntries';
 
-const PARAGRAPH_PATTERN = /\n{2,}/;
+/** Keeps paragraphs and list entries apart on one line. */
+function joinLines(markdown: string): string {
+  return markdown
+    .split('\n')
+    .map(line => convertMarkdownToText(`${line}\n`))
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export function FlashcardPreview({ entry }: { entry: FlashcardEntry }): ReactElement {
   const { t } = useTranslation('library', { keyPrefix: 'flashcards' });
@@ -39,7 +46,7 @@ export function FlashcardPreview({ entry }: { entry: FlashcardEntry }): ReactEle
             {front}
           </Text>
           <Text variant="note" numberOfLines={2}>
-            {entry.back.split(PARAGRAPH_PATTERN).map(convertMarkdownToText).join(' · ')}
+            {joinLines(entry.back)}
           </Text>
         </Stack>
         <Row shouldWrap>

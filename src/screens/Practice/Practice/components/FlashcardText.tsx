@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Text } from '../../../../components/atoms/Text';
+import { convertMarkdownToText } from '../../../../components/organisms/markdown/convertMarkdownToText';
 import { MarkdownText } from '../../../../components/organisms/markdown/MarkdownText';
 import type { FlashcardStep } from '../../../../store/practice/types';
 import { createStyles, type TextVariant } from '../../../../theme';
@@ -45,11 +47,15 @@ export function FlashcardFrontText({ step: { front } }: { step: FlashcardStep })
 export function FlashcardBackText({ step }: { step: FlashcardStep }): ReactElement {
   const styles = useStyles();
   const { answer, note } = splitBack(step);
-  // A long prompt is left out, because it would push the answer out of view.
+  // A long prompt is truncated, because it would push the answer out of view.
   return (
     <>
-      {isHeadline(step.front) && (
+      {isHeadline(step.front) ? (
         <MarkdownText text={step.front} variant="stem" tone="muted" align="center" />
+      ) : (
+        <Text tone="muted" align="center" numberOfLines={4}>
+          {convertMarkdownToText(step.front)}
+        </Text>
       )}
       <View style={styles.divider} />
       <MarkdownText text={answer} variant={getAnswerVariant(answer)} align={getAlignment(answer)} />

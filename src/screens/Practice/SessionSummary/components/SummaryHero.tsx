@@ -7,9 +7,15 @@ import { MasteryRing } from '../../../../components/molecules/MasteryRing';
 import { countResults, listMistakes } from '../../../../store/practice/runResults';
 import type { EndReason, PracticeRun } from '../../../../store/practice/types';
 
+/** Above this share, "about one in three" would misdescribe the run. */
+const MAX_EXPECTED_MISTAKE_SHARE = 0.5;
+
 function getMessageKey(run: PracticeRun): 'flashcards' | 'noMistakes' | 'adaptive' | 'mistakes' {
-  if (listMistakes(run).length > 0) return run.kind === 'adaptive' ? 'adaptive' : 'mistakes';
-  return run.grades.length > 0 ? 'flashcards' : 'noMistakes';
+  const mistakeShare = listMistakes(run).length / countResults(run);
+  if (mistakeShare === 0) return run.grades.length > 0 ? 'flashcards' : 'noMistakes';
+  return run.kind === 'adaptive' && mistakeShare <= MAX_EXPECTED_MISTAKE_SHARE
+    ? 'adaptive'
+    : 'mistakes';
 }
 
 interface SummaryHeroProps {

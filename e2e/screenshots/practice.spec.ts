@@ -1,0 +1,135 @@
+import type { Page } from '@playwright/test';
+
+import type { Item } from '../../src/services/api/types';
+import {
+  answerPracticeQuestions,
+  enterAnyAnswer,
+  getButton,
+  openMenuEntry,
+} from '../support/actions';
+import { captureScreen } from '../support/captureScreen';
+import { restartApp, setAirplaneMode } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { openAsNewLearner } from '../support/learners';
+import {
+  enterCorrectAnswer,
+  enterWrongAnswer,
+  readExamItems,
+  storeBookmarks,
+} from '../support/practice';
+
+/** Opens a run of the first item of `examId` that satisfies `predicate`. */
+async function openQuestion(page: Page, examId: string, predicate: (item: Item) => boolean) {
+  const learner = await openAsNewLearner(page, { isPro: true, examIds: [examId] });
+  const item = (await readExamItems(page, learner, examId)).find(predicate);
+  if (!item) throw new Error(`No item of ${examId} satisfies the predicate`);
+  await storeBookmarks(page, learner, [item]);
+  await restartApp(page);
+  await openMenuEntry(page, 'Bookmarks');
+  await getButton(page, 'Practice these').click();
+  await expect(getButton(page, 'Check answer')).toBeVisible();
+  return item;
+}
+
+async function answerWithCertainty(page: Page, questionCount: number) {
+  for (let index = 0; index < questionCount; index += 1) {
+    await enterAnyAnswer(page);
+    await page.getByRole('radio', { name: 'Certain', exact: true }).click();
+    await getButton(page, 'Check answer').click();
+    await getButton(page, 'Next').click();
+  }
+}
+
+function hasShortChoices({ type, choices }: Item) {
+  return type === 'single' && choices.every(({ text }) => text.length < 24);
+}
+
+const QUESTION_KINDS = [
+  { name: 'single', examId: 'pnle', predicate: hasShortChoices },
+  { name: 'multi', examId: 'nclex-rn', predicate: (item: Item) => item.type === 'multi' },
+  { name: 'numeric', examId: 'nclex-rn', predicate: (item: Item) => item.type === 'numeric' },
+  {
+    name: 'passage',
+    examId: 'act',
+    predicate: (item: Item) => Number(item.passage?.text.length) > 2_000,
+  },
+  { name: 'passage-upcat', examId: 'upcat', predicate: (item: Item) => item.passage !== null },
+  { name: 'table', examId: 'sat', predicate: (item: Item) => item.stem.includes('---') },
+  {
+    name: 'table-nclex',
+    examId: 'nclex-rn',
+    predicate: (item: Item) => `${item.passage?.text}${item.stem}`.includes('---'),
+  },
+  {
+    name: 'long-choices',
+    examId: 'lcsw',
+    predicate: (item: Item) => item.choices.some(({ text }) => text.length > 90),
+  },
+];
+
+for (const { name, examId, predicate } of QUESTION_KINDS) {
+  test(`question: ${name}`, async ({ page }) => {
+    const item = await openQuestion(page, examId, predicate);
+    await captureScreen(page, `practice/${name}-unanswered`);
+    await enterWrongAnswer(page, item);
+    await page.getByRole('radio', { name: 'Fairly', exact: true }).click();
+    await captureScreen(page, `practice/${name}-selected`);
+    await getButton(page, 'Check answer').click();
+    await expect(getButton(page, 'Report a problem')).toBeVisible();
+    await captureScreen(page, `practice/${name}-wrong`);
+  });
+}
+
+test('correct answer and report', async ({ page }) => {
+  await enterCorrectAnswer(page, await openQuestion(page, 'pnle', hasShortChoices));
+  await getButton(page, 'Check answer').click();
+  await expect(getButton(page, 'Report a problem')).toBeVisible();
+  await captureScreen(page, 'practice/single-correct');
+  await getButton(page, 'Report a problem').click();
+  await getButton(page, 'Send report').click();
+  await captureScreen(page, 'practice/report-invalid');
+});
+
+test('adaptive run and its summary', async ({ page }) => {
+  await openAsNewLearner(page, { examIds: ['pnle'], historyDayCount: 3, todayAnswerCount: 12 });
+  await getButton(page, 'Start adaptive session').click();
+  await getButton(page, 'Why this question?').click();
+  await captureScreen(page, 'practice/selection-reason');
+  await getButton(page, 'Close').click();
+  await answerWithCertainty(page, 4);
+  await answerPracticeQuestions(page, 4);
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await captureScreen(page, 'practice/summary-daily-limit');
+  await getButton(page, /Open your review queue$/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'practice/summary-scrolled');
+  await getButton(page, 'Review mistakes').click();
+  await expect(page.getByRole('heading', { name: 'Your mistakes' })).toBeVisible();
+  await captureScreen(page, 'practice/mistakes');
+  await getButton(page, /Your answer:/)
+    .first()
+    .click();
+  await expect(getButton(page, 'Ask tutor')).toBeVisible();
+  await captureScreen(page, 'practice/detail-answered');
+});
+
+test('empty cache', async ({ page }) => {
+  await page.route('**/api/items/next*', route => route.abort());
+  await openAsNewLearner(page, { examIds: ['pnle'] });
+  await expect(getButton(page, 'Open menu')).toBeVisible();
+  await setAirplaneMode(page, true);
+  await getButton(page, 'Start adaptive session').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'practice/unavailable-cache-empty');
+});
+
+test('nothing left', async ({ page }) => {
+  await page.route('**/api/exams/pnle/item-index', async route => {
+    const itemIndex = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...itemIndex, items: [] } });
+  });
+  await openAsNewLearner(page, { examIds: ['pnle'] });
+  await openMenuEntry(page, 'Bookmarks');
+  await getButton(page, 'Start practicing').click();
+  await expect(getButton(page, 'Build a custom set')).toBeVisible();
+  await captureScreen(page, 'practice/unavailable-nothing-left');
+});
