@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { LegalScreen } from '../../screens/Legal/LegalScreen';
 import { RootStack } from '../RootStack';
 
 export type LegalDocumentName = 'terms' | 'privacy' | 'disclaimer';
@@ -7,9 +6,5 @@ export type LegalDocumentName = 'terms' | 'privacy' | 'disclaimer';
 export type LegalParamList = {
   Legal: { document: LegalDocumentName };
 };
-
-const LegalScreen = lazy(() =>
-  import('../../screens/Legal/LegalScreen').then(m => ({ default: m.LegalScreen })),
-);
 
 export const legalRoutes = <RootStack.Screen name="Legal" component={LegalScreen} />;

@@ -1,5 +1,4 @@
-import { lazy } from 'react';
-
+import { PaywallScreen } from '../../screens/Paywall/PaywallScreen';
 import { RootStack } from '../RootStack';
 
 export type PaywallReason =
@@ -8,10 +7,6 @@ export type PaywallReason =
 export type PaywallParamList = {
   Paywall: { reason: PaywallReason };
 };
-
-const PaywallScreen = lazy(() =>
-  import('../../screens/Paywall/PaywallScreen').then(m => ({ default: m.PaywallScreen })),
-);
 
 export const paywallRoutes = (
   <RootStack.Screen

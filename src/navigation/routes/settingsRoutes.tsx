@@ -1,5 +1,11 @@
-import { lazy } from 'react';
-
+import { AboutScreen } from '../../screens/Settings/About/AboutScreen';
+import { DeleteAccountScreen } from '../../screens/Settings/DeleteAccount/DeleteAccountScreen';
+import { PasskeysScreen } from '../../screens/Settings/Passkeys/PasskeysScreen';
+import { PrivacyScreen } from '../../screens/Settings/Privacy/PrivacyScreen';
+import { ProfileScreen } from '../../screens/Settings/Profile/ProfileScreen';
+import { RemindersScreen } from '../../screens/Settings/Reminders/RemindersScreen';
+import { SettingsScreen } from '../../screens/Settings/Settings/SettingsScreen';
+import { SubscriptionScreen } from '../../screens/Settings/Subscription/SubscriptionScreen';
 import { RootStack } from '../RootStack';
 
 export type SettingsParamList = {
@@ -12,41 +18,6 @@ export type SettingsParamList = {
   Reminders: undefined;
   Subscription: undefined;
 };
-
-const SettingsScreen = lazy(() =>
-  import('../../screens/Settings/Settings/SettingsScreen').then(m => ({
-    default: m.SettingsScreen,
-  })),
-);
-const AboutScreen = lazy(() =>
-  import('../../screens/Settings/About/AboutScreen').then(m => ({ default: m.AboutScreen })),
-);
-const DeleteAccountScreen = lazy(() =>
-  import('../../screens/Settings/DeleteAccount/DeleteAccountScreen').then(m => ({
-    default: m.DeleteAccountScreen,
-  })),
-);
-const PasskeysScreen = lazy(() =>
-  import('../../screens/Settings/Passkeys/PasskeysScreen').then(m => ({
-    default: m.PasskeysScreen,
-  })),
-);
-const PrivacyScreen = lazy(() =>
-  import('../../screens/Settings/Privacy/PrivacyScreen').then(m => ({ default: m.PrivacyScreen })),
-);
-const ProfileScreen = lazy(() =>
-  import('../../screens/Settings/Profile/ProfileScreen').then(m => ({ default: m.ProfileScreen })),
-);
-const RemindersScreen = lazy(() =>
-  import('../../screens/Settings/Reminders/RemindersScreen').then(m => ({
-    default: m.RemindersScreen,
-  })),
-);
-const SubscriptionScreen = lazy(() =>
-  import('../../screens/Settings/Subscription/SubscriptionScreen').then(m => ({
-    default: m.SubscriptionScreen,
-  })),
-);
 
 export const settingsRoutes = (
   <>

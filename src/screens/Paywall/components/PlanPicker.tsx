@@ -24,7 +24,7 @@ export function PlanPicker({
   onSelect,
 }: PlanPickerProps): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
-  const { radii, spacing } = useTheme();
+  const { spacing } = useTheme();
   const { data: plans = [], isPending, isFetching, refetch } = plansQuery;
 
   if (isPending) {
@@ -36,8 +36,8 @@ export function PlanPicker({
         aria-label={t('common:loading')}
         style={{ paddingTop: spacing.md }}
       >
-        <Skeleton height={PLAN_CARD_HEIGHT_DP} radius={radii.card} style={{ flex: 1 }} />
-        <Skeleton height={PLAN_CARD_HEIGHT_DP} radius={radii.card} style={{ flex: 1 }} />
+        <Skeleton height={PLAN_CARD_HEIGHT_DP} radius="card" style={{ flex: 1 }} />
+        <Skeleton height={PLAN_CARD_HEIGHT_DP} radius="card" style={{ flex: 1 }} />
       </Row>
     );
   }

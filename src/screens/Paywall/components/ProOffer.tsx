@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import {
   FREE_DAILY_ANSWER_LIMIT,
@@ -8,6 +8,7 @@ import {
   MAX_FREE_CUSTOM_SET_COUNT,
 } from '../../../../engine/src/index.ts';
 import { Button } from '../../../components/atoms/Button';
+import { Stack } from '../../../components/atoms/Stack';
 import { OfflineState } from '../../../components/organisms/OfflineState';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -44,15 +45,24 @@ export function ProOffer({ reason, onClose }: ProOfferProps): ReactElement {
   const { purchasePlan, retryVerification, restorePurchases, isPurchasing, isRestoring, outcome } =
     useStorePurchase();
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   const plan = plansQuery.data?.find(({ id }) => id === selectedPlanId) ?? plansQuery.data?.[0];
   const isUnavailable = isOffline || (!plan && !plansQuery.isPending);
-  const hasBenefitsFirst =
-    !isUnavailable && outcome === null && height / fontScale >= MIN_BENEFITS_FIRST_HEIGHT_DP;
+  const hasBenefitsFirst = !isUnavailable && height / fontScale >= MIN_BENEFITS_FIRST_HEIGHT_DP;
+
+  /** A notice makes the footer taller, which would cover plans at the end of the content. */
+  function revealPlans(): void {
+    if (hasBenefitsFirst) scrollRef.current?.scrollToEnd();
+  }
 
   const footer = (
     <>
-      {outcome && <PurchaseNotice outcome={outcome} />}
+      {outcome && (
+        <View onLayout={revealPlans}>
+          <PurchaseNotice outcome={outcome} />
+        </View>
+      )}
       {outcome === 'unverified' ? (
         <Button label={t('confirmPurchase')} isLoading={isPurchasing} onPress={retryVerification} />
       ) : (
@@ -93,19 +103,22 @@ export function ProOffer({ reason, onClose }: ProOfferProps): ReactElement {
           message={t(`reasons.${reason}.message`, LIMITS)}
         />
       }
-      footer={footer}
+      footer={isUnavailable && !outcome ? undefined : footer}
+      scrollRef={scrollRef}
     >
-      {hasBenefitsFirst && <BenefitList />}
-      {isOffline ? (
-        <OfflineState isCompact message={t('plans.offlineMessage')} />
-      ) : (
-        <PlanPicker
-          plansQuery={plansQuery}
-          selectedPlanId={plan?.id}
-          onSelect={setSelectedPlanId}
-        />
-      )}
-      {!hasBenefitsFirst && <BenefitList />}
+      <Stack gap="lg" style={{ marginHorizontal: -spacing.sm }}>
+        {hasBenefitsFirst && <BenefitList />}
+        {isOffline ? (
+          <OfflineState isCompact message={t('plans.offlineMessage')} />
+        ) : (
+          <PlanPicker
+            plansQuery={plansQuery}
+            selectedPlanId={plan?.id}
+            onSelect={setSelectedPlanId}
+          />
+        )}
+        {!hasBenefitsFirst && <BenefitList />}
+      </Stack>
     </NavyScreen>
   );
 }

@@ -8,14 +8,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
-import { Card } from '../../../components/atoms/Card';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row } from '../../../components/atoms/Row';
 import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { Callout } from '../../../components/molecules/Callout';
 import { ListGroup } from '../../../components/molecules/ListGroup';
-import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { ConfirmDialog } from '../../../components/organisms/ConfirmDialog';
 import { useToast } from '../../../components/organisms/toast/useToast';
 import { Screen } from '../../../components/templates/Screen';
@@ -24,6 +22,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectUser } from '../../../store/account/selectors';
 import { deleteAccountAndLocalData } from '../../../store/settings/accountThunks';
+import { useTheme } from '../../../theme';
 import { useManageSubscription } from '../../Paywall/hooks/useManageSubscription';
 import { ExportRow } from '../components/ExportRow';
 
@@ -36,6 +35,7 @@ const ERASED_CATEGORIES = [
 
 export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'deletion' });
+  const { spacing } = useTheme();
   const dispatch = useAppDispatch();
   const handleError = useErrorHandler();
   const { showToast } = useToast();
@@ -79,15 +79,16 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
         message={t('billingMessage')}
         action={manageSubscription}
       />
-      <SectionHeader variant="overline" title={t('erasedTitle')} />
-      <Card>
-        {ERASED_CATEGORIES.map(({ name, icon }) => (
-          <Row key={name} gap="md">
-            <Icon icon={icon} size={18} tone="danger" />
-            <Text style={{ flex: 1 }}>{t(name)}</Text>
-          </Row>
-        ))}
-      </Card>
+      <ListGroup title={t('erasedTitle')}>
+        <Stack style={{ paddingVertical: spacing.lg }}>
+          {ERASED_CATEGORIES.map(({ name, icon }) => (
+            <Row key={name} gap="md">
+              <Icon icon={icon} size={18} tone="danger" />
+              <Text style={{ flex: 1 }}>{t(name)}</Text>
+            </Row>
+          ))}
+        </Stack>
+      </ListGroup>
       <ListGroup title={t('copyTitle')}>
         <ExportRow />
       </ListGroup>

@@ -3,10 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '../../../components/atoms/Text';
 import { Callout } from '../../../components/molecules/Callout';
 import { ListGroup } from '../../../components/molecules/ListGroup';
-import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { SwitchRow } from '../../../components/molecules/SwitchRow';
 import { Screen } from '../../../components/templates/Screen';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
@@ -58,9 +56,9 @@ export function RemindersScreen({ navigation }: RouteProps<'Reminders'>): ReactE
           }}
         />
       )}
-      <SectionHeader variant="overline" title={t('time')} />
-      <TimePicker time={reminderTime} onChange={setReminderTime} />
-      <Text variant="caption">{t('footnote')}</Text>
+      <ListGroup title={t('time')} footnote={t('footnote')}>
+        <TimePicker time={reminderTime} onChange={setReminderTime} />
+      </ListGroup>
     </Screen>
   );
 }

@@ -2,18 +2,18 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Card } from '../../../components/atoms/Card';
 import { Spinner } from '../../../components/atoms/Spinner';
 import { Callout } from '../../../components/molecules/Callout';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
-import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useStorePurchase } from '../../../hooks/useStorePurchase';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsPro } from '../../../store/account/selectors';
+import { useTheme } from '../../../theme';
 import { BenefitList } from '../../Paywall/components/BenefitList';
 import { PurchaseNotice } from '../../Paywall/components/PurchaseNotice';
 import { useManageSubscription } from '../../Paywall/hooks/useManageSubscription';
@@ -21,6 +21,7 @@ import { CurrentPlanCard } from './components/CurrentPlanCard';
 
 export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): ReactElement {
   const { t } = useTranslation(['settings', 'paywall']);
+  const { spacing } = useTheme();
   const isPro = useAppSelector(selectIsPro);
   const manageSubscription = useManageSubscription();
   const { restorePurchases, isRestoring, outcome } = useStorePurchase();
@@ -34,13 +35,11 @@ export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): 
   return (
     <Screen title={t('subscription.title')} onBack={navigation.goBack} footer={renderOutcome()}>
       <CurrentPlanCard isPro={isPro} />
-      <SectionHeader
-        variant="overline"
-        title={t(isPro ? 'subscription.included' : 'subscription.proAdds')}
-      />
-      <Card>
-        <BenefitList isUnlocked={isPro} />
-      </Card>
+      <ListGroup title={t(isPro ? 'subscription.included' : 'subscription.proAdds')}>
+        <View style={{ paddingVertical: spacing.lg }}>
+          <BenefitList isUnlocked={isPro} />
+        </View>
+      </ListGroup>
       <ListGroup title={t('subscription.billing')} footnote={t('subscription.footnote')}>
         <ListRow
           icon={CreditCard}

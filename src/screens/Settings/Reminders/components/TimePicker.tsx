@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
 import { Row } from '../../../../components/atoms/Row';
+import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { SegmentedControl } from '../../../../components/molecules/SegmentedControl';
 import type { ReminderTime } from '../../../../store/settings/slice';
+import { useTheme } from '../../../../theme';
 import { formatReminderTime } from '../../formatReminderTime';
 import { NumberGrid } from './NumberGrid';
 
@@ -26,11 +27,12 @@ interface TimePickerProps {
 
 export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'reminders' });
+  const { spacing } = useTheme();
   const period = time.hour < HOURS_PER_PERIOD ? 'am' : 'pm';
   const hourOffset = time.hour % HOURS_PER_PERIOD;
 
   return (
-    <Card>
+    <Stack style={{ paddingVertical: spacing.md }}>
       <Row justify="space-between" shouldWrap>
         <Text variant="display" aria-live="polite">
           {formatReminderTime(time)}
@@ -61,6 +63,6 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
         formatValue={minute => String(minute).padStart(2, '0')}
         onSelect={minute => onChange({ ...time, minute })}
       />
-    </Card>
+    </Stack>
   );
 }
