@@ -1,0 +1,28 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StateView } from '../../../components/organisms/StateView';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { getErrorMessage } from '../../../i18n/getErrorMessage';
+import { getErrorCode } from '../../../services/api/apiError';
+import { QueryFallback } from '../../Reports/components/QueryFallback';
+
+interface EditorFallbackProps {
+  query: Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'>;
+}
+
+/** The loading, offline, error or no-access state of a query without data. */
+export function EditorFallback({ query }: EditorFallbackProps): ReactElement {
+  const { t } = useTranslation('editor');
+  const navigation = useRootNavigation();
+  if (getErrorCode(query.error) !== 'editor_required') return <QueryFallback query={query} />;
+  return (
+    <StateView
+      illustration="locked"
+      title={t('locked.title')}
+      message={getErrorMessage(query.error)}
+      action={{ label: t('locked.action'), onPress: () => navigation.popToTop() }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+
+import { useErrorHandler } from '../../../hooks/useErrorHandler';
+import { useServices } from '../../../hooks/useServices';
+import {
+  listInboxReports,
+  updateInboxReport,
+  type InboxFilter,
+  type InboxReport,
+} from '../../../services/api/editorApi';
+import {
+  EDITOR_KEY,
+  joinPages,
+  useInvalidateEditorQueries,
+  type PagedEntries,
+} from './editorCache';
+
+export function useInboxReports(
+  filter: InboxFilter,
+): UseInfiniteQueryResult<PagedEntries<InboxReport>> {
+  const { apiClient } = useServices();
+  return useInfiniteQuery({
+    queryKey: [EDITOR_KEY, 'reports', filter],
+    queryFn: ({ pageParam: offset }) => listInboxReports(apiClient, { ...filter, offset }),
+    initialPageParam: 0,
+    getNextPageParam: page => page.nextOffset,
+    select: ({ pages }) => joinPages(pages, page => page.reports),
+    gcTime: 0,
+  });
+}
+
+/** Resolves an open report, or reopens a resolved one. */
+export function useToggleResolution(): UseMutationResult<void, unknown, InboxReport> {
+  const { apiClient } = useServices();
+  return useMutation({
+    mutationFn: ({ id, kind, resolvedAt }) =>
+      updateInboxReport(apiClient, id, { kind, isResolved: resolvedAt === null }),
+    onSuccess: useInvalidateEditorQueries(),
+    onError: useErrorHandler(),
+  });
+}
