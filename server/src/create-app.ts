@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import type { LoggerService, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { type AppDependencies, AppModule } from './app.module.ts';
 import { ApiErrorFilter } from './common/api-error.filter.ts';
 import { serializeError } from './common/serialize-error.ts';
@@ -15,9 +15,23 @@ export interface AppOptions {
   logStream?: { write(line: string): void };
 }
 
-/** Logs the route pattern instead of the URL, whose query can hold a user's text. */
-function serializeRequest(request: FastifyRequest): { method: string; url?: string } {
-  return { method: request.method, url: request.routeOptions.url };
+function addHooks(server: FastifyInstance): void {
+  server.addHook('onRoute', route => {
+    route.bodyLimit = route.config?.bodyLimitBytes;
+  });
+
+  // Built once: Fastify's helmet plugin builds this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+
+  // Logs the route pattern instead of the URL, whose query can hold a user's text.
+  server.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
+    const { statusCode, elapsedTime: durationMs } = reply;
+    log.info({ method, route: routeOptions.url, statusCode, durationMs }, 'request completed');
+    done();
+  });
 }
 
 /** Nest's own start-up messages, one per module and route, are logged at the debug level. */
@@ -37,11 +51,10 @@ export async function createApp(
   const { config } = dependencies;
   const adapter = new FastifyAdapter({
     trustProxy: config.TRUSTED_PROXIES,
-    logger: { level: config.LOG_LEVEL, stream: logStream, serializers: { req: serializeRequest } },
+    logger: { level: config.LOG_LEVEL, stream: logStream, redact: ['req'] },
+    disableRequestLogging: true,
   });
-  adapter.getInstance().addHook('onRoute', route => {
-    route.bodyLimit = route.config?.bodyLimitBytes;
-  });
+  addHooks(adapter.getInstance());
 
   // The entry point reports a failure to start, so Nest's logger is attached afterwards.
   const app = await NestFactory.create<NestFastifyApplication>(
@@ -52,7 +65,6 @@ export async function createApp(
   app.useLogger(toNestLogger(adapter.getInstance().log));
   app.useGlobalPipes(...validationPipes);
   app.useGlobalFilters(new ApiErrorFilter());
-  await app.register(helmet);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   return app;
 }

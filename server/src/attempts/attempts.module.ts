@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { ProgressModule } from '../progress/progress.module.ts';
 import { UsersModule } from '../users/users.module.ts';
+import { AnswerKeysRepository } from './answer-keys.repository.ts';
 import { AttemptsController } from './attempts.controller.ts';
 import { AttemptsRepository } from './attempts.repository.ts';
 import { AttemptsService } from './attempts.service.ts';
@@ -8,7 +9,7 @@ import { AttemptsService } from './attempts.service.ts';
 @Module({
   imports: [ProgressModule, UsersModule],
   controllers: [AttemptsController],
-  providers: [AttemptsRepository, AttemptsService],
+  providers: [AnswerKeysRepository, AttemptsRepository, AttemptsService],
   exports: [AttemptsService],
 })
 export class AttemptsModule {}

@@ -3,6 +3,7 @@ import { CLOCK, type Clock } from '../common/clock.ts';
 import { StudyLogService } from '../progress/study-log.service.ts';
 import type { UploadResults } from '../progress/upload.schemas.ts';
 import { type UserLock, UserLockService } from '../users/user-lock.service.ts';
+import { AnswerKeysRepository } from './answer-keys.repository.ts';
 import { AttemptsRepository } from './attempts.repository.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
 import { gradeAttempt, type GradingContext } from './grade-attempt.ts';
@@ -11,6 +12,7 @@ import { gradeAttempt, type GradingContext } from './grade-attempt.ts';
 export class AttemptsService {
   constructor(
     private readonly attemptsRepository: AttemptsRepository,
+    private readonly answerKeysRepository: AnswerKeysRepository,
     private readonly studyLogService: StudyLogService,
     private readonly userLockService: UserLockService,
     @Inject(CLOCK) private readonly clock: Clock,
@@ -28,10 +30,11 @@ export class AttemptsService {
     source: GradingContext['source'],
   ): Promise<UploadResults> {
     const stored = await this.attemptsRepository.getContext(lock, uploads);
+    const answerKeys = await this.answerKeysRepository.findAnswerKeys(lock.transaction, uploads);
     const context = { ...stored, source, receivedAt: this.clock.now() };
-    const entries = uploads.map(upload => ({
+    const entries = uploads.map((upload, index) => ({
       id: upload.id,
-      outcome: gradeAttempt(upload, context),
+      outcome: gradeAttempt(upload, answerKeys[index], context),
     }));
     return this.studyLogService.appendEntries(lock, entries, context.exams);
   }

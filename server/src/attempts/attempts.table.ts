@@ -3,7 +3,6 @@ import {
   boolean,
   date,
   doublePrecision,
-  foreignKey,
   index,
   integer,
   jsonb,
@@ -14,7 +13,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Answer, Confidence, SessionKind } from '../../../engine/src/index.ts';
 import { isoTimestamp } from '../database/columns.ts';
-import { itemRevisions } from '../items/items.table.ts';
 import { createUserIdColumn } from '../users/users.table.ts';
 
 export const attempts = pgTable(
@@ -25,6 +23,7 @@ export const attempts = pgTable(
     examId: text().notNull(),
     sessionId: uuid().notNull(),
     sessionKind: text().$type<SessionKind>().notNull(),
+    /** No foreign key, which would lock the revision for each answer. Revisions are never deleted. */
     itemId: uuid().notNull(),
     itemRevision: integer().notNull(),
     domainId: text().notNull(),
@@ -46,11 +45,6 @@ export const attempts = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
-    foreignKey({
-      name: 'attempts_item_revision_fk',
-      columns: [table.itemId, table.itemRevision],
-      foreignColumns: [itemRevisions.itemId, itemRevisions.revision],
-    }),
     index().on(table.userId, table.examId, table.occurredAt, table.id),
     index()
       .on(table.itemId)

@@ -7,6 +7,7 @@ import {
 } from '../../../engine/src/index.ts';
 import { createEventPosition } from '../progress/study-events.ts';
 import type { UploadEntry } from '../progress/study-log.service.ts';
+import type { RevisionAnswerKey } from './answer-keys.repository.ts';
 import type { AttemptContext } from './attempts.repository.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
 
@@ -18,6 +19,7 @@ export interface GradingContext extends AttemptContext {
 
 export function gradeAttempt(
   upload: AttemptUpload,
+  answerKey: RevisionAnswerKey | undefined,
   context: GradingContext,
 ): UploadEntry['outcome'] {
   const { id, sessionId, itemId, itemRevision, difficulty, answer, confidence, localDate } = upload;
@@ -28,12 +30,7 @@ export function gradeAttempt(
   if (context.source === 'upload' && !isPracticeSession(session.kind))
     return 'not_a_practice_session';
 
-  const item = context.revisions.find(
-    candidate => candidate.itemId === itemId && candidate.revision === itemRevision,
-  );
-  if (item?.examId !== session.examId) return 'unknown_item';
-
-  const answerKey = { ...item, choices: item.choiceKeys.map(key => ({ key })) };
+  if (answerKey?.examId !== session.examId) return 'unknown_item';
   if (!isAnswerValid(answerKey, answer)) return 'invalid_answer';
 
   return {
@@ -45,7 +42,7 @@ export function gradeAttempt(
     sessionKind: session.kind,
     itemId,
     itemRevision,
-    domainId: item.domainId,
+    domainId: answerKey.domainId,
     difficulty,
     guessRate: computeGuessRate(answerKey),
     answer,

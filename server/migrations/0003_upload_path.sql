@@ -1,0 +1,1 @@
+ALTER TABLE "attempts" DROP CONSTRAINT "attempts_item_revision_fk";
