@@ -1,5 +1,11 @@
-import { lazy } from 'react';
-
+import { EditorScreen } from '../../screens/Editor/Editor/EditorScreen';
+import { EditorBlueprintScreen } from '../../screens/Editor/EditorBlueprint/EditorBlueprintScreen';
+import { EditorInboxScreen } from '../../screens/Editor/EditorInbox/EditorInboxScreen';
+import { EditorItemScreen } from '../../screens/Editor/EditorItem/EditorItemScreen';
+import { EditorItemFormScreen } from '../../screens/Editor/EditorItemForm/EditorItemFormScreen';
+import { EditorItemsScreen } from '../../screens/Editor/EditorItems/EditorItemsScreen';
+import { EditorPreviewScreen } from '../../screens/Editor/EditorPreview/EditorPreviewScreen';
+import { EditorTransferScreen } from '../../screens/Editor/EditorTransfer/EditorTransferScreen';
 import type {
   EditorItem,
   InboxReport,
@@ -7,45 +13,6 @@ import type {
   ItemFilter,
 } from '../../services/api/editorApi';
 import { RootStack } from '../RootStack';
-
-const EditorScreen = lazy(() =>
-  import('../../screens/Editor/Editor/EditorScreen').then(m => ({ default: m.EditorScreen })),
-);
-const EditorItemsScreen = lazy(() =>
-  import('../../screens/Editor/EditorItems/EditorItemsScreen').then(m => ({
-    default: m.EditorItemsScreen,
-  })),
-);
-const EditorItemScreen = lazy(() =>
-  import('../../screens/Editor/EditorItem/EditorItemScreen').then(m => ({
-    default: m.EditorItemScreen,
-  })),
-);
-const EditorItemFormScreen = lazy(() =>
-  import('../../screens/Editor/EditorItemForm/EditorItemFormScreen').then(m => ({
-    default: m.EditorItemFormScreen,
-  })),
-);
-const EditorPreviewScreen = lazy(() =>
-  import('../../screens/Editor/EditorPreview/EditorPreviewScreen').then(m => ({
-    default: m.EditorPreviewScreen,
-  })),
-);
-const EditorBlueprintScreen = lazy(() =>
-  import('../../screens/Editor/EditorBlueprint/EditorBlueprintScreen').then(m => ({
-    default: m.EditorBlueprintScreen,
-  })),
-);
-const EditorTransferScreen = lazy(() =>
-  import('../../screens/Editor/EditorTransfer/EditorTransferScreen').then(m => ({
-    default: m.EditorTransferScreen,
-  })),
-);
-const EditorInboxScreen = lazy(() =>
-  import('../../screens/Editor/EditorInbox/EditorInboxScreen').then(m => ({
-    default: m.EditorInboxScreen,
-  })),
-);
 
 export type EditorParamList = {
   Editor: undefined;

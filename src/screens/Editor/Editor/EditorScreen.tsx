@@ -1,6 +1,7 @@
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Flag from 'lucide-react-native/icons/flag';
+import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -10,6 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
+import { IconButton } from '../../../components/atoms/IconButton';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
@@ -53,6 +55,14 @@ export function EditorScreen({ navigation }: RouteProps<'Editor'>): ReactElement
       {...refreshProps}
       title={t('home.title')}
       onBack={navigation.goBack}
+      actions={
+        <IconButton
+          icon={Inbox}
+          tone="onNavy"
+          label={t('inbox.title')}
+          onPress={() => navigation.navigate('EditorInbox', { kind: 'item' })}
+        />
+      }
       footer={
         <Button
           label={t('form.createTitle')}

@@ -19,10 +19,6 @@ function typeText(label: string, text: string) {
   return fireEventAsync.changeText(screen.getByLabelText(label), text);
 }
 
-function pressOption(role: 'radio' | 'checkbox', name: string) {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
-}
-
 async function saveDraft() {
   await pressWhenEnabled('Save');
   await screen.findByText('Saved as a draft');
@@ -58,8 +54,8 @@ it('does not make a new choice correct when it takes the letter of the removed k
 
 it('saves several keys for a multiple-select question', async () => {
   const { storedItem } = await renderForm();
-  await pressOption('radio', 'Multiple');
-  await pressOption('checkbox', 'Choice A is correct');
+  await pressWhenEnabled('Multiple', 'radio');
+  await pressWhenEnabled('Choice A is correct', 'checkbox');
 
   await saveDraft();
 
@@ -68,7 +64,7 @@ it('saves several keys for a multiple-select question', async () => {
 
 it('saves a numeric answer of 0 without choices', async () => {
   const { storedItem } = await renderForm();
-  await pressOption('radio', 'Numeric');
+  await pressWhenEnabled('Numeric', 'radio');
   await typeText('Correct value', '0');
 
   await saveDraft();
@@ -83,9 +79,9 @@ it('saves a numeric answer of 0 without choices', async () => {
 
 it('keeps the choices while another type is selected', async () => {
   await renderForm();
-  await pressOption('radio', 'Numeric');
+  await pressWhenEnabled('Numeric', 'radio');
 
-  await pressOption('radio', 'Single');
+  await pressWhenEnabled('Single', 'radio');
 
   expect(screen.getByLabelText('Choice B')).toHaveDisplayValue('Calcium gluconate');
 });
@@ -93,9 +89,9 @@ it('keeps the choices while another type is selected', async () => {
 it('creates a draft', async () => {
   const { app, rows } = await launchEditorApp();
   await renderRoute(app, 'EditorItemForm', { examId: 'pnle' });
-  await fireEventAsync.press(await screen.findByRole('button', { name: /^Subject/ }));
-  await fireEventAsync.press(await screen.findByRole('radio', { name: /^Metabolism/ }));
-  await pressOption('radio', 'Numeric');
+  await pressWhenEnabled(/^Subject/);
+  await pressWhenEnabled(/^Metabolism/, 'radio');
+  await pressWhenEnabled('Numeric', 'radio');
   await typeText('Question', 'How many?');
   await typeText('Correct value', '-1/4');
   await typeText('Rationale', 'Because.');

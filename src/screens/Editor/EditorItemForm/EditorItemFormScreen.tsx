@@ -14,6 +14,7 @@ import { Callout } from '../../../components/molecules/Callout';
 import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { Screen } from '../../../components/templates/Screen';
 import type { RouteProps } from '../../../navigation/types';
+import { useTheme } from '../../../theme';
 import { FallbackScreen } from '../components/FallbackScreen';
 import { FormTextField } from '../components/FormTextField';
 import { getEditorExam, useEditorOverview } from '../hooks/useEditorOverview';
@@ -31,6 +32,7 @@ export function EditorItemFormScreen({
   route,
 }: RouteProps<'EditorItemForm'>): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
+  const { spacing } = useTheme();
   const { examId, item } = route.params;
   const query = useEditorOverview();
   const { form, conflict, discardDialog, isSaving, saveValues } = useItemForm(examId, item);
@@ -45,7 +47,7 @@ export function EditorItemFormScreen({
   /** The form focuses an invalid text field by itself. These controls cannot take focus. */
   function scrollToError(errors: FieldErrors<ItemValues>): void {
     if (errors.domainId || errors.stem) scrollRef.current?.scrollTo({ y: 0 });
-    else if (errors.correctKeys) scrollRef.current?.scrollTo({ y: choicesOffsetY });
+    else if (errors.correctKeys) scrollRef.current?.scrollTo({ y: choicesOffsetY - spacing.md });
   }
 
   function submitForm(onValid: (values: ItemValues) => void): void {

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSkeleton } from '../../../components/molecules/ListSkeleton';
 import { StateView } from '../../../components/organisms/StateView';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
@@ -16,6 +17,7 @@ interface EditorFallbackProps {
 export function EditorFallback({ query }: EditorFallbackProps): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useRootNavigation();
+  if (!query.error) return <ListSkeleton rowCount={6} hasIcons={false} />;
   if (getErrorCode(query.error) !== 'editor_required') return <QueryFallback query={query} />;
   return (
     <StateView

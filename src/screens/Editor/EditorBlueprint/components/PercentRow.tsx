@@ -10,7 +10,7 @@ import { useTheme } from '../../../../theme';
 import { FormTextField } from '../../components/FormTextField';
 import type { BlueprintValues } from '../blueprintValues';
 
-const FIELD_WIDTH_DP = 104;
+const FIELD_WIDTH_DP = 96;
 
 interface PercentRowProps {
   control: Control<BlueprintValues>;
@@ -31,12 +31,12 @@ export function PercentRow({
   const { spacing } = useTheme();
   const fontScale = useCompactFontScale();
   const percentSign = (
-    <Text aria-hidden tone="muted" style={{ paddingRight: spacing.md }}>
+    <Text aria-hidden tone="muted" style={{ paddingRight: spacing.sm }}>
       %
     </Text>
   );
   return (
-    <Row gap="lg" style={{ paddingVertical: spacing.md }}>
+    <Row gap="md" style={{ paddingVertical: spacing.md }}>
       <Stack gap="xs" isFlexible>
         {children}
       </Stack>

@@ -16,7 +16,7 @@ export function PassageFields({ control }: { control: Control<ItemValues> }): Re
   const { spacing } = useTheme();
   const {
     field: { value: hasPassage, onChange },
-  } = useController({ control, name: 'hasPassage' });
+  } = useController({ control, name: 'hasPassage', rules: { deps: ['passage'] } });
   return (
     <ListGroup>
       <SwitchRow

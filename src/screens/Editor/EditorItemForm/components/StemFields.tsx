@@ -23,6 +23,7 @@ export function StemFields({ control, exam }: StemFieldsProps): ReactElement {
       <Controller
         control={control}
         name="type"
+        rules={{ deps: ['choices', 'correctKeys', 'numericAnswer', 'tolerance'] }}
         render={({ field }) => (
           <SegmentedControl
             label={t('field.type')}
