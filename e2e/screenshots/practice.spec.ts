@@ -62,7 +62,7 @@ const QUESTION_KINDS = [
   },
   {
     name: 'long-choices',
-    examId: 'lcsw',
+    examId: 'act',
     predicate: (item: Item) => item.choices.some(({ text }) => text.length > 90),
   },
 ];
