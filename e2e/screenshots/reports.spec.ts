@@ -28,6 +28,11 @@ test('Pro Report Card', async ({ page }) => {
   await captureScreen(page, 'reports/history-filter');
   await page.getByRole('radio', { name: 'Custom set' }).click();
   await captureScreen(page, 'reports/history-no-match');
+  await getButton(page, 'Clear filters').click();
+  await getButton(page, 'Date').click();
+  await page.getByRole('radio', { name: 'Pick a day' }).click();
+  await page.getByRole('dialog', { name: 'Pick a day' }).waitFor();
+  await captureScreen(page, 'reports/history-day');
 });
 
 test('mock history and Score Report', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { enterAnyAnswer, getButton, openMenuEntry } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { setAirplaneMode } from '../support/device';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openAsNewLearner } from '../support/learners';
 import {
   answerTestQuestions,
@@ -43,11 +43,11 @@ test('mock list and rules', async ({ page }) => {
 });
 
 test('shortened paper', async ({ page }) => {
-  await openAsNewLearner(page, { isPro: true, examIds: ['ece'] });
+  await openAsNewLearner(page, { isPro: true, examIds: ['cle'] });
   await openMenuEntry(page, 'Mock exams');
   await getButton(page, 'Take the full mock').waitFor();
   await captureScreen(page, 'tests/mock-list-shortened');
-  await getButton(page, /^General Engineering/).click();
+  await getButton(page, /^Crime Detection/).click();
   await captureScreen(page, 'tests/mock-rules-shortened');
   await getButton(page, 'Start mock').click();
   await getButton(page, 'Flag for review').waitFor();
@@ -55,7 +55,6 @@ test('shortened paper', async ({ page }) => {
 });
 
 test('mock runner', async ({ page }) => {
-  await page.clock.install();
   await openAsNewLearner(page, { isPro: true, examIds: ['pnle'] });
   await startFullMock(page);
   await answerTestQuestions(page, 3);
@@ -66,12 +65,20 @@ test('mock runner', async ({ page }) => {
   await getButton(page, 'Flag for review').click();
   await captureScreen(page, 'tests/mock-runner');
   await getButton(page, 'All questions').click();
+  await expect(getButton(page, 'Submit this paper')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'tests/mock-navigator');
   await getButton(page, 'Submit this paper').click();
   await captureScreen(page, 'tests/mock-submit');
-  await getButton(page, 'Keep working').click();
+});
+
+test('expiring mock', async ({ page }) => {
+  await page.clock.install();
+  await openAsNewLearner(page, { isPro: true, examIds: ['pnle'] });
+  await startFullMock(page);
+  await answerTestQuestions(page, 14);
   await page.clock.fastForward('01:56:00');
   await getButton(page, 'Back').click();
+  await page.getByText('The timer is still running.').waitFor({ state: 'hidden' });
   await captureScreen(page, 'tests/mock-list-running');
   // The server's clock has not moved, so its copy of the session would not have expired.
   await setAirplaneMode(page, true);

@@ -20,7 +20,9 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const retryProps = { onRetry: () => void query.refetch(), isRetrying: query.isFetching };
   if (isOffline) return <OfflineState {...retryProps} />;
-  if (query.error) return <ErrorState message={getErrorMessage(query.error)} {...retryProps} />;
+  if (query.error || !query.isFetching) {
+    return <ErrorState message={getErrorMessage(query.error)} {...retryProps} />;
+  }
   return (
     <Stack>
       <Card>

@@ -10,7 +10,7 @@ import { Text } from '../../../components/atoms/Text';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatMinutes } from '../../../i18n/formatters';
 import { getRemainingMs } from '../../../store/testRuns/thunks';
-import { createStyles, MAX_COMPACT_FONT_SCALE, useTheme } from '../../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE, type Tone, useTheme } from '../../../theme';
 import { formatCountdown } from '../formatCountdown';
 
 /** Under a second, so that timer drift never skips a displayed value. */
@@ -31,14 +31,20 @@ function useRemainingSeconds(sessionId: string): number {
   return seconds;
 }
 
-export function MockTimer({ sessionId }: { sessionId: string }): ReactElement {
+interface MockTimerProps {
+  sessionId: string;
+  /** The tone until time runs low. */
+  baseTone?: Tone;
+}
+
+export function MockTimer({ sessionId, baseTone = 'onNavy' }: MockTimerProps): ReactElement {
   const { t } = useTranslation('tests', { keyPrefix: 'runner' });
   const { tones } = useTheme();
   const styles = useStyles();
   const remainingSeconds = useRemainingSeconds(sessionId);
   const time = formatCountdown(remainingSeconds);
   const isLow = remainingSeconds < LOW_TIME_MINUTES * secondsInMinute;
-  const tone = isLow ? 'danger' : 'onNavy';
+  const tone = isLow ? 'danger' : baseTone;
 
   useEffect(() => {
     if (!isLow) return;

@@ -9,6 +9,7 @@ import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { Sheet } from '../../../../components/organisms/Sheet';
 import type { TestKind } from '../../../../store/testRuns/types';
 import { useTheme } from '../../../../theme';
+import { MockTimer } from '../../components/MockTimer';
 import type { ItemStatus } from '../runnerState';
 import { NavigatorCell } from './NavigatorCell';
 
@@ -22,6 +23,7 @@ const MIN_CELL_WIDTH_DP = 56;
 
 interface NavigatorSheetProps {
   kind: TestKind;
+  sessionId: string;
   statuses: ItemStatus[];
   currentItemIndex: number;
   onShowItem: (itemIndex: number) => void;
@@ -31,6 +33,7 @@ interface NavigatorSheetProps {
 
 export function NavigatorSheet({
   kind,
+  sessionId,
   statuses,
   currentItemIndex,
   onShowItem,
@@ -64,9 +67,20 @@ export function NavigatorSheet({
           options={options}
           value={filter}
           onChange={setFilter}
+          isScrollable
         />
       }
-      footer={<Button variant="outline" label={t(`runner.submit.${kind}`)} onPress={onSubmit} />}
+      footer={
+        <Row>
+          {kind === 'mock' && <MockTimer sessionId={sessionId} baseTone="neutral" />}
+          <Button
+            isFlexible
+            variant="outline"
+            label={t(`runner.submit.${kind}`)}
+            onPress={onSubmit}
+          />
+        </Row>
+      }
     >
       {filter !== 'all' && statusesByFilter[filter].length === 0 ? (
         <Callout tone="neutral" message={t(`navigator.empty.${filter}`)} />
