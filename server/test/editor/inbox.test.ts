@@ -72,16 +72,14 @@ describe('/editor/reports', () => {
   });
 
   it('lists a reported tutor reply', async () => {
-    await server.database
-      .insert(tutorReports)
-      .values({
-        userId: learner.id,
-        examId: EXAM_ID,
-        replyText: 'Give potassium.',
-        reason: 'harmful',
-        comment: '',
-        createdAt: NOW,
-      });
+    await server.database.insert(tutorReports).values({
+      userId: learner.id,
+      examId: EXAM_ID,
+      replyText: 'Give potassium.',
+      reason: 'harmful',
+      comment: '',
+      createdAt: NOW,
+    });
 
     expect(await listReports({ kind: 'tutor' })).toMatchObject([
       { text: 'Give potassium.', reason: 'harmful' },

@@ -49,6 +49,8 @@ describe('a CSV file', () => {
   it.each([
     ['2,5', 2.5],
     ['1,500.5', 1500.5],
+    ['1 250,5', 1250.5],
+    ['1.125', 1.125],
     ['-5/2', -2.5],
     ['1E-05', 0.00001],
     ['0', 0],
@@ -58,6 +60,12 @@ describe('a CSV file', () => {
     expect(await parseFile(file)).toMatchObject([
       { type: 'numeric', numericAnswer: expectedValue },
     ]);
+  });
+
+  it('reads 1,125 as a decimal beside other decimal commas', async () => {
+    const file = buildCsv(buildRow({ ...NUMERIC_CELLS, numericAnswer: '1,125', tolerance: '0,5' }));
+
+    expect(await parseFile(file)).toMatchObject([{ numericAnswer: 1.125 }]);
   });
 
   it('shares a passage between rows with its passageId', async () => {
@@ -83,6 +91,7 @@ describe('a CSV file', () => {
     [{ explanationD: 'No such choice.' }, 'choiceD'],
     [{ difficulty: 'tough' }, 'difficulty'],
     [{ passageId: 'p1' }, 'passageText'],
+    [{ ...NUMERIC_CELLS, numericAnswer: '2.500', tolerance: '0,5' }, 'numericAnswer'],
     [{ ...NUMERIC_CELLS, numericAnswer: '1,500' }, 'numericAnswer'],
     [{ ...NUMERIC_CELLS, numericAnswer: '50%' }, 'numericAnswer'],
   ])('with %j is refused at row 3, column %s', async (cells, column) => {

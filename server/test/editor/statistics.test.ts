@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import type { Answer } from '../../../engine/src/index.ts';
 import { attempts } from '../../src/attempts/attempts.table.ts';

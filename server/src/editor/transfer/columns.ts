@@ -25,6 +25,8 @@ export type Column = (typeof COLUMNS)[number];
 
 export const REQUIRED_COLUMNS: Column[] = ['externalId', 'exam', 'domain', 'stem', 'rationale'];
 
+export const NUMBER_COLUMNS: Column[] = ['numericAnswer', 'tolerance', 'difficulty'];
+
 /** Makes `Correct Keys`, `correct_keys` and `correctKeys` equal. */
 export function normalizeName(name: string): string {
   return name.toLowerCase().replace(/[^\p{Letter}\p{Number}]/gu, '');

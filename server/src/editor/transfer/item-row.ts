@@ -1,19 +1,19 @@
-import { parseNumericAnswer } from '../../../../engine/src/index.ts';
 import type { CellIssue } from '../spreadsheets/file-errors.ts';
 import type { Cell } from '../spreadsheets/sheet.ts';
 import type { Column } from './columns.ts';
+import { type DecimalMark, isAmbiguousNumber, parseNumberText } from './number-text.ts';
 
 const MAX_QUOTED_LENGTH = 40;
-const EXPONENT_PATTERN = /^[+-]?\d+([.,]\d+)?e[+-]?\d+$/i;
-/** `1,500` is 1500 or 1.5, depending on the locale that saved the file. */
-const AMBIGUOUS_NUMBER_PATTERN = /^[+\-−]?[1-9]\d{0,2},\d{3}$/;
 
 /** One data row of an imported file, with the issues found in it so far. */
 export class ItemRow {
   readonly cells = new Map<Column, Cell>();
   readonly issues: CellIssue[] = [];
 
-  constructor(readonly rowNumber: number) {}
+  constructor(
+    readonly rowNumber: number,
+    private readonly decimalMark: DecimalMark = '.',
+  ) {}
 
   /** Keeps only the first issue of a column, because later ones follow from it. */
   addIssue(column: string, message: string): void {
@@ -40,13 +40,15 @@ export class ItemRow {
     if (!cell) return null;
     const { text, number } = cell;
     if (number !== undefined) return number;
-    if (AMBIGUOUS_NUMBER_PATTERN.test(text)) {
-      this.rejectCell(column, `either ${text.replace(',', '')} or ${text.replace(',', '.')}`);
+    if (isAmbiguousNumber(text, this.decimalMark)) {
+      const digitGroups = text.split(/[.,]/);
+      this.rejectCell(
+        column,
+        `either ${digitGroups.join('')} or ${digitGroups.join(this.decimalMark)}`,
+      );
       return null;
     }
-    const value = EXPONENT_PATTERN.test(text)
-      ? Number(text.replace(',', '.'))
-      : parseNumericAnswer(text);
+    const value = parseNumberText(text);
     if (value === null) this.rejectCell(column, expectation);
     return value;
   }

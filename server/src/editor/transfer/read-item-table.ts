@@ -8,8 +8,9 @@ import { HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT } from '../spreadsheets/l
 import { readCsv } from '../spreadsheets/read-csv.ts';
 import type { Cell, SheetRow } from '../spreadsheets/sheet.ts';
 import { readXlsx } from '../spreadsheets/xlsx/read-xlsx.ts';
-import { type Column, findColumn, REQUIRED_COLUMNS } from './columns.ts';
+import { type Column, findColumn, NUMBER_COLUMNS, REQUIRED_COLUMNS } from './columns.ts';
 import { ItemRow } from './item-row.ts';
+import { type DecimalMark, findDecimalMark } from './number-text.ts';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const MIN_HEADER_COLUMN_COUNT = 3;
@@ -74,8 +75,21 @@ function describeUnreadableCell({ text, conversion }: Cell): string | undefined 
   return findEncodingIssues(text)[0]?.message;
 }
 
-function buildItemRow({ rowNumber, cells }: SheetRow, columnByIndex: ColumnByIndex): ItemRow {
-  const row = new ItemRow(rowNumber);
+/** Lists the numbers that are stored as text, and so were written in the file's locale. */
+function listNumberTexts(dataRows: SheetRow[], columnByIndex: ColumnByIndex): string[] {
+  return [...columnByIndex]
+    .filter(([, column]) => column !== null && NUMBER_COLUMNS.includes(column))
+    .flatMap(([columnIndex]) => dataRows.flatMap(row => row.cells.get(columnIndex) ?? []))
+    .filter(cell => cell.number === undefined)
+    .map(cell => cell.text);
+}
+
+function buildItemRow(
+  { rowNumber, cells }: SheetRow,
+  columnByIndex: ColumnByIndex,
+  decimalMark: DecimalMark,
+): ItemRow {
+  const row = new ItemRow(rowNumber, decimalMark);
   for (const [columnIndex, cell] of cells) {
     const column = columnByIndex.get(columnIndex);
     if (column === undefined) {
@@ -103,9 +117,10 @@ export async function readItemTable(bytes: Buffer): Promise<ItemTable> {
   if (dataRows.length === 0)
     throw createFileError('The file has no questions below its header row.');
 
+  const decimalMark = findDecimalMark(listNumberTexts(dataRows, columnByIndex));
   const headings = [...header.cells.values()].map(cell => cell.text);
   return {
-    rows: dataRows.map(row => buildItemRow(row, columnByIndex)),
+    rows: dataRows.map(row => buildItemRow(row, columnByIndex, decimalMark)),
     ignoredColumns: headings.filter(heading => !findColumn(heading)),
   };
 }

@@ -1,0 +1,31 @@
+import { parseNumericAnswer } from '../../../../engine/src/index.ts';
+
+const EXPONENT_PATTERN = /^[+-]?\d+(\.\d+)?e[+-]?\d+$/i;
+const DECIMAL_COMMA_PATTERN = /^[^,/]*,\d+$/;
+const DECIMAL_POINT_PATTERN = /^[^.]*\.\d+$/;
+/** `1,500` and `1.500` are 1500 or 1.5, depending on the locale that saved the file. */
+const ONE_GROUP_PATTERN = /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/;
+const SPACE_SEPARATOR_PATTERN = /(?<=\d)\s(?=\d{3}(?![\d/]))/g;
+
+export type DecimalMark = '.' | ',';
+
+/** A file uses the decimal comma if it has a number such as `0,5`, and none such as `0.5`. */
+export function findDecimalMark(numberTexts: string[]): DecimalMark {
+  const unambiguousTexts = numberTexts.filter(text => !ONE_GROUP_PATTERN.test(text));
+  const hasComma = unambiguousTexts.some(text => DECIMAL_COMMA_PATTERN.test(text));
+  const hasPoint = unambiguousTexts.some(text => DECIMAL_POINT_PATTERN.test(text));
+  return hasComma && !hasPoint ? ',' : '.';
+}
+
+export function isAmbiguousNumber(text: string, decimalMark: DecimalMark): boolean {
+  return ONE_GROUP_PATTERN.test(text) && !text.includes(decimalMark);
+}
+
+/** Returns null unless `text`, which must not be ambiguous, is a decimal or a fraction. */
+export function parseNumberText(text: string): number | null {
+  const compactText = text.replace(SPACE_SEPARATOR_PATTERN, '');
+  const pointText = compactText.replace(',', '.');
+  if (ONE_GROUP_PATTERN.test(compactText) || EXPONENT_PATTERN.test(pointText))
+    return Number(pointText.replace('−', '-'));
+  return parseNumericAnswer(compactText);
+}
