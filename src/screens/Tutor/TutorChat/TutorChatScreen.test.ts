@@ -100,7 +100,7 @@ describe('a reply', () => {
     expect(await screen.findByText(/^59 .*left today$/)).toBeOnTheScreen();
   });
 
-  it('opens as a new flashcard', async () => {
+  it('opens as a new flashcard, under the correct answer', async () => {
     const { navigation } = await openChat();
     await sendMessage('Why calcium?');
 
@@ -108,7 +108,12 @@ describe('a reply', () => {
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'FlashcardEditor',
-      params: { initialContent: { front: question.item.stem, back: TUTOR_REPLIES.en } },
+      params: {
+        initialContent: {
+          front: question.item.stem,
+          back: `Calcium gluconate\n\n${TUTOR_REPLIES.en}`,
+        },
+      },
     });
   });
 

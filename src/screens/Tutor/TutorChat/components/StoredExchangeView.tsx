@@ -14,6 +14,7 @@ import type { TutorExchange } from '../../../../services/api/tutorApi';
 import { selectEnrolledExam } from '../../../../store/exams/selectors';
 import type { ThreadContext } from '../../../../store/tutor/slice';
 import { createStyles } from '../../../../theme';
+import { formatCorrectAnswer } from '../../../../utils/formatAnswer';
 import { LearnerBubble } from './LearnerBubble';
 import { ReportSheet } from './ReportSheet';
 import { TutorBubble } from './TutorBubble';
@@ -39,7 +40,7 @@ export const StoredExchangeView = memo(function StoredExchangeView({
         examId,
         domainId: question?.item.domainId ?? null,
         front: question?.item.stem ?? message.text,
-        back: reply.text,
+        back: question ? `${formatCorrectAnswer(question.item)}\n\n${reply.text}` : reply.text,
       },
     });
   }

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 const REVEAL_INTERVAL_MS = 60;
-/** Spreads one progress event's text over the third of a second until the next. */
-const REVEAL_STEP_COUNT = 5;
+/** The share of the hidden text that one step reveals. */
+const REVEAL_SHARE = 0.35;
 
 /** Cuts `markdown` before the word at `length`, and closes bold text that the cut leaves open. */
 export function truncateMarkdown(markdown: string, length: number): string {
@@ -18,7 +18,7 @@ export function useRevealedText(streamedText: string): string {
 
   useEffect(() => {
     if (hiddenLength <= 0) return undefined;
-    const stepLength = Math.ceil(hiddenLength / REVEAL_STEP_COUNT);
+    const stepLength = Math.ceil(hiddenLength * REVEAL_SHARE);
     const timer = setTimeout(
       () => setRevealedLength(length => length + stepLength),
       REVEAL_INTERVAL_MS,
