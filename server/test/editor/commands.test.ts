@@ -3,10 +3,13 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 import { startTestServer } from '../support/test-server.ts';
 import { createUser } from '../support/users.ts';
 import { buildCsv, buildRow, searchItems } from './support.ts';
+
+// Each test starts a process that compiles the server.
+vi.setConfig({ testTimeout: 180_000 });
 
 const server = await startTestServer();
 const editor = await createUser(server, { isEditor: true });
