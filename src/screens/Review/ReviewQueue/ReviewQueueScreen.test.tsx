@@ -9,8 +9,8 @@ import {
   practiceQuestions,
   WRONG_DRAFT,
 } from '../../../../test/studyActions';
-import { saveFlashcard } from '../../../services/api/libraryApi';
 import { updateClock } from '../../../store/clock/thunks';
+import { saveFlashcard } from '../../../store/flashcards/thunks';
 import { startReview } from '../../../store/practice/queueThunks';
 import { advancePractice } from '../../../store/practice/stepThunks';
 

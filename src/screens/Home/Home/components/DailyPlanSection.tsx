@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { FREE_DAILY_ANSWER_LIMIT } from '../../../../../engine/src/index.ts';
 import { Button } from '../../../../components/atoms/Button';
@@ -16,8 +15,8 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { startAdaptivePractice } from '../../../../store/practice/adaptiveThunks';
 import { selectDailyPlan, selectRemainingAllowance } from '../../../../store/progress/selectors';
-import { MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 import { ExamDateSheet } from '../../../Exams/components/ExamDateSheet';
+import { useHomeLayout } from '../hooks/useHomeLayout';
 import { DailyCounter } from './DailyCounter';
 import { ExamCountdown } from './ExamCountdown';
 import { Greeting } from './Greeting';
@@ -32,7 +31,7 @@ export function DailyPlanSection(): ReactElement {
   const { startPractice, isStarting } = useStartPractice();
   const dateChange = useChangeTargetDate();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
-  const hasLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+  const { hasLargeText } = useHomeLayout();
   const SummaryLayout = hasLargeText ? Stack : Row;
 
   return (

@@ -21,10 +21,10 @@ import { selectIsPro } from '../../../../store/account/selectors';
 import { selectActiveExam } from '../../../../store/exams/selectors';
 import { selectReviewQueue } from '../../../../store/progress/selectors';
 import type { Tone } from '../../../../theme';
+import { useHomeLayout } from '../hooks/useHomeLayout';
 
 /** At a font scale of 1. Larger text stacks the tiles. */
 const MIN_TILE_WIDTH_DP = 136;
-const NARROW_SCREEN_WIDTH_DP = 360;
 
 interface StudyTileProps {
   icon: LucideIcon;
@@ -43,8 +43,8 @@ function StudyTile({
   captionIcon,
   onPress,
 }: StudyTileProps): ReactElement {
-  const { fontScale, width } = useWindowDimensions();
-  const isNarrow = width < NARROW_SCREEN_WIDTH_DP;
+  const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useHomeLayout();
   return (
     <Pressable
       label={title}
