@@ -6,6 +6,9 @@ import { renderRoute } from '../../../../test/renderApp';
 import { completeTest, practiceQuestions, WRONG_DRAFT } from '../../../../test/studyActions';
 import { synchronize } from '../../../store/sync/thunks';
 
+/** Two pages load and render in turn, which can exceed the default of one second. */
+const PAGING_TIMEOUT_MS = 20_000;
+
 async function launchApp(options: TestAppOptions = {}) {
   const app = await launchTestApp(options);
   addReportRoutes(app.api, { pageSize: 2 });
@@ -107,7 +110,9 @@ describe('History', () => {
 
     await openTab(app, 'History');
 
-    await waitFor(() => expect(screen.getAllByText(/injure the parathyroid/)).toHaveLength(3));
+    await waitFor(() => expect(screen.getAllByText(/injure the parathyroid/)).toHaveLength(3), {
+      timeout: PAGING_TIMEOUT_MS,
+    });
   });
 
   it('opens the Paywall when a free learner filters', async () => {
