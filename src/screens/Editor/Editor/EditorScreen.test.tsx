@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { addEditorRoutes } from '../../../../test/api/editorRoutes';
 import { launchEditorApp } from '../../../../test/launchEditorApp';
-import { launchTestApp } from '../../../../test/launchTestApp';
 import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import type { InboxReport } from '../../../services/api/editorApi';
 
-it('shows a learner an access message', async () => {
-  const app = await launchTestApp();
-  addEditorRoutes(app.api);
+it('shows an access message once the server has revoked the editor flag', async () => {
+  const { app } = await launchEditorApp();
+  app.account.user = { ...app.account.user, isEditor: false };
 
   await renderRoute(app, 'Editor');
 
