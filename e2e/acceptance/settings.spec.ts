@@ -13,9 +13,9 @@ test('a passkey added in Settings signs the learner in', async ({ page }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Yes, sign out').click();
+  await getButton(page, 'Accept and continue').click();
 
   await getButton(page, 'Use a passkey').click();
-  await getButton(page, 'Accept and continue').click();
 
   await openMenuEntry(page, 'Settings');
   await expect(getButton(page, /^Edit your name/)).toContainText(user.email);

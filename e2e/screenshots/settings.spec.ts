@@ -73,6 +73,17 @@ test('subscription without Pro', async ({ page }) => {
   await captureWithText(page, 'Pro ended', 'subscription-ended');
 });
 
+test('passkey offer', async ({ page }) => {
+  await openAsNewLearner(page, { historyDayCount: 0 });
+  await getButton(page, 'Not now').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/passkey-offer');
+});
+
+test('public deletion page', async ({ page }) => {
+  await page.goto('/api/legal/account-deletion');
+  await captureScreen(page, 'settings/public-deletion-page');
+});
+
 test('passkeys', async ({ page }) => {
   await openAsNewLearner(page, { historyDayCount: 0 });
   await page.route('**/api/passkeys', route => route.abort(), { times: 1 });

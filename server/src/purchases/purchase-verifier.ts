@@ -15,7 +15,7 @@ export interface VerifiedPurchase {
   /** The user id that the app attached. Null for a purchase made outside the app. */
   accountId: string | null;
   planId: string;
-  /** The end of access, which a refund moves forward. Null while the payment is pending. */
+  /** The end of the period, or the time of an earlier refund. Null while the payment is pending. */
   expiresAt: string | null;
   gracePeriodExpiresAt: string | null;
   isRevoked: boolean;

@@ -1,3 +1,4 @@
+import { isoBase64URL, isoCBOR } from '@simplewebauthn/server/helpers';
 import { describe, expect, it } from 'vitest';
 import {
   buildAssertion,
@@ -93,6 +94,17 @@ describe('passkey registration', () => {
     const registration = await buildRegistration(otherUser, credential);
 
     expect(await otherUser.api.post('/passkeys').send(registration)).toHaveProperty('status', 400);
+  });
+
+  it('is refused in an attestation format that has certificates', async () => {
+    const user = await createUser(server);
+    const registration = await buildRegistration(user, await generateCredential());
+    const attestation = isoCBOR.encode(new Map([['fmt', 'android-key']]));
+    registration.credential.response.attestationObject = isoBase64URL.fromBuffer(attestation);
+
+    const response = await user.api.post('/passkeys').send(registration);
+
+    expect(response.body.message).toBe('attestationObject must not have certificates');
   });
 
   it('is refused after 10 passkeys', async () => {

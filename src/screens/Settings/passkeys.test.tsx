@@ -1,11 +1,4 @@
-import {
-  act,
-  fireEventAsync,
-  renderAsync,
-  renderHookAsync,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, renderAsync, renderHookAsync, screen, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { addPasskeyRoutes } from '../../../test/api/passkeyRoutes';

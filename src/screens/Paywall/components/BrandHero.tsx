@@ -7,16 +7,20 @@ import { Text } from '../../../components/atoms/Text';
 const MAX_MESSAGE_WIDTH_DP = 290;
 
 interface BrandHeroProps {
-  /** Replaces the logo. */
-  art?: ReactElement;
+  /** Defaults to the logo. Null shows nothing. */
+  art?: ReactElement | null;
   title: string;
   message: string;
 }
 
-export function BrandHero({ art, title, message }: BrandHeroProps): ReactElement {
+export function BrandHero({
+  art = <Logo size={56} />,
+  title,
+  message,
+}: BrandHeroProps): ReactElement {
   return (
     <Stack gap="sm" align="center" aria-live="polite">
-      {art ?? <Logo size={56} />}
+      {art}
       <Text role="heading" variant="display" tone="onNavy" align="center">
         {title}
       </Text>

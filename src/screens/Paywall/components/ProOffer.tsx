@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import {
   FREE_DAILY_ANSWER_LIMIT,
@@ -45,24 +45,14 @@ export function ProOffer({ reason, onClose }: ProOfferProps): ReactElement {
   const { purchasePlan, retryVerification, restorePurchases, isPurchasing, isRestoring, outcome } =
     useStorePurchase();
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
 
   const plan = plansQuery.data?.find(({ id }) => id === selectedPlanId) ?? plansQuery.data?.[0];
   const isUnavailable = isOffline || (!plan && !plansQuery.isPending);
   const hasBenefitsFirst = !isUnavailable && height / fontScale >= MIN_BENEFITS_FIRST_HEIGHT_DP;
 
-  /** A notice makes the footer taller, which would cover plans at the end of the content. */
-  function revealPlans(): void {
-    if (hasBenefitsFirst) scrollRef.current?.scrollToEnd();
-  }
-
   const footer = (
     <>
-      {outcome && (
-        <View onLayout={revealPlans}>
-          <PurchaseNotice outcome={outcome} />
-        </View>
-      )}
+      {outcome && <PurchaseNotice outcome={outcome} />}
       {outcome === 'unverified' ? (
         <Button label={t('confirmPurchase')} isLoading={isPurchasing} onPress={retryVerification} />
       ) : (
@@ -99,12 +89,13 @@ export function ProOffer({ reason, onClose }: ProOfferProps): ReactElement {
       actions={isOffline ? undefined : restoreButton}
       hero={
         <BrandHero
+          // The notice needs the logo's height, or it would cover the plans.
+          art={outcome ? null : undefined}
           title={t(`reasons.${reason}.title`)}
           message={t(`reasons.${reason}.message`, LIMITS)}
         />
       }
       footer={isUnavailable && !outcome ? undefined : footer}
-      scrollRef={scrollRef}
     >
       <Stack gap="lg" style={{ marginHorizontal: -spacing.sm }}>
         {hasBenefitsFirst && <BenefitList />}
