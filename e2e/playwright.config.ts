@@ -44,6 +44,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'benchmark', testDir: 'benchmark', workers: 1 },
     {
       name: 'screenshots',
       testDir: 'screenshots',

@@ -10,14 +10,17 @@ export async function openMenuEntry(page: Page, name: string) {
   await page.getByRole('menuitem', { name }).click();
 }
 
-/** Selects the first choice, or types 7 for a numeric question. */
-export async function enterAnyAnswer(page: Page) {
+/** The first choice, or the keypad's 7 for a numeric question. */
+export function getFirstAnswerControl(page: Page) {
   const firstChoice = { name: /^A\. / };
-  await page
+  return page
     .getByRole('radio', firstChoice)
     .or(page.getByRole('checkbox', firstChoice))
-    .or(getButton(page, '7'))
-    .click();
+    .or(getButton(page, '7'));
+}
+
+export async function enterAnyAnswer(page: Page) {
+  await getFirstAnswerControl(page).click();
 }
 
 export async function answerPracticeQuestions(page: Page, questionCount: number) {
