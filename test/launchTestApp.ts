@@ -47,3 +47,9 @@ export async function launchTestApp(options: TestAppOptions = {}) {
 }
 
 export type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+
+/** Signs the same account in on another phone. */
+export async function launchSecondDevice({ account, api, clock }: TestApp) {
+  const device = createTestDevice(api, account.user);
+  return { account, api, clock, device, ...(await device.launchApp()) };
+}

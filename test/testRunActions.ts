@@ -1,9 +1,12 @@
 import { startTest } from '../src/store/testRuns/thunks';
 import type { TestKind } from '../src/store/testRuns/types';
-import { formatIsoTime } from '../src/utils/localDate';
 import { buildExam } from './builders';
-import { createTestDevice } from './createTestDevice';
-import { launchTestApp, type TestApp, type TestAppOptions } from './launchTestApp';
+import {
+  launchSecondDevice,
+  launchTestApp,
+  type TestApp,
+  type TestAppOptions,
+} from './launchTestApp';
 
 export const MINUTE_MS = 60_000;
 
@@ -21,17 +24,10 @@ export function getTestRun({ store }: Pick<TestApp, 'store'>, sessionId: string)
 }
 
 /** Opens the same session on another phone of the same learner. */
-export async function joinOnSecondDevice(app: TestApp, sessionId: string, kind: TestKind) {
-  const { account, api, clock } = app;
-  const { items } = getTestRun(app, sessionId);
-  api.addRoute('post', '/sessions', () => ({
-    session: account.sessions[sessionId],
-    items,
-    serverTime: formatIsoTime(clock.now()),
-  }));
-  const { store } = await createTestDevice(api, account.user).launchApp();
-  await store.dispatch(startTest({ examId: 'pnle', kind }));
-  return { clock, store };
+export async function joinOnSecondDevice(app: TestApp, kind: TestKind) {
+  const secondApp = await launchSecondDevice(app);
+  await secondApp.store.dispatch(startTest({ examId: 'pnle', kind }));
+  return secondApp;
 }
 
 /** "Paper One" covers the first three domains, and "Paper Two" the other two. */

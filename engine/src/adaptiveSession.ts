@@ -26,14 +26,12 @@ export function shouldReviewNext(
 /** Selects the next step of an adaptive session: a due review in a review slot, else a new item. */
 export function selectAdaptiveStep(input: AdaptiveStepInput): ItemSelection | null {
   const { progress, focusDomainId, localDate } = input;
-  const isDue = createDuePredicate(input);
-  const scan = scanCandidates(input, isDue);
-  if (!shouldReviewNext(progress.days[localDate])) return selectFromScan(input, scan);
-
-  const focusItems = input.candidates.filter(item => item.domainId === focusDomainId);
-  const { oldestDueItemId } = focusDomainId
-    ? scanCandidates({ ...input, candidates: focusItems }, isDue)
-    : scan;
-  if (oldestDueItemId === null) return selectFromScan(input, scan);
-  return { itemId: oldestDueItemId, reason: 'dueReview' };
+  const candidates = focusDomainId
+    ? input.candidates.filter(item => item.domainId === focusDomainId)
+    : input.candidates;
+  const scan = scanCandidates({ ...input, candidates }, createDuePredicate(input));
+  if (scan.oldestDueItemId !== null && shouldReviewNext(progress.days[localDate])) {
+    return { itemId: scan.oldestDueItemId, reason: 'dueReview' };
+  }
+  return selectFromScan(input, scan);
 }

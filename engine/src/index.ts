@@ -68,6 +68,7 @@ export {
   STABILITY_MULTIPLIERS,
   updateStability,
 } from './stability.ts';
+export { isAnswerCleared, mergeTestAnswers } from './testAnswers.ts';
 export { assembleTest, type AssembledTest } from './testAssembly.ts';
 export { planTest, type TestPlan } from './testPlan.ts';
 export { scoreTest } from './testScoring.ts';

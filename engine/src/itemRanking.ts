@@ -59,6 +59,10 @@ export function listRepeatableItems(
   return listItemsSeenBefore(items, seenItems, now - MIN_REPEAT_INTERVAL_MS);
 }
 
+export function computeTargetDistance(theta: number, item: ItemSummary): number {
+  return Math.abs(computeCorrectProbability(theta, item.difficulty) - TARGET_CORRECT_PROBABILITY);
+}
+
 function drawMinimumIndex(values: number[], random: RandomSource): number {
   let minimum = Infinity;
   let tiedIndexes: number[] = [];
@@ -80,9 +84,7 @@ export function selectNearestItems({
   count,
   random,
 }: NearestItemsInput): ItemSummary[] {
-  const distances = items.map(item =>
-    Math.abs(computeCorrectProbability(theta, item.difficulty) - TARGET_CORRECT_PROBABILITY),
-  );
+  const distances = items.map(item => computeTargetDistance(theta, item));
   const nearestItems = [];
   // `count` is small, so repeated scans cost less than sorting the domain.
   while (nearestItems.length < Math.min(count, items.length)) {

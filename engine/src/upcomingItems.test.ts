@@ -67,3 +67,26 @@ it('tops up with items seen more than 7 days ago', () => {
 
   expect(selectIds({ bank, progress, ...getClock(8) })).toEqual(['unseen', 'old']);
 });
+
+it('covers every domain when the phone retains a surplus of one', () => {
+  const retainedIds = buildSelectionInput()
+    .bank.map(({ id }) => id)
+    .filter(id => id.startsWith('d4'));
+
+  expect(countByDomain(selectIds({ retainedIds }))).toEqual([10, 9, 9, 6, 6]);
+});
+
+it('adds the two nearest items of a domain before it keeps retained ones', () => {
+  const bank = [3, -0.7, -3, -0.4, 0].map(difficulty =>
+    buildItem({ id: String(difficulty), difficulty }),
+  );
+
+  const itemIds = selectIds({
+    bank,
+    progress: buildProgress(),
+    count: 3,
+    retainedIds: ['3', '-3'],
+  });
+
+  expect(itemIds).toEqual(['-0.7', '-0.4', '-3']);
+});

@@ -1,5 +1,6 @@
 import { groupByDomainId, listBankDomains } from './bank.ts';
 import {
+  computeTargetDistance,
   getTheta,
   listRepeatableItems,
   listUnseenItems,
@@ -28,13 +29,14 @@ export interface UpcomingItemsInput {
   retainedIds: readonly string[];
 }
 
+/** This many of each domain's items follow theta even when that takes a download. */
+const EXACT_ITEM_COUNT = 2;
+
 interface DomainSupply {
   domainId: string;
   drawProbability: number;
-  retainedCount: number;
-  addedCount: number;
-  /** Unseen and not retained. */
-  availableItems: ItemSummary[];
+  slotCount: number;
+  unseenItems: ItemSummary[];
 }
 
 /** The probability that adaptive selection draws `domain`; never 0, so that it can be a divisor. */
@@ -52,13 +54,13 @@ function computeDrawProbability(
   );
 }
 
-/** Returns the domain that can take another item and whose cached items would run out first. */
+/** Returns the domain that can take another item and whose items would run out first. */
 function findLowestSupply(supplies: DomainSupply[]): DomainSupply | null {
   let lowestSupply: DomainSupply | null = null;
   let lowestDrawCount = Infinity;
   for (const supply of supplies) {
-    const drawCount = (supply.retainedCount + supply.addedCount) / supply.drawProbability;
-    if (supply.addedCount < supply.availableItems.length && drawCount < lowestDrawCount) {
+    const drawCount = supply.slotCount / supply.drawProbability;
+    if (supply.slotCount < supply.unseenItems.length && drawCount < lowestDrawCount) {
       lowestSupply = supply;
       lowestDrawCount = drawCount;
     }
@@ -66,42 +68,61 @@ function findLowestSupply(supplies: DomainSupply[]): DomainSupply | null {
   return lowestSupply;
 }
 
-/**
- * Returns up to `count` item ids for the phone's cache: the retained ids that are still unseen,
- * then unseen items of every domain in the proportions of adaptive selection, then repeats.
- */
-export function selectUpcomingItems(input: UpcomingItemsInput): string[] {
-  const { blueprint, bank, progress, now, random, count } = input;
-  const retainedIds = new Set(input.retainedIds);
-  const unseenItems = listUnseenItems(bank, progress.seenItems);
-  const selectedItems = unseenItems.filter(item => retainedIds.has(item.id)).slice(0, count);
-  const availableByDomainId = groupByDomainId(
-    unseenItems.filter(item => !retainedIds.has(item.id)),
-  );
+/** Divides `count` among the domains in the proportions of adaptive selection. */
+function allocateSlots({
+  blueprint,
+  bank,
+  progress,
+  now,
+  count,
+}: UpcomingItemsInput): DomainSupply[] {
+  const unseenByDomainId = groupByDomainId(listUnseenItems(bank, progress.seenItems));
   const weakDomainIds = listWeakDomainIds(listBankDomains(blueprint, bank), progress.summary, now);
   const supplies = blueprint.domains.map(domain => ({
     domainId: domain.id,
     drawProbability: computeDrawProbability(domain, blueprint, weakDomainIds),
-    retainedCount: selectedItems.filter(item => item.domainId === domain.id).length,
-    addedCount: 0,
-    availableItems: availableByDomainId.get(domain.id) ?? [],
+    slotCount: 0,
+    unseenItems: unseenByDomainId.get(domain.id) ?? [],
   }));
-
-  for (let slotIndex = selectedItems.length; slotIndex < count; slotIndex += 1) {
+  for (let slotIndex = 0; slotIndex < count; slotIndex += 1) {
     const supply = findLowestSupply(supplies);
     if (!supply) break;
-    supply.addedCount += 1;
+    supply.slotCount += 1;
   }
-  for (const { domainId, availableItems, addedCount } of supplies) {
-    if (addedCount === 0) continue;
-    const theta = getTheta(progress.summary, domainId);
-    selectedItems.push(
-      ...selectNearestItems({ items: availableItems, theta, count: addedCount, random }),
-    );
-  }
-  if (selectedItems.length < count) {
+  return supplies;
+}
+
+/** Fills a domain's slots with the items nearest the target, then with retained ones, then with others. */
+function selectDomainItems(
+  { progress, random }: UpcomingItemsInput,
+  { domainId, slotCount: count, unseenItems }: DomainSupply,
+  retainedIds: Set<string>,
+): ItemSummary[] {
+  const theta = getTheta(progress.summary, domainId);
+  const selectNearest = (isRetained: boolean): ItemSummary[] => {
+    const items = unseenItems.filter(item => retainedIds.has(item.id) === isRetained);
+    return selectNearestItems({ items, theta, count, random });
+  };
+  const preferredItems = [...selectNearest(true), ...selectNearest(false)];
+  // The sort is stable, so a retained item wins a tie.
+  const nearestItems = [...preferredItems]
+    .sort(
+      (first, second) => computeTargetDistance(theta, first) - computeTargetDistance(theta, second),
+    )
+    .slice(0, EXACT_ITEM_COUNT);
+  return [...new Set([...nearestItems, ...preferredItems])].slice(0, count);
+}
+
+/** Returns up to `count` item ids for the phone's cache: unseen items of every domain, then repeats. */
+export function selectUpcomingItems(input: UpcomingItemsInput): string[] {
+  const { bank, progress, now, count } = input;
+  const retainedIds = new Set(input.retainedIds);
+  const items = allocateSlots(input).flatMap(supply =>
+    selectDomainItems(input, supply, retainedIds),
+  );
+  if (items.length < count) {
     const repeatableItems = listRepeatableItems(bank, progress.seenItems, now);
-    selectedItems.push(...repeatableItems.slice(0, count - selectedItems.length));
+    items.push(...repeatableItems.slice(0, count - items.length));
   }
-  return selectedItems.map(item => item.id);
+  return items.map(item => item.id);
 }

@@ -40,9 +40,12 @@ export function addExamRoutes(api: InMemoryApi): void {
   api.addRoute('get', '/items/next', ({ account, query }): Schemas['NextItems'] => {
     const exam = findExam(api, query.examId);
     const retainedIds = query.cachedIds?.split(',') ?? [];
+    const openTestItemIds = Object.values(account.sessions).flatMap(({ state, itemIds }) =>
+      state === 'submitted' ? [] : itemIds,
+    );
     const itemIds = selectUpcomingItems({
       blueprint: exam,
-      bank: listBank(api, exam.id),
+      bank: listBank(api, exam.id).filter(({ id }) => !openTestItemIds.includes(id)),
       progress: computeProgress(account, exam.id),
       now: api.clock.now(),
       random: createSeededRandom(exam.id),

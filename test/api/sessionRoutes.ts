@@ -2,7 +2,9 @@ import {
   assembleTest,
   computeReadiness,
   createSeededRandom,
+  isAnswerCleared,
   isProActive,
+  mergeTestAnswers,
   scoreTest,
 } from '../../engine/src/index.ts';
 import type { Item, Schemas, Session, SessionDetail } from '../../src/services/api/types';
@@ -92,7 +94,11 @@ export function addSessionRoutes(api: InMemoryApi): void {
   api.addRoute<Schemas['CreateSessionRequest']>('post', '/sessions', ({ account, body }) => {
     if (body.kind === 'mock' && !isProActive(account.entitlement, api.clock.now()))
       refuseRequest(403, 'pro_required');
-    const session = (account.sessions[body.id] ??= buildSession(api, account, body));
+    const openTest = Object.values(account.sessions).find(
+      ({ examId, itemIds, kind, state }) =>
+        examId === body.examId && kind === body.kind && itemIds.length > 0 && state !== 'submitted',
+    );
+    const session = openTest ?? (account.sessions[body.id] ??= buildSession(api, account, body));
     updateDiagnosticState(account, session);
     return buildDetail(api, session);
   });
@@ -107,7 +113,10 @@ export function addSessionRoutes(api: InMemoryApi): void {
     ({ account, body, id }) => {
       const session = account.sessions[id] ?? refuseRequest(404, 'not_found');
       if (session.state === 'submitted') return session;
-      Object.assign(session, body);
+      const drafts = mergeTestAnswers(session.answers, body.answers ?? []);
+      const answers =
+        body.state === 'submitted' ? drafts.filter(draft => !isAnswerCleared(draft)) : drafts;
+      Object.assign(session, body, { answers });
       if (body.state === 'submitted' && session.itemIds.length > 0)
         scoreSession(api, account, session);
       updateDiagnosticState(account, session);

@@ -5,7 +5,7 @@ import type { CustomSet } from '../../services/api/types';
 import { selectIsPro } from '../account/selectors';
 import { listExamRecords } from '../exams/listExamRecords';
 import { selectActiveEnrolledExam, selectActiveExam } from '../exams/selectors';
-import { selectOpenTestItemIds } from '../testRuns/selectors';
+import { selectActivePracticeBank } from '../itemCache/selectors';
 import type { RootState } from '../types';
 
 export const selectActiveCustomSets = createSelector(
@@ -13,11 +13,11 @@ export const selectActiveCustomSets = createSelector(
   listExamRecords<CustomSet>,
 );
 
-/** What `matchCustomSetItems` draws from. Items of a running test are left out, to hide their keys. */
+/** What `matchCustomSetItems` draws from. */
 export const selectCustomSetPool = createSelector(
-  [selectActiveEnrolledExam, selectOpenTestItemIds, (state: RootState) => state.bookmarks],
-  ({ bank, progress }, testItemIds, bookmarks) => ({
-    bank: bank.filter(({ id }) => !testItemIds.has(id)),
+  [selectActiveEnrolledExam, selectActivePracticeBank, (state: RootState) => state.bookmarks],
+  ({ progress }, bank, bookmarks) => ({
+    bank,
     seenItems: progress.seenItems,
     bookmarkedItemIds: Object.keys(bookmarks),
   }),

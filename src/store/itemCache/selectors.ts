@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { ItemSummary } from '../../../engine/src/index.ts';
+import { selectActiveExam } from '../exams/selectors';
 import { selectOpenTestItemIds } from '../testRuns/selectors';
 import type { RootState } from '../types';
 
@@ -13,17 +14,27 @@ export const selectCachedBank = createSelector(
   (bank, itemsById): ItemSummary[] => bank?.filter(({ id }) => id in itemsById) ?? [],
 );
 
-/** The cached items that practice may show. It must not reveal the key of a running test. */
+/** The exam's items that practice may show. It must not reveal the key of a running test. */
+export const selectPracticeBank = createSelector(
+  [(state: RootState, examId: string) => state.itemIndexes[examId]?.items, selectOpenTestItemIds],
+  (bank, testItemIds): ItemSummary[] => bank?.filter(({ id }) => !testItemIds.has(id)) ?? [],
+);
+
+/** The part of `selectPracticeBank` that is on the phone. */
 export const selectPracticeCandidates = createSelector(
-  [selectCachedBank, selectOpenTestItemIds],
-  (cachedBank, testItemIds): ItemSummary[] => cachedBank.filter(({ id }) => !testItemIds.has(id)),
+  [selectPracticeBank, (state: RootState) => state.itemCache.itemsById],
+  (bank, itemsById): ItemSummary[] => bank.filter(({ id }) => id in itemsById),
 );
 
 export const selectUnseenCachedIds = createSelector(
   [
-    selectCachedBank,
+    selectPracticeCandidates,
     (state: RootState, examId: string) => state.progress.byExamId[examId]?.seenItems,
   ],
-  (cachedBank, seenItems): string[] =>
-    cachedBank.map(({ id }) => id).filter(id => !seenItems?.[id]),
+  (candidates, seenItems): string[] =>
+    candidates.map(({ id }) => id).filter(id => !seenItems?.[id]),
 );
+
+export function selectActivePracticeBank(state: RootState): ItemSummary[] {
+  return selectPracticeBank(state, selectActiveExam(state).id);
+}

@@ -5,7 +5,7 @@ import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { selectEnrolledExams } from '../exams/selectors';
 import { selectRemainingAllowance } from '../progress/selectors';
 import type { AppThunk } from '../types';
-import { selectCachedBank, selectUnseenCachedIds } from './selectors';
+import { planUpcomingItems } from './planUpcomingItems';
 import { itemsCached } from './slice';
 
 /** During practice, a refill waits until the cache is this many items short, to save requests. */
@@ -48,12 +48,13 @@ export function refillUpcomingItems(): AppThunk<Promise<void>> {
     if (selectRemainingAllowance(state) === 0) return;
     const minimumDeficit = state.practice.run?.step ? PRACTICE_REFILL_DEFICIT : 1;
 
-    for (const { exam, bank } of selectEnrolledExams(state)) {
-      const cachedIds = selectUnseenCachedIds(state, exam.id);
-      const isWholeBankCached = selectCachedBank(state, exam.id).length === bank.length;
-      if (isWholeBankCached || UPCOMING_ITEM_COUNT - cachedIds.length < minimumDeficit) continue;
+    for (const enrolledExam of selectEnrolledExams(state)) {
+      const { cachedIds, missingIds } = planUpcomingItems(state, enrolledExam, {
+        count: UPCOMING_ITEM_COUNT,
+      });
+      if (missingIds.length < minimumDeficit) continue;
       try {
-        const query = { examId: exam.id, localDate: state.clock.localDate, cachedIds };
+        const query = { examId: enrolledExam.exam.id, localDate: state.clock.localDate, cachedIds };
         const { items } = await getNextItems(apiClient, query);
         dispatch(itemsCached(items));
       } catch (error) {

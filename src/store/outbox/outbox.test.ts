@@ -1,6 +1,6 @@
 import { refuseRequest } from '../../../test/api/rows';
 import { launchTestApp } from '../../../test/launchTestApp';
-import { practiceQuestions } from '../../../test/studyActions';
+import { answerQuestion, practiceQuestions } from '../../../test/studyActions';
 import { selectTodayAnswerCount } from '../progress/selectors';
 import { synchronize } from '../sync/thunks';
 import { selectPendingAnswerCount, selectRejectedEntries } from './selectors';
@@ -134,6 +134,19 @@ describe('automatic uploads', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     expect(app.account.events).toHaveLength(1);
+  });
+
+  it('uploads an answer given during a retry, after that retry has uploaded', async () => {
+    const app = await practiceWithoutServer(1, 'unresponsive');
+    app.device.setNetworkMode('online');
+    app.api.addRoute('get', '/entitlements', ({ account }) => {
+      answerQuestion(app);
+      return account.entitlement;
+    });
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(app.account.events).toHaveLength(2);
   });
 
   it('retries at most once a minute during a long outage', async () => {

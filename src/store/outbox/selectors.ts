@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isAnswerCleared } from '../../../engine/src/index.ts';
 import type { RootState } from '../types';
 import type { OutboxEntry, RejectedEntry } from './types';
 
@@ -28,7 +29,10 @@ export const selectPendingAnswerCount = createSelector(
       if (mutation.kind === 'flashcardGrade') answerIds.add(mutation.grade.id);
       if (mutation.kind === 'undoFlashcardGrade') answerIds.delete(mutation.gradeId);
       if (mutation.kind === 'updateSession') {
-        for (const { id } of mutation.update.answers ?? []) answerIds.add(id);
+        for (const answer of mutation.update.answers ?? []) {
+          if (isAnswerCleared(answer)) answerIds.delete(answer.id);
+          else answerIds.add(answer.id);
+        }
       }
     }
     return answerIds.size;

@@ -1,6 +1,6 @@
-import { selectUpcomingItems } from '../../../engine/src/index.ts';
 import { updateClock } from '../clock/thunks';
 import { selectActiveEnrolledExam } from '../exams/selectors';
+import { planUpcomingItems } from '../itemCache/planUpcomingItems';
 import { selectUnseenCachedIds } from '../itemCache/selectors';
 import { selectDailyPlan, selectRemainingAllowance } from '../progress/selectors';
 import { selectOpenTestItemIds } from '../testRuns/selectors';
@@ -60,18 +60,12 @@ export function startDomainPractice(domainId: string): AppThunk<Promise<StartRes
     const targetCount = limitToAllowance(state, FOCUS_RUN_LENGTH);
     if (targetCount === 0) return 'dailyLimit';
 
-    const { exam, bank, progress } = selectActiveEnrolledExam(state);
-    const itemIds = selectUpcomingItems({
-      blueprint: exam,
-      bank: bank.filter(item => item.domainId === domainId),
-      progress,
-      now,
-      random: Math.random,
+    const { cachedIds, missingIds } = planUpcomingItems(state, selectActiveEnrolledExam(state), {
       count: targetCount,
-      retainedIds: selectUnseenCachedIds(state, exam.id),
+      domainId,
     });
-    const prefetch = dispatch(prefetchItems(itemIds));
-    if (!itemIds.some(itemId => itemId in state.itemCache.itemsById)) await prefetch;
+    const prefetch = dispatch(prefetchItems(missingIds));
+    if (cachedIds.length === 0) await prefetch;
     return dispatch(
       startRun({ kind: 'adaptive', focusDomainId: domainId, queue: [], targetCount }),
     );

@@ -5,9 +5,8 @@ import { EMPTY_ANSWER_DRAFT } from '../../utils/answerDraft';
 import { createChoiceOrder } from '../../utils/createChoiceOrder';
 import { formatCorrectAnswer } from '../../utils/formatAnswer';
 import { selectEnrolledExam } from '../exams/selectors';
-import { selectPracticeCandidates } from '../itemCache/selectors';
+import { selectPracticeBank, selectPracticeCandidates } from '../itemCache/selectors';
 import { selectRemainingAllowance } from '../progress/selectors';
-import { selectOpenTestItemIds } from '../testRuns/selectors';
 import type { RootState } from '../types';
 import type {
   EndReason,
@@ -95,8 +94,7 @@ function findAdaptiveStep(state: RootState, run: PracticeRun): NextStep {
   const step = selection && buildQuestionStep(state, selection.itemId, selection.reason);
   if (step) return { step, queueIndex: 0 };
 
-  const testItemIds = selectOpenTestItemIds(state);
-  const candidates = bank.filter(({ id }) => !testItemIds.has(id));
+  const candidates = selectPracticeBank(state, exam.id);
   const hasUncachedCandidate = selectAdaptiveStep({ ...input, candidates }) !== null;
   return { endReason: hasUncachedCandidate ? 'cacheEmpty' : 'nothingLeft' };
 }

@@ -14,6 +14,7 @@ import { selectIsPro } from '../account/selectors';
 import { selectLocalDate, selectNow } from '../clock/selectors';
 import { selectActiveEnrolledExam } from '../exams/selectors';
 import { selectActiveFlashcards } from '../flashcards/selectors';
+import { selectActivePracticeBank } from '../itemCache/selectors';
 import type { RootState } from '../types';
 
 /** Today's answers that count toward the free cap, across all exams. */
@@ -67,7 +68,13 @@ export const selectReviewQueueInput = createSelector(
 export const selectReviewQueue = createSelector([selectReviewQueueInput], listReviewQueue);
 
 export const selectDailyPlan = createSelector(
-  [selectActiveEnrolledExam, selectNow, selectLocalDate, selectRemainingAllowance],
-  ({ enrollment: { targetDate }, bank, progress }, now, localDate, remainingAllowance): DailyPlan =>
+  [
+    selectActiveEnrolledExam,
+    selectActivePracticeBank,
+    selectNow,
+    selectLocalDate,
+    selectRemainingAllowance,
+  ],
+  ({ enrollment: { targetDate }, progress }, bank, now, localDate, remainingAllowance): DailyPlan =>
     computeDailyPlan({ bank, progress, now, localDate, targetDate, remainingAllowance }),
 );

@@ -31,7 +31,7 @@ export const progressSlice = createSlice({
       const progress = state.byExamId[payload.examId];
       if (progress) restoreCardSnapshot(progress, payload.snapshot);
     },
-    /** The phone applied an event that the server did not store, so a delta cannot repair it. */
+    /** The phone may have applied events that the server did not store. No delta repairs that. */
     progressDiverged(state) {
       state.cursor = 0;
     },

@@ -2,8 +2,10 @@ import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/too
 
 import { userStateCleared } from '../actions';
 import { signedIn } from '../auth/slice';
-import { runEnded } from '../practice/slice';
+import { selectIsOutboxEmpty } from '../outbox/selectors';
 import { mutationEnqueued } from '../outbox/slice';
+import { runEnded } from '../practice/slice';
+import { progressDiverged } from '../progress/slice';
 import type { AppDispatch, RootState } from '../types';
 import { connectionRestored, syncFailed, syncSucceeded } from './slice';
 import { flushOutbox, synchronize } from './thunks';
@@ -22,15 +24,16 @@ export function createSyncMiddleware(): Middleware {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
 
   startListening({
-    actionCreator: mutationEnqueued,
+    // A change can be enqueued during a retry, after that retry's upload.
+    matcher: isAnyOf(mutationEnqueued, syncSucceeded),
     effect: async (_action, { dispatch, getState }) => {
       const isRetryScheduled = getState().sync.consecutiveFailureCount > 0;
-      if (!isRetryScheduled) await dispatch(flushOutbox());
+      if (!isRetryScheduled && !selectIsOutboxEmpty(getState())) await dispatch(flushOutbox());
     },
   });
 
   startListening({
-    matcher: isAnyOf(signedIn, connectionRestored, runEnded),
+    matcher: isAnyOf(signedIn, connectionRestored, runEnded, progressDiverged),
     effect: async (_action, { dispatch }) => {
       await dispatch(synchronize());
     },

@@ -69,7 +69,7 @@ describe('a diagnostic on two devices', () => {
     answerTestItems(app, sessionId, 10);
     app.store.dispatch(saveTestDrafts(sessionId));
     await app.store.dispatch(synchronize());
-    return { app, sessionId, secondApp: await joinOnSecondDevice(app, sessionId, 'diagnostic') };
+    return { app, sessionId, secondApp: await joinOnSecondDevice(app, 'diagnostic') };
   }
 
   it('continues on the second device at the first unanswered item', async () => {

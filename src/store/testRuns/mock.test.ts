@@ -98,7 +98,7 @@ describe('the second device to submit one mock', () => {
   async function submitFromBothDevices() {
     const app = await launchWithTest('mock');
     const { sessionId } = app;
-    const secondApp = await joinOnSecondDevice(app, sessionId, 'mock');
+    const secondApp = await joinOnSecondDevice(app, 'mock');
     answerTestItems(app, sessionId, 20);
     answerTestItems(secondApp, sessionId, 25, WRONG_DRAFT);
     app.store.dispatch(submitTest(sessionId));

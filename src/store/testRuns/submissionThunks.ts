@@ -12,7 +12,13 @@ import { progressDiverged, studyEventsRecorded } from '../progress/slice';
 import type { AppThunk, RootState } from '../types';
 import { selectOpenTestRuns } from './selectors';
 import { mockExpired, serverDraftsReceived, testClockRecorded, testSessionChanged } from './slice';
-import { computeRemainingMs, estimateServerTime, isTestOpen, listTestAnswers } from './testRun';
+import {
+  computeRemainingMs,
+  estimateServerTime,
+  isTestOpen,
+  listTestAnswers,
+  listTestDrafts,
+} from './testRun';
 import type { TestRun } from './types';
 
 /** A running mock's clock is stored this often, which bounds what setting the clock back gains. */
@@ -65,7 +71,12 @@ export function submitTest(sessionId: string): AppThunk {
       endsAt ? Math.min(serverTime, Date.parse(endsAt)) : serverTime,
     );
     const answers = listTestAnswers(run);
-    const update = { state: 'submitted' as const, answers, flagged, submittedAt };
+    const update = {
+      state: 'submitted' as const,
+      answers: listTestDrafts(run),
+      flagged,
+      submittedAt,
+    };
 
     const events = answers.flatMap(answer => {
       const item = run.items.find(({ id }) => id === answer.itemId);
@@ -76,6 +87,7 @@ export function submitTest(sessionId: string): AppThunk {
     const session = {
       ...run.session,
       ...update,
+      answers,
       result,
       score: result?.score ?? null,
       band: result?.band ?? null,
@@ -114,13 +126,8 @@ export function acceptServerSession(session: Session): AppThunk {
       dispatch(serverDraftsReceived(session));
       return;
     }
-    const serverAnswerTimes = new Map(
-      session.answers.map(({ id, answeredAt }) => [id, answeredAt]),
-    );
-    const hasDiscardedAnswer = run.session.answers.some(
-      ({ id, answeredAt }) => serverAnswerTimes.get(id) !== answeredAt,
-    );
-    if (!isTestOpen(run) && hasDiscardedAnswer) dispatch(progressDiverged());
+    // The stored submission can hold another device's answers, in addition to or in place of these.
+    if (!isTestOpen(run)) dispatch(progressDiverged());
     dispatch(testSessionChanged(session));
     dispatch(recordDiagnosticState(session));
   };

@@ -1,4 +1,4 @@
-import type { Timestamp } from '../../../engine/src/index.ts';
+import { isAnswerCleared, type Timestamp } from '../../../engine/src/index.ts';
 import type { SessionAnswer } from '../../services/api/types';
 import { createAnswerDraft, parseAnswerDraft } from '../../utils/answerDraft';
 import type { TestResponse, TestRun } from './types';
@@ -21,17 +21,21 @@ export function buildTestResponse({ answer, ...fields }: SessionAnswer): TestRes
   return { ...fields, draft: createAnswerDraft(answer) };
 }
 
-/** Returns the drafts that can be graded, in the order in which they were last changed. */
-export function listTestAnswers({ items, responsesByItemId }: TestRun): SessionAnswer[] {
+/** Returns every draft, in order of the last change. One that cannot be graded is a cleared answer. */
+export function listTestDrafts({ items, responsesByItemId }: TestRun): SessionAnswer[] {
   const answers: SessionAnswer[] = [];
   for (const item of items) {
     const response = responsesByItemId[item.id];
     if (!response) continue;
     const { draft, ...fields } = response;
-    const answer = parseAnswerDraft(item.type, draft);
-    if (answer !== null) answers.push({ ...fields, answer });
+    answers.push({ ...fields, answer: parseAnswerDraft(item.type, draft) ?? [] });
   }
   return answers.sort(
     (first, second) => Date.parse(first.answeredAt) - Date.parse(second.answeredAt),
   );
+}
+
+/** Returns the drafts that can be graded. */
+export function listTestAnswers(run: TestRun): SessionAnswer[] {
+  return listTestDrafts(run).filter(answer => !isAnswerCleared(answer));
 }

@@ -17,7 +17,7 @@ import {
   computeRemainingMs,
   estimateServerTime,
   isTestOpen,
-  listTestAnswers,
+  listTestDrafts,
 } from './testRun';
 import type { TestKind, TestRun } from './types';
 
@@ -101,7 +101,7 @@ export function changeTestAnswer(sessionId: string, itemId: string, draft: Answe
       itemId,
       draft,
       msTaken: clampValue(msTaken, 0, MAX_ANSWER_DURATION_MS),
-      // Server time, because the server compares it with `endsAt`.
+      // Server time, because it is compared with the drafts of other devices.
       answeredAt: formatIsoTime(estimateServerTime(run, now)),
       localDate: getLocalDate(now),
     };
@@ -127,7 +127,7 @@ export function saveTestDrafts(sessionId: string): AppThunk {
       mutationEnqueued({
         kind: 'updateSession',
         sessionId,
-        update: { state, answers: listTestAnswers(run), flagged },
+        update: { state, answers: listTestDrafts(run), flagged },
       }),
     );
   };
