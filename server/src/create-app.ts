@@ -1,11 +1,16 @@
-import compress from '@fastify/compress';
 import type { LoggerService, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+  LogController,
+} from 'fastify';
 import helmet from 'helmet';
 import { type AppDependencies, AppModule } from './app.module.ts';
-import { ApiErrorFilter } from './common/api-error.filter.ts';
+import { ApiErrorFilter, sendError } from './common/api-error.filter.ts';
+import { compressResponse } from './common/compress-response.ts';
 import { serializeError } from './common/serialize-error.ts';
 import { validationPipes } from './common/validation.pipes.ts';
 
@@ -25,6 +30,8 @@ function addHooks(server: FastifyInstance): void {
   server.addHook('onRequest', (request, reply, done) => {
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
+
+  server.addHook('onSend', compressResponse);
 
   // Logs the route pattern instead of the URL, whose query can hold a user's text.
   server.addHook('onResponse', ({ log, method, routeOptions }, reply, done) => {
@@ -51,8 +58,10 @@ export async function createApp(
   const { config } = dependencies;
   const adapter = new FastifyAdapter({
     trustProxy: config.TRUSTED_PROXIES,
-    logger: { level: config.LOG_LEVEL, stream: logStream, redact: ['req'] },
-    disableRequestLogging: true,
+    logger: { level: config.LOG_LEVEL, stream: logStream },
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply, error),
   });
   addHooks(adapter.getInstance());
 
@@ -65,6 +74,5 @@ export async function createApp(
   app.useLogger(toNestLogger(adapter.getInstance().log));
   app.useGlobalPipes(...validationPipes);
   app.useGlobalFilters(new ApiErrorFilter());
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   return app;
 }

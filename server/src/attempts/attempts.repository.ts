@@ -1,15 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { SessionKind } from '../../../engine/src/index.ts';
 import { getSingleRow, runStatement, type Statement } from '../database/database.ts';
-import { buildPartialProgressSql, type PartialProgress } from '../progress/partial-progress.ts';
-import type { UserLock } from '../users/user-lock.service.ts';
+import { buildPartialProgressSql, type PartialProgressRow } from '../progress/partial-progress.ts';
+import type { StateQuery, UserLock } from '../users/user-lock.service.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
 
 /** The learner's state that checking and applying a batch of attempts needs. */
 export interface AttemptContext {
-  storedIds: string[];
+  attemptIds: string[];
   sessions: { id: string; examId: string; kind: SessionKind }[];
-  exams: PartialProgress[];
+  exams: PartialProgressRow[];
 }
 
 const GET_ATTEMPT_CONTEXT: Statement = {
@@ -19,24 +19,31 @@ const GET_ATTEMPT_CONTEXT: Statement = {
       select id, exam_id as "examId", kind from sessions where id = any($5) and user_id = $1
     )
     select
-      array(select id from attempts where user_id = $1 and id = any($4)) as "storedIds",
+      array(select id from attempts where user_id = $1 and id = any($4)) as "attemptIds",
       (select coalesce(json_agg(own_sessions), '[]') from own_sessions) as sessions,
       ${buildPartialProgressSql('select "examId" from own_sessions')} as exams`,
 };
 
 @Injectable()
 export class AttemptsRepository {
+  buildContextQuery(userId: string, uploads: AttemptUpload[]): StateQuery {
+    return {
+      statement: GET_ATTEMPT_CONTEXT,
+      values: [
+        userId,
+        uploads.map(upload => upload.itemId),
+        [...new Set(uploads.map(upload => upload.localDate))],
+        uploads.map(upload => upload.id),
+        [...new Set(uploads.map(upload => upload.sessionId))],
+      ],
+    };
+  }
+
   async getContext(
     { transaction, userId }: UserLock,
     uploads: AttemptUpload[],
   ): Promise<AttemptContext> {
-    const rows = await runStatement<AttemptContext>(transaction, GET_ATTEMPT_CONTEXT, [
-      userId,
-      uploads.map(upload => upload.itemId),
-      [...new Set(uploads.map(upload => upload.localDate))],
-      uploads.map(upload => upload.id),
-      [...new Set(uploads.map(upload => upload.sessionId))],
-    ]);
-    return getSingleRow(rows);
+    const { statement, values } = this.buildContextQuery(userId, uploads);
+    return getSingleRow(await runStatement<AttemptContext>(transaction, statement, values));
   }
 }

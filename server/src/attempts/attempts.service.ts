@@ -4,7 +4,7 @@ import { StudyLogService } from '../progress/study-log.service.ts';
 import type { UploadResults } from '../progress/upload.schemas.ts';
 import { type UserLock, UserLockService } from '../users/user-lock.service.ts';
 import { AnswerKeysRepository } from './answer-keys.repository.ts';
-import { AttemptsRepository } from './attempts.repository.ts';
+import { type AttemptContext, AttemptsRepository } from './attempts.repository.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
 import { gradeAttempt, type GradingContext } from './grade-attempt.ts';
 
@@ -19,23 +19,37 @@ export class AttemptsService {
   ) {}
 
   uploadAttempts(userId: string, uploads: AttemptUpload[]): Promise<UploadResults> {
-    return this.userLockService.runWithLock(userId, lock =>
-      this.recordAttempts(lock, uploads, 'upload'),
+    return this.userLockService.runWithLockedState(
+      this.attemptsRepository.buildContextQuery(userId, uploads),
+      (lock, stored: AttemptContext) =>
+        this.storeAttempts(lock, uploads, {
+          stored,
+          source: 'upload',
+          receivedAt: this.clock.now(),
+        }),
     );
   }
 
-  async recordAttempts(
+  /** Records the answers of a diagnostic or a mock. */
+  async recordSubmission(lock: UserLock, uploads: AttemptUpload[]): Promise<void> {
+    const stored = await this.attemptsRepository.getContext(lock, uploads);
+    await this.storeAttempts(lock, uploads, {
+      stored,
+      source: 'submission',
+      receivedAt: this.clock.now(),
+    });
+  }
+
+  private async storeAttempts(
     lock: UserLock,
     uploads: AttemptUpload[],
-    source: GradingContext['source'],
+    context: GradingContext,
   ): Promise<UploadResults> {
-    const stored = await this.attemptsRepository.getContext(lock, uploads);
     const answerKeys = await this.answerKeysRepository.findAnswerKeys(lock.transaction, uploads);
-    const context = { ...stored, source, receivedAt: this.clock.now() };
     const entries = uploads.map((upload, index) => ({
       id: upload.id,
       outcome: gradeAttempt(upload, answerKeys[index], context),
     }));
-    return this.studyLogService.appendEntries(lock, entries, context.exams);
+    return this.studyLogService.appendEntries(lock, entries, context.stored.exams);
   }
 }

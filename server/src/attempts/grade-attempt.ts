@@ -11,7 +11,8 @@ import type { RevisionAnswerKey } from './answer-keys.repository.ts';
 import type { AttemptContext } from './attempts.repository.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
 
-export interface GradingContext extends AttemptContext {
+export interface GradingContext {
+  stored: AttemptContext;
   receivedAt: Date;
   /** Diagnostic and mock answers become attempts only when their session is submitted. */
   source: 'upload' | 'submission';
@@ -23,9 +24,9 @@ export function gradeAttempt(
   context: GradingContext,
 ): UploadEntry['outcome'] {
   const { id, sessionId, itemId, itemRevision, difficulty, answer, confidence, localDate } = upload;
-  if (context.storedIds.includes(id)) return 'duplicate';
+  if (context.stored.attemptIds.includes(id)) return 'duplicate';
 
-  const session = context.sessions.find(candidate => candidate.id === sessionId);
+  const session = context.stored.sessions.find(candidate => candidate.id === sessionId);
   if (!session) return 'unknown_session';
   if (context.source === 'upload' && !isPracticeSession(session.kind))
     return 'not_a_practice_session';
@@ -33,9 +34,12 @@ export function gradeAttempt(
   if (answerKey?.examId !== session.examId) return 'unknown_item';
   if (!isAnswerValid(answerKey, answer)) return 'invalid_answer';
 
+  const { occurredAt, reportedAt } = createEventPosition(id, upload.answeredAt, context.receivedAt);
   return {
     kind: 'attempt',
-    ...createEventPosition(id, upload.answeredAt, context.receivedAt),
+    id,
+    occurredAt,
+    reportedAt,
     localDate,
     examId: session.examId,
     sessionId,

@@ -7,6 +7,7 @@ const ERROR_CODE_BY_FRAMEWORK_STATUS: Record<number, ErrorCode> = {
   400: 'bad_request',
   404: 'not_found',
   413: 'payload_too_large',
+  414: 'bad_request',
   415: 'unsupported_media_type',
   429: 'rate_limited',
   503: 'service_unavailable',
@@ -28,13 +29,16 @@ function toApiError(error: unknown): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
+export function sendError(reply: FastifyReply, error: unknown): void {
+  const { status, code, message, issues } = toApiError(error);
+  if (code === 'internal_error')
+    reply.log.error({ error: serializeError(error) }, 'request failed');
+  void reply.status(status).send({ code, message, issues });
+}
+
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const { status, code, message, issues } = toApiError(error);
-    if (code === 'internal_error')
-      reply.log.error({ error: serializeError(error) }, 'request failed');
-    void reply.status(status).send({ code, message, issues });
+    sendError(host.switchToHttp().getResponse<FastifyReply>(), error);
   }
 }

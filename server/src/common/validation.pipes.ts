@@ -17,17 +17,22 @@ export function createValidationError(issues: ValidationIssue[]): ApiError {
   );
 }
 
+function hasUnstorableText(value: unknown): boolean {
+  if (typeof value === 'string') return value.includes('\0') || LONE_SURROGATE_PATTERN.test(value);
+  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return false;
+  return Object.values(value).some(hasUnstorableText);
+}
+
 /** Lists the strings in `value` that PostgreSQL cannot store: those with NUL or a lone surrogate. */
 export function findEncodingIssues(value: unknown, path = ''): ValidationIssue[] {
-  if (typeof value === 'string') {
-    if (!value.includes('\0') && !LONE_SURROGATE_PATTERN.test(value)) return [];
-    const message = 'Text must not contain NUL or an unpaired surrogate';
-    return [{ path, message, code: 'invalid_character' }];
+  if (!hasUnstorableText(value)) return [];
+  if (typeof value === 'object' && value !== null) {
+    return Object.entries(value).flatMap(([key, child]) =>
+      findEncodingIssues(child, path ? `${path}.${key}` : key),
+    );
   }
-  if (typeof value !== 'object' || value === null || Buffer.isBuffer(value)) return [];
-  return Object.entries(value).flatMap(([key, child]) =>
-    findEncodingIssues(child, path ? `${path}.${key}` : key),
-  );
+  const message = 'Text must not contain NUL or an unpaired surrogate';
+  return [{ path, message, code: 'invalid_character' }];
 }
 
 const schemaPipe = new StandardSchemaValidationPipe({

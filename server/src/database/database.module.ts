@@ -11,6 +11,9 @@ import type { DatabaseConfig } from './database.settings.ts';
 import { createDatabase, DATABASE, type Database } from './database.ts';
 import { CONNECTION_TIMEOUT_MS, runWithConnection } from './run-with-connection.ts';
 
+/** Releases the locks of a replica that froze or lost its network without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 const logger = new Logger('Database');
 
 async function connectDatabase(config: DatabaseConfig): Promise<Database> {
@@ -21,6 +24,9 @@ async function connectDatabase(config: DatabaseConfig): Promise<Database> {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Queries that are started together on one connection share a round trip, and run in order.
+    pipeline: true,
   });
   // An `error` event without a listener ends the process. The pool listens to idle clients only.
   const logConnectionError = (error: Error): void => logger.warn(serializeError(error));

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { CardSource } from '../../../engine/src/index.ts';
 import { getSingleRow, runStatement, type Statement } from '../database/database.ts';
-import { buildPartialProgressSql, type PartialProgress } from '../progress/partial-progress.ts';
+import { buildPartialProgressSql, type PartialProgressRow } from '../progress/partial-progress.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
 import type { FlashcardGradeUpload } from './flashcard-grades.schemas.ts';
 import { flashcardGrades, undoneFlashcardGrades } from './flashcard-grades.table.ts';
@@ -12,7 +12,7 @@ export interface GradeContext {
   /** Includes the ids of undone grades. */
   storedIds: string[];
   cards: { id: string; examId: string; source: CardSource }[];
-  exams: PartialProgress[];
+  exams: PartialProgressRow[];
 }
 
 const GET_GRADE_CONTEXT: Statement = {

@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
-import type { ExamProgress } from '../../../engine/src/index.ts';
+import type { ExamProgress, SeenItem } from '../../../engine/src/index.ts';
+import { createDictionary } from '../common/create-dictionary.ts';
 import {
   DATABASE,
   type Database,
@@ -11,6 +12,10 @@ import {
 interface SelectionState extends Pick<ExamProgress, 'summary' | 'seenItems'> {
   contentVersion: number;
   practiceCount: number;
+}
+
+interface SelectionRow extends Omit<SelectionState, 'seenItems'> {
+  seenItems: [string, SeenItem][];
 }
 
 interface LookupState {
@@ -31,7 +36,7 @@ const FIND_SELECTION_STATE: Statement = {
       exams.content_version as "contentVersion",
       exam_progress.summary,
       (
-        select coalesce(json_object_agg(item_id, state), '{}')
+        select coalesce(json_agg(json_build_array(item_id, state)), '[]')
         from seen_items where user_id = $1 and exam_id = $3
       ) as "seenItems",
       (${PRACTICE_COUNT_SQL}) as "practiceCount"
@@ -62,8 +67,8 @@ export class ItemAccessRepository {
     examId: string,
   ): Promise<SelectionState | undefined> {
     const values = [userId, localDate, examId];
-    const [state] = await runStatement<SelectionState>(this.database, FIND_SELECTION_STATE, values);
-    return state;
+    const [row] = await runStatement<SelectionRow>(this.database, FIND_SELECTION_STATE, values);
+    return row && { ...row, seenItems: createDictionary(row.seenItems) };
   }
 
   async getLookupState(userId: string, localDate: string, itemIds: string[]): Promise<LookupState> {

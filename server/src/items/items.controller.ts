@@ -1,4 +1,5 @@
-import { Controller, Get, Query } from '@nestjs/common';
+import { Controller, Get, Query, Res } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import { type AuthUser, CurrentUser } from '../auth/auth.decorators.ts';
 import { Returns } from '../common/route.decorators.ts';
 import {
@@ -6,12 +7,12 @@ import {
   itemListSchema,
   type ItemLookupQuery,
   itemLookupQuerySchema,
-  type NextItems,
   type NextItemsQuery,
   nextItemsQuerySchema,
   nextItemsSchema,
 } from './items.schemas.ts';
 import { ItemsService } from './items.service.ts';
+import { serializeNextItems } from './serialize-next-items.ts';
 
 @Controller('items')
 export class ItemsController {
@@ -19,11 +20,14 @@ export class ItemsController {
 
   @Get('next')
   @Returns(nextItemsSchema)
-  getNextItems(
+  async getNextItems(
     @CurrentUser() user: AuthUser,
     @Query({ schema: nextItemsQuerySchema }) query: NextItemsQuery,
-  ): Promise<NextItems> {
-    return this.itemsService.getNextItems(user, query);
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Buffer> {
+    const nextItems = await this.itemsService.getNextItems(user, query);
+    reply.type('application/json; charset=utf-8');
+    return serializeNextItems(nextItems);
   }
 
   @Get('lookup')

@@ -18,6 +18,11 @@ export class PasskeysRepository {
       .orderBy(passkeys.createdAt, passkeys.id);
   }
 
+  async findPasskey(id: string): Promise<PasskeyRow | undefined> {
+    const [passkey] = await this.database.select().from(passkeys).where(eq(passkeys.id, id));
+    return passkey;
+  }
+
   async findPasskeyWithUser(
     credentialId: string,
   ): Promise<{ passkey: PasskeyRow; user: User } | undefined> {

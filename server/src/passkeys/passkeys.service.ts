@@ -3,6 +3,7 @@ import type { SignInResult } from '../auth/auth.schemas.ts';
 import { AuthTokensService } from '../auth/auth-tokens.service.ts';
 import { ApiError } from '../common/api-error.ts';
 import { CLOCK, type Clock } from '../common/clock.ts';
+import { assertOwner } from '../progress/synced-record.ts';
 import type { User } from '../users/users.schemas.ts';
 import { PasskeysRepository } from './passkeys.repository.ts';
 import {
@@ -68,7 +69,8 @@ export class PasskeysService {
     return passkeyListSchema.parse({ passkeys: await this.repository.listPasskeys(userId) });
   }
 
-  deletePasskey(userId: string, id: string): Promise<void> {
-    return this.repository.deletePasskey(userId, id);
+  async deletePasskey(userId: string, id: string): Promise<void> {
+    assertOwner(await this.repository.findPasskey(id), userId);
+    await this.repository.deletePasskey(userId, id);
   }
 }

@@ -1,4 +1,10 @@
-import type { ExamProgress } from '../../../engine/src/index.ts';
+import type {
+  ExamProgress,
+  SeenItem,
+  StoredReviewCard,
+  StudyDay,
+} from '../../../engine/src/index.ts';
+import { createDictionary } from '../common/create-dictionary.ts';
 import type { EventPosition } from './study-events.ts';
 
 /** An exam's summary with only those entries of `seenItems`, `cards` and `days` that a batch touches. */
@@ -7,8 +13,32 @@ export interface PartialProgress extends ExamProgress {
   lastEvent: EventPosition | null;
 }
 
+export interface PartialProgressRow extends Omit<PartialProgress, 'seenItems' | 'cards' | 'days'> {
+  seenItems: [string, SeenItem][];
+  cards: [string, StoredReviewCard][];
+  days: [string, StudyDay][];
+}
+
+export function toPartialProgress({
+  examId,
+  summary,
+  lastEvent,
+  seenItems,
+  cards,
+  days,
+}: PartialProgressRow): PartialProgress {
+  return {
+    examId,
+    summary,
+    lastEvent,
+    seenItems: createDictionary(seenItems),
+    cards: createDictionary(cards),
+    days: createDictionary(days),
+  };
+}
+
 /**
- * Returns a subquery that yields `PartialProgress[]` for the exams that `examIdsSql` selects, so that
+ * Returns a subquery that yields `PartialProgressRow[]` for the exams that `examIdsSql` selects, so that
  * an upload reads it with its other inputs in one round trip. The enclosing statement must bind the
  * user id as $1, the item or flashcard ids as $2 and the local dates as $3.
  */
@@ -17,7 +47,7 @@ export function buildPartialProgressSql(examIdsSql: string): string {
   // (user_id, exam_id) would scan the learner's whole history.
   const selectEntries = (table: string, keyColumn: string, keys: string): string => `(
     select coalesce(
-      json_object_agg(${keyColumn}, state) filter (where exam_id = progress.exam_id), '{}')
+      json_agg(json_build_array(${keyColumn}, state)) filter (where exam_id = progress.exam_id), '[]')
     from ${table} where user_id = $1 and ${keyColumn} = any(${keys}))`;
 
   return `(

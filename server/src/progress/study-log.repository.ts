@@ -1,7 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq } from 'drizzle-orm';
-import type { ExamProgress, StudyEventResult } from '../../../engine/src/index.ts';
-import { runStatement } from '../database/database.ts';
+import { and, desc, eq } from 'drizzle-orm';
+import {
+  type ExamProgress,
+  MAX_FIT_REVIEW_COUNT,
+  type StudyEventResult,
+} from '../../../engine/src/index.ts';
+import { enqueueWrite, runStatement } from '../database/database.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
 import type { PartialProgress } from './partial-progress.ts';
 import { studyDays } from './progress.table.ts';
@@ -13,13 +17,15 @@ import {
   SAVE_EVENTS,
 } from './study-log.statements.ts';
 
+const DAY_PAGE_SIZE = 100;
+
 @Injectable()
 export class StudyLogRepository {
-  async saveEvents(
+  saveEvents(
     lock: UserLock,
     progress: PartialProgress,
     events: (NewEvent & Partial<StudyEventResult>)[],
-  ): Promise<void> {
+  ): void {
     const { examId, seenItems, cards, days, summary, lastEvent } = progress;
     const position = lastEvent && {
       id: lastEvent.id,
@@ -29,12 +35,7 @@ export class StudyLogRepository {
     const documents = [events, seenItems, cards, days, summary, position].map(value =>
       JSON.stringify(value),
     );
-    await runStatement(lock.transaction, SAVE_EVENTS, [
-      lock.userId,
-      examId,
-      lock.version,
-      ...documents,
-    ]);
+    enqueueWrite(lock.transaction, SAVE_EVENTS, [lock.userId, examId, lock.version, ...documents]);
   }
 
   async listEvents({ transaction, userId }: UserLock, examId: string): Promise<LoggedEvent[]> {
@@ -49,12 +50,29 @@ export class StudyLogRepository {
     return [...attempts, ...grades];
   }
 
-  async getDays({ transaction, userId }: UserLock, examId: string): Promise<ExamProgress['days']> {
-    const rows = await transaction
-      .select()
-      .from(studyDays)
-      .where(and(eq(studyDays.userId, userId), eq(studyDays.examId, examId)));
-    return Object.fromEntries(rows.map(row => [row.localDate, row.state]));
+  /** Reads days from the latest backwards, until a refit on `localDate` or later has its reviews. */
+  async getRefitDays(
+    { transaction, userId }: UserLock,
+    examId: string,
+    localDate: string,
+  ): Promise<ExamProgress['days']> {
+    const days: ExamProgress['days'] = {};
+    let reviewCount = 0;
+    for (let offset = 0; reviewCount < MAX_FIT_REVIEW_COUNT; offset += DAY_PAGE_SIZE) {
+      const rows = await transaction
+        .select()
+        .from(studyDays)
+        .where(and(eq(studyDays.userId, userId), eq(studyDays.examId, examId)))
+        .orderBy(desc(studyDays.localDate))
+        .offset(offset)
+        .limit(DAY_PAGE_SIZE);
+      for (const row of rows) {
+        days[row.localDate] = row.state;
+        if (row.localDate < localDate) reviewCount += row.state.reviews.length;
+      }
+      if (rows.length < DAY_PAGE_SIZE) break;
+    }
+    return days;
   }
 
   async resetProgress(

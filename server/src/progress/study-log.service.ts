@@ -1,7 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { applyStudyEvent, isRefitDue, replayStudyEvents } from '../../../engine/src/index.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
-import type { PartialProgress } from './partial-progress.ts';
+import {
+  type PartialProgress,
+  type PartialProgressRow,
+  toPartialProgress,
+} from './partial-progress.ts';
 import { ProgressRepository } from './progress.repository.ts';
 import { compareEvents, type NewEvent } from './study-events.ts';
 import { StudyLogRepository } from './study-log.repository.ts';
@@ -25,7 +29,7 @@ export class StudyLogService {
   async appendEntries(
     lock: UserLock,
     entries: UploadEntry[],
-    exams: PartialProgress[],
+    exams: PartialProgressRow[],
   ): Promise<UploadResults> {
     const eventById = new Map<string, NewEvent>();
     const results: UploadResults['results'] = [];
@@ -41,12 +45,9 @@ export class StudyLogService {
     }
 
     const events = [...eventById.values()].sort(compareEvents);
-    for (const progress of exams) {
-      await this.appendEvents(
-        lock,
-        progress,
-        events.filter(event => event.examId === progress.examId),
-      );
+    for (const row of exams) {
+      const examEvents = events.filter(event => event.examId === row.examId);
+      await this.appendEvents(lock, toPartialProgress(row), examEvents);
     }
     return { results };
   }
@@ -65,7 +66,7 @@ export class StudyLogService {
       .map(([event, result]) => ({ id: event.id, ...result }));
 
     await this.logRepository.resetProgress(lock, examId, attemptResults);
-    await this.logRepository.saveEvents(
+    this.logRepository.saveEvents(
       lock,
       { ...progress, examId, lastEvent: events.at(-1) ?? null },
       newEvents.map(event => ({ ...event, ...resultByEvent.get(event) })),
@@ -83,23 +84,24 @@ export class StudyLogService {
       return this.replayLog(lock, progress.examId, sortedEvents);
     }
 
+    const changedDates = new Set(sortedEvents.map(event => event.localDate));
     const appliedEvents = [];
     let hasEarlierDays = false;
     for (const event of sortedEvents) {
       if (!hasEarlierDays && isRefitDue(progress.summary, event.localDate)) {
+        const [earliestDate = event.localDate] = [...changedDates].sort();
         progress.days = {
-          ...(await this.logRepository.getDays(lock, progress.examId)),
+          ...(await this.logRepository.getRefitDays(lock, progress.examId, earliestDate)),
           ...progress.days,
         };
         hasEarlierDays = true;
       }
-      appliedEvents.push({ ...event, ...applyStudyEvent(progress, event) });
+      appliedEvents.push(Object.assign(event, applyStudyEvent(progress, event)));
       progress.lastEvent = event;
     }
 
-    const changedDates = new Set(sortedEvents.map(event => event.localDate));
     const changedDays = Object.entries(progress.days).filter(([date]) => changedDates.has(date));
-    await this.logRepository.saveEvents(
+    this.logRepository.saveEvents(
       lock,
       { ...progress, days: Object.fromEntries(changedDays) },
       appliedEvents,

@@ -60,11 +60,7 @@ export class SessionScoringService {
     { answers, submittedAt }: Submission,
   ): Promise<SessionResult> {
     const { exam: blueprint, bank, items } = content;
-    await this.attemptsService.recordAttempts(
-      lock,
-      toAttemptUploads(content, answers),
-      'submission',
-    );
+    await this.attemptsService.recordSubmission(lock, toAttemptUploads(content, answers));
 
     const summary = await this.progressRepository.getSummary(lock, blueprint.id);
     const { forecast, estimatedScore } = computeReadiness({

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error.ts';
 import { ItemsRepository } from '../items/items.repository.ts';
+import { assertOwner } from '../progress/synced-record.ts';
 import { TutorMessagesRepository } from './tutor-messages.repository.ts';
 import { type ThreadContext, TutorThreadsRepository } from './tutor-threads.repository.ts';
 import type {
@@ -64,6 +65,7 @@ export class TutorThreadsService {
     threadId: string,
     cursor?: number,
   ): Promise<TutorExchangeList> {
+    assertOwner(await this.threadsRepository.findThread(threadId), userId);
     const maxCount = EXCHANGE_PAGE_SIZE + 1;
     const rows = await this.messagesRepository.listExchanges(userId, threadId, maxCount, cursor);
     return {
@@ -72,7 +74,8 @@ export class TutorThreadsService {
     };
   }
 
-  deleteThread(userId: string, id: string): Promise<void> {
-    return this.threadsRepository.deleteThread(userId, id);
+  async deleteThread(userId: string, id: string): Promise<void> {
+    assertOwner(await this.threadsRepository.findThread(id), userId);
+    await this.threadsRepository.deleteThread(userId, id);
   }
 }
