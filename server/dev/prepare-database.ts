@@ -1,8 +1,12 @@
 import { type Client, escapeIdentifier } from 'pg';
+import { StartupError } from '../src/common/startup-error.ts';
 import { migrateDatabase } from '../src/database/migrate-database.ts';
 import { runWithConnection } from '../src/database/run-with-connection.ts';
 
 export const DEV_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/handa_dev';
+
+/** Protects a database that `DATABASE_URL` names for another purpose. */
+const DISPOSABLE_NAME_PATTERN = /^handa_(dev|test)/;
 
 export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -33,4 +37,16 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     if (rowCount === 0) await client.query(`create database ${escapeIdentifier(databaseName)}`);
   });
   await migrateDatabase(databaseUrl);
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  if (!DISPOSABLE_NAME_PATTERN.test(databaseName)) {
+    throw new StartupError(
+      `The database name must start with handa_dev or handa_test, received ${databaseName}`,
+    );
+  }
+  await runWithAdminConnection(databaseUrl, client =>
+    client.query(`drop database if exists ${escapeIdentifier(databaseName)} with (force)`),
+  );
 }
