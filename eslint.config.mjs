@@ -1,10 +1,18 @@
+import { readdirSync } from 'node:fs';
+import { URL } from 'node:url';
+
 import javascript from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'engine/test/**'];
 const NON_PRODUCTION_DIRECTORIES = ['dev', 'test', 'e2e', 'server'];
+
+const SCREEN_AREAS = readdirSync(new URL('src/screens', import.meta.url)).filter(
+  name => name !== 'shared',
+);
 
 // Metro does not tree-shake, so these packages are imported by subpath.
 const BARREL_PACKAGES = ['date-fns', 'lucide-react-native'].map(name => ({
@@ -17,6 +25,7 @@ function restrictImports(files, layerDirectories) {
   const directories = [...NON_PRODUCTION_DIRECTORIES, ...layerDirectories];
   const pattern = {
     regex: `^(\\.\\.?/)+(${directories.join('|')})(/|$)`,
+    caseSensitive: true,
     message: `This layer must not import from: ${directories.join(', ')}.`,
   };
   return {
@@ -31,8 +40,14 @@ export default defineConfig(
   javascript.configs.recommended,
   typescript.configs.strict,
   {
+    plugins: { 'simple-import-sort': importSort },
     rules: {
+      curly: 'error',
       eqeqeq: 'error',
+      'no-duplicate-imports': 'error',
+      'simple-import-sort/imports': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // Reducers remove entries from records keyed by id.
@@ -63,12 +78,22 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['index.js', '*.tsx', 'src/**/*.{ts,tsx}'], []),
+  // Areas share code through screens/shared, hooks and components, never with each other directly.
+  [...SCREEN_AREAS, 'shared'].map(area =>
+    restrictImports(
+      [`src/screens/${area}/**/*.{ts,tsx}`],
+      SCREEN_AREAS.filter(otherArea => otherArea !== area),
+    ),
+  ),
   restrictImports(['src/hooks/**/*.{ts,tsx}'], ['screens']),
   restrictImports(['src/store/**/*.ts'], ['navigation', 'screens', 'hooks', 'components']),
   restrictImports(
     ['src/{services,utils,theme}/**/*.{ts,tsx}'],
     ['navigation', 'screens', 'hooks', 'components', 'store'],
   ),
-  restrictImports(['src/components/**/*.{ts,tsx}'], ['navigation', 'screens', 'store', 'services']),
+  restrictImports(
+    ['src/components/**/*.{ts,tsx}'],
+    ['navigation', 'screens', 'hooks', 'store', 'services'],
+  ),
   restrictImports(['engine/src/**/*.ts'], ['src', 'tools']),
 );

@@ -23,5 +23,6 @@ export function createMockDeviceServices() {
       openNotificationSettings: jest.fn().mockResolvedValue(undefined),
     },
     splashScreen: { hide: jest.fn().mockResolvedValue(undefined) },
+    systemAppearance: { setAppearance: jest.fn() },
   };
 }

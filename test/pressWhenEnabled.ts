@@ -1,13 +1,11 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
-const ENABLE_TIMEOUT_MS = 20_000;
-
 /** Waits until the control is on the screen and enabled, then presses it. */
 export async function pressWhenEnabled(
   name: string | RegExp,
-  role: 'button' | 'checkbox' | 'radio' = 'button',
+  role: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab' = 'button',
 ) {
-  const control = await screen.findByRole(role, { name }, { timeout: ENABLE_TIMEOUT_MS });
-  await waitFor(() => expect(control).toBeEnabled(), { timeout: ENABLE_TIMEOUT_MS });
+  const control = await screen.findByRole(role, { name });
+  await waitFor(() => expect(control).toBeEnabled());
   await fireEventAsync.press(control);
 }

@@ -20,7 +20,7 @@ export interface FakeReceipt {
   isExpired: boolean;
 }
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Reports a paid purchase, as the store does for a renewal or an approved pending payment. */
   grantPro(): void;
   /** Reports that every purchase has expired. */
@@ -50,8 +50,12 @@ export function createFakeBilling(): FakeBilling {
   let failureCode: string | null = null;
 
   async function simulateStoreCall(): Promise<void> {
-    if (failureCode === null) return;
-    if (failureCode === 'unresponsive') await new Promise(() => undefined);
+    if (failureCode === null) {
+      return;
+    }
+    if (failureCode === 'unresponsive') {
+      await new Promise(() => undefined);
+    }
     throw Object.assign(new Error(`The store failed with ${failureCode}`), { code: failureCode });
   }
 
@@ -64,7 +68,9 @@ export function createFakeBilling(): FakeBilling {
   }
 
   function notifyListeners(purchase: StorePurchase): void {
-    for (const listener of listeners) listener(purchase);
+    for (const listener of listeners) {
+      listener(purchase);
+    }
   }
 
   globalThis.fakeBilling = {
@@ -76,9 +82,13 @@ export function createFakeBilling(): FakeBilling {
       return PLANS;
     },
     async purchase(planId) {
-      if (accountId === '') throw new Error(`Call setAccountId before purchasing ${planId}`);
+      if (accountId === '') {
+        throw new Error(`Call setAccountId before purchasing ${planId}`);
+      }
       await simulateStoreCall();
-      if (purchaseStatus !== 'purchased') return { status: purchaseStatus };
+      if (purchaseStatus !== 'purchased') {
+        return { status: purchaseStatus };
+      }
       return { status: purchaseStatus, purchase: recordPayment(planId) };
     },
     async restore() {
@@ -87,7 +97,9 @@ export function createFakeBilling(): FakeBilling {
     },
     onEntitlementChange(listener) {
       listeners.add(listener);
-      for (const purchase of unfinishedPurchases.values()) listener(purchase);
+      for (const purchase of unfinishedPurchases.values()) {
+        listener(purchase);
+      }
       return () => listeners.delete(listener);
     },
     async finishPurchase({ transactionId }) {

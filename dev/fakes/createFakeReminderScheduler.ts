@@ -1,6 +1,6 @@
 import type { Reminder, ReminderScheduler } from '../../src/services/deviceTypes';
 
-export interface FakeReminderScheduler extends ReminderScheduler {
+interface FakeReminderScheduler extends ReminderScheduler {
   listReminders(): Reminder[];
   setPermission(isGranted: boolean): void;
 }

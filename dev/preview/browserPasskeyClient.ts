@@ -34,7 +34,9 @@ export const browserPasskeyClient: PasskeyClient = {
 
   async getCredential({ challenge, rpId }) {
     const credential = loadCredential();
-    if (credential === null) throw createPasskeyError('NoCredentials');
+    if (credential === null) {
+      throw createPasskeyError('NoCredentials');
+    }
     return buildAssertion(credential, { challenge, rpId });
   },
 };

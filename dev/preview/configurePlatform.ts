@@ -29,5 +29,7 @@ document.addEventListener('keydown', event => {
 // but its development build logs an error for the spelling.
 const logError = console.error;
 console.error = (...values: unknown[]) => {
-  if (values[1] !== 'transform-origin') logError(...values);
+  if (values[1] !== 'transform-origin') {
+    logError(...values);
+  }
 };

@@ -29,6 +29,7 @@ export function createPreviewServices(): Services {
     queryClient: createQueryClient(),
     reminderScheduler: createFakeReminderScheduler(),
     splashScreen: { hide: async () => undefined },
+    systemAppearance: { setAppearance: () => undefined },
     tokenStorage: browserTokenStorage,
   };
 }

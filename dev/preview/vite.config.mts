@@ -1,5 +1,6 @@
-import { transformAsync } from '@babel/core';
 import { fileURLToPath } from 'node:url';
+
+import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
 const port = Number(process.env.PREVIEW_PORT ?? 5173);

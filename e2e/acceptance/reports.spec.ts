@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { getButton, openMenuEntry } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { openAsSeededLearner } from '../support/testActions';
+import { openAsTestLogin } from '../support/learners';
 
 async function openProTab(page: Page, name: string) {
-  await openAsSeededLearner(page, 'pro');
+  await openAsTestLogin(page, 'pro');
   await openMenuEntry(page, 'Report Card');
   await page.getByRole('tab', { name }).click();
 }

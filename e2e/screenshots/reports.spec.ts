@@ -4,15 +4,15 @@ import { getButton, openMenuEntry } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { setAirplaneMode } from '../support/device';
 import { test } from '../support/fixtures';
-import { openAsNewLearner } from '../support/learners';
-import { openAsSeededLearner, scrollToHeading } from '../support/testActions';
+import { openAsNewLearner, openAsTestLogin } from '../support/learners';
+import { scrollToHeading } from '../support/testActions';
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
 test('Pro Report Card', async ({ page }) => {
-  await openAsSeededLearner(page, 'pro');
+  await openAsTestLogin(page, 'pro');
   await openMenuEntry(page, 'Report Card');
   await openTab(page, 'Mastery');
   await captureScreen(page, 'reports/mastery');
@@ -36,7 +36,7 @@ test('Pro Report Card', async ({ page }) => {
 });
 
 test('mock history and Score Report', async ({ page }) => {
-  await openAsSeededLearner(page, 'pro');
+  await openAsTestLogin(page, 'pro');
   await openMenuEntry(page, 'Report Card');
   await openTab(page, 'Mocks');
   await captureScreen(page, 'reports/mocks');
@@ -53,7 +53,7 @@ test('mock history and Score Report', async ({ page }) => {
 });
 
 test('free Report Card', async ({ page }) => {
-  await openAsSeededLearner(page, 'free');
+  await openAsTestLogin(page, 'free');
   await openMenuEntry(page, 'Report Card');
   await openTab(page, 'Trends');
   await getButton(page, 'Close').click();
@@ -77,7 +77,7 @@ test('empty Report Card', async ({ page }) => {
 test('Report Card without the server', async ({ page }) => {
   await page.route('**/api/reports/trends*', () => undefined);
   await page.route('**/api/reports/mocks*', route => route.abort());
-  await openAsSeededLearner(page, 'pro');
+  await openAsTestLogin(page, 'pro');
   await openMenuEntry(page, 'Report Card');
   await openTab(page, 'Trends');
   await captureScreen(page, 'reports/trends-loading');

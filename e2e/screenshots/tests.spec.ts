@@ -2,10 +2,9 @@ import { enterAnyAnswer, getButton, openMenuEntry } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { openAsNewLearner } from '../support/learners';
+import { openAsNewLearner, openAsTestLogin } from '../support/learners';
 import {
   answerTestQuestions,
-  openAsSeededLearner,
   scrollToHeading,
   startFullMock,
   submitFromNavigator,
@@ -31,7 +30,7 @@ test('diagnostic', async ({ page }) => {
 });
 
 test('mock list and rules', async ({ page }) => {
-  await openAsSeededLearner(page, 'pro');
+  await openAsTestLogin(page, 'pro');
   await openMenuEntry(page, 'Mock exams');
   await page.getByRole('progressbar', { name: 'Last score' }).waitFor();
   await captureScreen(page, 'tests/mock-list');

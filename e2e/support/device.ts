@@ -12,8 +12,11 @@ function applyConnectionState(isOnline: boolean) {
 
 /** Unlike `context.setOffline`, this lets the page reload, as an installed app can restart. */
 export async function setAirplaneMode(page: Page, isEnabled: boolean) {
-  if (isEnabled) await page.route(isApiUrl, route => route.abort('internetdisconnected'));
-  else await page.unroute(isApiUrl);
+  if (isEnabled) {
+    await page.route(isApiUrl, route => route.abort('internetdisconnected'));
+  } else {
+    await page.unroute(isApiUrl);
+  }
   await page.addInitScript(applyConnectionState, !isEnabled);
   await page.evaluate(applyConnectionState, !isEnabled);
 }

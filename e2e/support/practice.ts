@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { MAX_ITEM_LOOKUP_COUNT } from '../../engine/src/limits.ts';
+import { MAX_ITEM_LOOKUP_COUNT } from '../../engine/src/index.ts';
 import type { Item, ItemIndex, SignInResult } from '../../src/services/api/types';
 import { splitIntoChunks } from '../../src/utils/splitIntoChunks';
 import { getButton } from './actions';
@@ -68,8 +68,11 @@ async function typeNumber(page: Page, value: number) {
 }
 
 export async function enterCorrectAnswer(page: Page, item: Item) {
-  if (item.numericAnswer === null) await selectChoices(page, item, item.correctKeys);
-  else await typeNumber(page, item.numericAnswer);
+  if (item.numericAnswer === null) {
+    await selectChoices(page, item, item.correctKeys);
+  } else {
+    await typeNumber(page, item.numericAnswer);
+  }
 }
 
 export async function enterWrongAnswer(page: Page, item: Item) {
@@ -77,6 +80,9 @@ export async function enterWrongAnswer(page: Page, item: Item) {
     .map(({ key }) => key)
     .filter(key => !item.correctKeys.includes(key));
   const keys = [...item.correctKeys.slice(1), ...wrongKeys.slice(0, 1)];
-  if (item.numericAnswer === null) await selectChoices(page, item, keys);
-  else await typeNumber(page, Math.round(item.numericAnswer) + 100);
+  if (item.numericAnswer === null) {
+    await selectChoices(page, item, keys);
+  } else {
+    await typeNumber(page, Math.round(item.numericAnswer) + 100);
+  }
 }

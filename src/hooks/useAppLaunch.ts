@@ -14,11 +14,16 @@ export function useAppLaunch(): void {
   const areSettingsLoaded = !isLoading && status !== 'storageError';
 
   useEffect(() => {
-    if (isLoading) void dispatch(loadStoredState());
-    else void splashScreen.hide();
+    if (isLoading) {
+      void dispatch(loadStoredState());
+    } else {
+      void splashScreen.hide();
+    }
   }, [dispatch, isLoading, splashScreen]);
 
   useEffect(() => {
-    if (areSettingsLoaded) crashReporter.setEnabled(isCrashReportingEnabled);
+    if (areSettingsLoaded) {
+      crashReporter.setEnabled(isCrashReportingEnabled);
+    }
   }, [areSettingsLoaded, crashReporter, isCrashReportingEnabled]);
 }

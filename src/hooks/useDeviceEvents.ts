@@ -10,7 +10,7 @@ import { useAppDispatch } from './useStore';
 /** Bounds how late the daily counter, due reviews and Pro's expiry follow the clock. */
 const CLOCK_UPDATE_INTERVAL_MS = 15_000;
 
-// NetInfo's reachability probe would call a third-party host; failed syncs tell us the same.
+// NetInfo's reachability probe would call a third-party host; a failed sync gives the same signal.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Feeds the clock, the connection state and returns to the foreground into the store. */
@@ -35,7 +35,9 @@ export function useDeviceEvents(): void {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') void dispatch(handleAppForeground());
+      if (appState === 'active') {
+        void dispatch(handleAppForeground());
+      }
     });
     return () => subscription.remove();
   }, [dispatch]);

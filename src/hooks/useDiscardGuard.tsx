@@ -1,5 +1,5 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../components/organisms/ConfirmDialog';
@@ -20,13 +20,18 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const isLeavingRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
-    if (isLeavingRef.current) navigation.dispatch(action);
-    else setBlockedAction(action);
+    if (isLeavingRef.current) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
   });
 
   function discardChanges(): void {
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
   }
 
   function leaveScreen(): void {

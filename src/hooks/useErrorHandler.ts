@@ -1,7 +1,7 @@
 import { useToast } from '../components/organisms/toast/useToast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { PaywallReason } from '../navigation/routes/paywallRoutes';
-import { getErrorCode } from '../services/api/apiError';
+import { ApiError, getErrorCode } from '../services/api/apiError';
 import { synchronize } from '../store/sync/thunks';
 import { useRootNavigation } from './useRootNavigation';
 import { useServices } from './useServices';
@@ -18,7 +18,9 @@ export function useErrorHandler(
 
   return error => {
     const code = getErrorCode(error);
-    if (code === 'cancelled') return;
+    if (code === 'cancelled') {
+      return;
+    }
     if (code === 'pro_required' || code === 'daily_limit_reached') {
       // The phone allowed the action, so its entitlement or counter is out of date.
       void dispatch(synchronize());
@@ -27,7 +29,9 @@ export function useErrorHandler(
       });
       return;
     }
-    if (code === null) crashReporter.recordError(error);
+    if (!(error instanceof ApiError)) {
+      crashReporter.recordError(error);
+    }
     showToast({ tone: 'danger', message: getErrorMessage(error) });
   };
 }

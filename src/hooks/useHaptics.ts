@@ -7,6 +7,8 @@ export function useHaptics(): (effect: HapticEffect) => void {
   const { haptics } = useServices();
   const isEnabled = useAppSelector(state => state.settings.isHapticsEnabled);
   return effect => {
-    if (isEnabled) haptics.triggerEffect(effect);
+    if (isEnabled) {
+      haptics.triggerEffect(effect);
+    }
   };
 }

@@ -6,10 +6,9 @@ import { startAdaptivePractice } from '../store/practice/adaptiveThunks';
 import { handleAppForeground } from '../store/sync/deviceThunks';
 
 /** Longer than the interval of the deadline timer. */
-const REPORT_TIMEOUT_MS = 10_000;
 
 function findScoreReport() {
-  return screen.findByRole('heading', { name: 'Score Report' }, { timeout: REPORT_TIMEOUT_MS });
+  return screen.findByRole('heading', { name: 'Score Report' });
 }
 
 async function expireDuringPractice() {

@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
 import type { RootStackParamList } from '../navigation/types';
+import { selectHasEnrollment } from '../store/exams/selectors';
 import { selectOpenTestRuns, selectPendingReportSessionId } from '../store/testRuns/selectors';
 import { pendingReportOpened } from '../store/testRuns/slice';
 import { enforceMockDeadlines } from '../store/testRuns/submissionThunks';
@@ -24,7 +25,9 @@ function useDeadlineTimer(): void {
   );
 
   useEffect(() => {
-    if (!hasOpenMock) return;
+    if (!hasOpenMock) {
+      return;
+    }
     dispatch(enforceMockDeadlines());
     const timer = setInterval(() => dispatch(enforceMockDeadlines()), DEADLINE_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
@@ -35,19 +38,26 @@ function usePendingReport(): void {
   const dispatch = useAppDispatch();
   const navigation = useContext(NavigationContainerRefContext);
   const sessionId = useAppSelector(selectPendingReportSessionId);
+  const hasEnrollment = useAppSelector(selectHasEnrollment);
 
   useEffect(() => {
-    if (!navigation || !sessionId) return;
+    if (!navigation || !sessionId || !hasEnrollment) {
+      return;
+    }
     const openReport = (): void => {
-      if (!navigation.isReady()) return;
+      if (!navigation.isReady()) {
+        return;
+      }
       const routes = navigation.getRootState()?.routes ?? [];
-      if (routes.some(({ name }) => UNINTERRUPTIBLE_ROUTE_NAMES.includes(name))) return;
+      if (routes.some(({ name }) => UNINTERRUPTIBLE_ROUTE_NAMES.includes(name))) {
+        return;
+      }
       dispatch(pendingReportOpened(sessionId));
       navigation.navigate('ScoreReport', { sessionId });
     };
     openReport();
     return navigation.addListener('state', openReport);
-  }, [dispatch, navigation, sessionId]);
+  }, [dispatch, hasEnrollment, navigation, sessionId]);
 }
 
 /** Submits a mock when its time runs out, whichever screen is open, and shows its report. */

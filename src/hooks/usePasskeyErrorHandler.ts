@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../components/organisms/toast/useToast';
 import { getErrorMessage } from '../i18n/getErrorMessage';
-import { ApiError } from '../services/api/apiError';
-import { readErrorCode } from '../utils/readErrorCode';
+import { ApiError, getErrorCode } from '../services/api/apiError';
 import { useServices } from './useServices';
 
 type MessageKey = 'alreadyExists' | 'limitReached' | 'noPasskey' | 'noProvider' | 'refused';
@@ -24,7 +23,7 @@ export function usePasskeyErrorHandler(): (error: Error) => void {
   const { showToast } = useToast();
 
   return error => {
-    const messageKey = MESSAGE_KEY_BY_ERROR_CODE.get(readErrorCode(error));
+    const messageKey = MESSAGE_KEY_BY_ERROR_CODE.get(getErrorCode(error));
     if (messageKey) {
       showToast({ tone: 'danger', message: t(messageKey) });
     } else if (error instanceof ApiError) {

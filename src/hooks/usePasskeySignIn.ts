@@ -22,7 +22,9 @@ export function usePasskeySignIn(): PasskeySignIn {
   async function runSignIn(): Promise<void> {
     const options = await createPasskeySignInOptions(apiClient);
     const assertion = await passkeyClient.getCredential(options);
-    if (assertion === null) return;
+    if (assertion === null) {
+      return;
+    }
     const signInResult = await verifyPasskeySignIn(apiClient, assertion);
     dispatch(passkeyOfferDismissed());
     await dispatch(completeSignIn(signInResult));
@@ -31,7 +33,9 @@ export function usePasskeySignIn(): PasskeySignIn {
   const { mutate, isPending } = useMutation({ mutationFn: runSignIn, onError: handleError });
   return {
     signInWithPasskey() {
-      if (!isPending) mutate();
+      if (!isPending) {
+        mutate();
+      }
     },
     isPending,
     isSupported: passkeyClient.isSupported(),

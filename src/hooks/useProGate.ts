@@ -8,7 +8,10 @@ export function useProGate(): (reason: PaywallReason, action: () => void) => voi
   const navigation = useRootNavigation();
   const isPro = useAppSelector(selectIsPro);
   return (reason, action) => {
-    if (isPro) action();
-    else navigation.navigate('Paywall', { reason });
+    if (isPro) {
+      action();
+    } else {
+      navigation.navigate('Paywall', { reason });
+    }
   };
 }

@@ -15,14 +15,18 @@ export function usePurchaseVerification(): void {
   const redeemPurchase = useRedeemPurchase();
 
   useEffect(() => {
-    if (userId === undefined) return;
+    if (userId === undefined) {
+      return;
+    }
     const failedPurchases = new Map<string, StorePurchase>();
 
     function handlePurchase(purchase: StorePurchase): void {
       failedPurchases.delete(purchase.transactionId);
       redeemPurchase(purchase).catch(error => {
         // A refused purchase stays unfinished, for the account that it belongs to.
-        if (!isPermanentRefusal(error)) failedPurchases.set(purchase.transactionId, purchase);
+        if (!isPermanentRefusal(error)) {
+          failedPurchases.set(purchase.transactionId, purchase);
+        }
       });
     }
 

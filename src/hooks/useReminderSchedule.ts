@@ -19,7 +19,9 @@ export function useReminderSchedule(): void {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState !== 'inactive') void dispatch(rescheduleReminders());
+      if (appState !== 'inactive') {
+        void dispatch(rescheduleReminders());
+      }
     });
     return () => {
       subscription.remove();

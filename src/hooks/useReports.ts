@@ -1,20 +1,20 @@
 import {
+  type InfiniteData,
   useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import {
   getTrends,
-  listHistory,
-  listMocks,
   type HistoryEntry,
   type HistoryPage,
   type HistoryQuery,
+  listHistory,
+  listMocks,
   type MockSummary,
   type Trends,
 } from '../services/api/reportsApi';
@@ -32,7 +32,9 @@ function useRefetchAfterUpload(): void {
     selectIsOutboxEmpty(state) ? state.outbox.nextSequence : null,
   );
   useEffect(() => {
-    if (uploadedSequence === null) return;
+    if (uploadedSequence === null) {
+      return;
+    }
     void queryClient.invalidateQueries({ queryKey: [REPORTS_KEY] }, { cancelRefetch: false });
   }, [queryClient, uploadedSequence]);
 }

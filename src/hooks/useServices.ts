@@ -6,6 +6,8 @@ export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
   const services = useContext(ServicesContext);
-  if (services === null) throw new Error('useServices requires a ServicesContext provider');
+  if (services === null) {
+    throw new Error('useServices requires a ServicesContext provider');
+  }
   return services;
 }

@@ -20,10 +20,15 @@ export function useStartPractice({ shouldReplaceScreen = false } = {}): Practice
   const handleError = useErrorHandler();
 
   function showResult(result: StartResult): void {
-    if (result === 'dailyLimit') navigation.navigate('Paywall', { reason: result });
-    else if (result !== 'started') navigation.navigate('PracticeUnavailable', { reason: result });
-    else if (shouldReplaceScreen) navigation.replace('Practice');
-    else navigation.navigate('Practice');
+    if (result === 'dailyLimit') {
+      navigation.navigate('Paywall', { reason: result });
+    } else if (result !== 'started') {
+      navigation.navigate('PracticeUnavailable', { reason: result });
+    } else if (shouldReplaceScreen) {
+      navigation.replace('Practice');
+    } else {
+      navigation.navigate('Practice');
+    }
   }
 
   const { mutate, isPending } = useMutation({
@@ -31,7 +36,9 @@ export function useStartPractice({ shouldReplaceScreen = false } = {}): Practice
   });
   return {
     startPractice(startThunk) {
-      if (!isPending) mutate(startThunk, { onSuccess: showResult, onError: handleError });
+      if (!isPending) {
+        mutate(startThunk, { onSuccess: showResult, onError: handleError });
+      }
     },
     isStarting: isPending,
   };

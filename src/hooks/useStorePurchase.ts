@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { isPermanentRefusal } from '../services/api/apiError';
+import { getErrorCode, isPermanentRefusal } from '../services/api/apiError';
 import type { StorePurchase } from '../services/billingTypes';
 import { refreshEntitlement } from '../store/account/thunks';
-import { readErrorCode } from '../utils/readErrorCode';
 import { useRedeemPurchase } from './useRedeemPurchase';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
@@ -50,8 +49,10 @@ export function useStorePurchase(): StorePurchaseFlow {
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
 
   function handleError(error: Error): void {
-    const knownOutcome = OUTCOME_BY_ERROR_CODE.get(readErrorCode(error));
-    if (!knownOutcome) crashReporter.recordError(error);
+    const knownOutcome = OUTCOME_BY_ERROR_CODE.get(getErrorCode(error));
+    if (!knownOutcome) {
+      crashReporter.recordError(error);
+    }
     setOutcome(knownOutcome ?? 'failed');
   }
 
@@ -59,7 +60,9 @@ export function useStorePurchase(): StorePurchaseFlow {
     const purchases = await billing.restore();
     await Promise.all(purchases.map(redeemPurchase));
     // The subscription may have been bought in the other store.
-    if (purchases.length === 0) await dispatch(refreshEntitlement());
+    if (purchases.length === 0) {
+      await dispatch(refreshEntitlement());
+    }
   }
 
   const verification = useMutation<void, Error, StorePurchase>({
@@ -70,8 +73,11 @@ export function useStorePurchase(): StorePurchaseFlow {
   const payment = useMutation({
     mutationFn: (planId: string) => billing.purchase(planId),
     onSuccess(result) {
-      if (result.status === 'purchased') verification.mutate(result.purchase);
-      else setOutcome(result.status);
+      if (result.status === 'purchased') {
+        verification.mutate(result.purchase);
+      } else {
+        setOutcome(result.status);
+      }
     },
     onError: handleError,
   });
@@ -83,7 +89,9 @@ export function useStorePurchase(): StorePurchaseFlow {
   const isPurchasing = payment.isPending || verification.isPending;
 
   function startAction(action: () => void): void {
-    if (isPurchasing || restoration.isPending) return;
+    if (isPurchasing || restoration.isPending) {
+      return;
+    }
     setOutcome(null);
     action();
   }
@@ -92,7 +100,9 @@ export function useStorePurchase(): StorePurchaseFlow {
     purchasePlan: planId => startAction(() => payment.mutate(planId)),
     restorePurchases: () => startAction(restoration.mutate),
     retryVerification() {
-      if (verification.variables) verification.mutate(verification.variables);
+      if (verification.variables) {
+        verification.mutate(verification.variables);
+      }
     },
     isPurchasing,
     isRestoring: restoration.isPending,

@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import i18next from 'i18next';
 
 import type { Timestamp } from '../../engine/src/index.ts';
-import { convertToPercent } from '../components/atoms/convertToPercent';
+import { convertToPercent } from '../utils/convertToPercent';
 
 const MS_PER_SECOND = 1_000;
 const SECONDS_PER_MINUTE = 60;
@@ -30,7 +30,9 @@ export function formatMinutes(totalMinutes: number): string {
   const roundedMinutes = Math.round(totalMinutes);
   const hours = Math.floor(roundedMinutes / MINUTES_PER_HOUR);
   const minutes = roundedMinutes % MINUTES_PER_HOUR;
-  if (hours === 0) return t('minutes', { minutes });
+  if (hours === 0) {
+    return t('minutes', { minutes });
+  }
   return minutes === 0 ? t('hours', { hours }) : t('hoursAndMinutes', { hours, minutes });
 }
 
@@ -45,7 +47,11 @@ export function formatDuration(durationMs: number): string {
 /** Formats a review interval: "4 hours", "2 days" or "3 months". */
 export function formatInterval(intervalDays: number): string {
   const hourCount = Math.max(1, Math.round(intervalDays * HOURS_PER_DAY));
-  if (hourCount < HOURS_PER_DAY) return t('hour', { count: hourCount });
-  if (intervalDays < 2 * DAYS_PER_MONTH) return t('day', { count: Math.round(intervalDays) });
+  if (hourCount < HOURS_PER_DAY) {
+    return t('hour', { count: hourCount });
+  }
+  if (intervalDays < 2 * DAYS_PER_MONTH) {
+    return t('day', { count: Math.round(intervalDays) });
+  }
   return t('month', { count: Math.round(intervalDays / DAYS_PER_MONTH) });
 }

@@ -1,15 +1,15 @@
 import '../i18n';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { SheetProvider } from '../components/organisms/SheetProvider';
 import { ToastProvider } from '../components/organisms/toast/ToastProvider';
-import { ServicesContext } from '../hooks/useServices';
+import { ServicesContext, useServices } from '../hooks/useServices';
 import { useAppSelector } from '../hooks/useStore';
 import { CrashBoundary } from '../screens/Launch/CrashBoundary';
 import type { Services } from '../services/types';
@@ -24,6 +24,12 @@ export interface AppProps {
 function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
   const appearance = useAppSelector(state => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { systemAppearance } = useServices();
+
+  useEffect(() => {
+    systemAppearance.setAppearance(appearance);
+  }, [appearance, systemAppearance]);
+
   return (
     <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
       {children}
@@ -45,7 +51,7 @@ export function AppProviders({
               <AppearanceProvider>
                 <CrashBoundary>
                   <ToastProvider>
-                    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                    <SheetProvider>{children}</SheetProvider>
                   </ToastProvider>
                 </CrashBoundary>
               </AppearanceProvider>

@@ -15,7 +15,9 @@ export function FocusedStoreProvider({ children }: PropsWithChildren): ReactElem
     function subscribe(listener: () => void): () => void {
       const removeFocusListener = navigation.addListener('focus', listener);
       const removeStoreListener = store.subscribe(() => {
-        if (navigation.isFocused()) listener();
+        if (navigation.isFocused()) {
+          listener();
+        }
       });
       return () => {
         removeFocusListener();

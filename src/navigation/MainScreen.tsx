@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useIsSavingFirstExams } from '../hooks/useSaveExams';
 import { useAppSelector } from '../hooks/useStore';
 import { ExamPickerScreen } from '../screens/Exams/ExamPicker/ExamPickerScreen';
-import { useIsSavingFirstExams } from '../screens/Exams/ExamPicker/hooks/useSaveExams';
 import { selectHasEnrollment } from '../store/exams/selectors';
 import { HomeDrawer } from './drawer/HomeDrawer';
 

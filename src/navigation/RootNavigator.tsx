@@ -17,9 +17,15 @@ export function RootNavigator(): ReactElement | null {
   useAppLaunch();
   useDeviceEvents();
 
-  if (status === 'loading') return null;
-  if (status === 'storageError') return <StorageErrorScreen />;
-  if (status === 'signedIn' && !isRestored) return <RestoreScreen />;
+  if (status === 'loading') {
+    return null;
+  }
+  if (status === 'storageError') {
+    return <StorageErrorScreen />;
+  }
+  if (status === 'signedIn' && !isRestored) {
+    return <RestoreScreen />;
+  }
 
   // The key discards the navigation state, and with it the previous user's route parameters.
   return (

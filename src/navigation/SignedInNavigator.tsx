@@ -4,6 +4,7 @@ import { useMockDeadlines } from '../hooks/useMockDeadlines';
 import { usePurchaseVerification } from '../hooks/usePurchaseVerification';
 import { useReminderSchedule } from '../hooks/useReminderSchedule';
 import { useAppSelector } from '../hooks/useStore';
+import { selectHasEnrollment } from '../store/exams/selectors';
 import { editorRoutes } from './routes/editorRoutes';
 import { examRoutes } from './routes/examRoutes';
 import { homeRoutes } from './routes/homeRoutes';
@@ -27,21 +28,27 @@ function SignedInEffects(): null {
 
 export function SignedInNavigator(): ReactElement {
   const isEditor = useAppSelector(state => state.account.user?.isEditor);
+  // A sync can remove the last enrollment while a screen that reads the active exam is open.
+  const hasEnrollment = useAppSelector(selectHasEnrollment);
   return (
     <>
       <SignedInEffects />
       <StackNavigator>
         {homeRoutes}
         {examRoutes}
-        {practiceRoutes}
-        {testRoutes}
-        {reportRoutes}
-        {libraryRoutes}
-        {tutorRoutes}
         {paywallRoutes}
         {settingsRoutes}
         {legalRoutes}
-        {isEditor ? editorRoutes : null}
+        {hasEnrollment && (
+          <>
+            {practiceRoutes}
+            {testRoutes}
+            {reportRoutes}
+            {libraryRoutes}
+            {tutorRoutes}
+            {isEditor ? editorRoutes : null}
+          </>
+        )}
       </StackNavigator>
     </>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, Suspense } from 'react';
 
 import { ScreenFocusContext } from '../components/templates/ScreenFocusContext';
 import { RootStack } from './RootStack';

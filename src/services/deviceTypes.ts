@@ -80,6 +80,11 @@ export interface DeviceInfo {
   getModelName(): string;
 }
 
+export interface SystemAppearance {
+  /** Applies to the surfaces that the operating system draws, such as the share sheet. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+}
+
 export interface SplashScreen {
   hide(): Promise<void>;
 }

@@ -13,6 +13,7 @@ import type {
   PasskeyClient,
   ReminderScheduler,
   SplashScreen,
+  SystemAppearance,
   TokenStorage,
 } from './deviceTypes';
 
@@ -40,5 +41,6 @@ export interface Services {
   queryClient: QueryClient;
   reminderScheduler: ReminderScheduler;
   splashScreen: SplashScreen;
+  systemAppearance: SystemAppearance;
   tokenStorage: TokenStorage;
 }

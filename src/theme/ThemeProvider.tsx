@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { ThemeContext } from './ThemeContext';
 import { type ColorScheme, themes } from './themes';
 

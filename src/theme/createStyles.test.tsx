@@ -1,4 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
+
 import { createStyles, ThemeProvider } from '.';
 
 const useStyles = createStyles(({ colors }) => ({ page: { backgroundColor: colors.page } }));

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import type { ColorScheme, Theme } from './themes';
 import { useTheme } from './useTheme';
 

@@ -1,4 +1,4 @@
-import { parseNumericAnswer, type Answer, type ItemType } from '../../engine/src/index.ts';
+import { type Answer, type ItemType, parseNumericAnswer } from '../../engine/src/index.ts';
 
 /** The learner's input for one item before it is submitted. */
 export interface AnswerDraft {
@@ -15,12 +15,18 @@ export const EMPTY_ANSWER_DRAFT: AnswerDraft = {
 
 /** Returns the answer that `draft` holds, or null if it cannot be submitted. */
 export function parseAnswerDraft(itemType: ItemType, draft: AnswerDraft): Answer | null {
-  if (itemType === 'numeric') return parseNumericAnswer(draft.numericText);
+  if (itemType === 'numeric') {
+    return parseNumericAnswer(draft.numericText);
+  }
   return draft.selectedKeys.length > 0 ? draft.selectedKeys : null;
 }
 
 export function createAnswerDraft(answer: Answer | null): AnswerDraft {
-  if (answer === null) return EMPTY_ANSWER_DRAFT;
-  if (typeof answer === 'number') return { ...EMPTY_ANSWER_DRAFT, numericText: String(answer) };
+  if (answer === null) {
+    return EMPTY_ANSWER_DRAFT;
+  }
+  if (typeof answer === 'number') {
+    return { ...EMPTY_ANSWER_DRAFT, numericText: String(answer) };
+  }
   return { ...EMPTY_ANSWER_DRAFT, selectedKeys: answer };
 }

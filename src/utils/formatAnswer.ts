@@ -3,7 +3,9 @@ import type { Item } from '../services/api/types';
 
 /** Returns `answer` as the learner reads it: the texts of the choices, or the value and its unit. */
 export function formatAnswer(item: Item, answer: Answer): string {
-  if (typeof answer === 'number') return item.unit ? `${answer} ${item.unit}` : String(answer);
+  if (typeof answer === 'number') {
+    return item.unit ? `${answer} ${item.unit}` : String(answer);
+  }
   return item.choices
     .filter(({ key }) => answer.includes(key))
     .map(({ text }) => text)

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { NavyBackdrop } from './NavyBackdrop';
 

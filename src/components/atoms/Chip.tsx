@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -12,7 +13,6 @@ interface ChipProps {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   isSelected?: boolean;
-  isDisabled?: boolean;
   /** Defaults to `checkbox` when `isSelected` is given, otherwise to `button`. */
   role?: 'button' | 'checkbox' | 'radio';
 }
@@ -23,7 +23,6 @@ export function Chip({
   icon,
   trailingIcon,
   isSelected,
-  isDisabled,
   role = isSelected === undefined ? 'button' : 'checkbox',
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -33,11 +32,10 @@ export function Chip({
       role={role}
       label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      isDisabled={isDisabled}
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} tone={tone} />}
         <Text variant="captionStrong" tone={tone} style={styles.label}>
           {label}
@@ -70,6 +68,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.selection, borderColor: colors.selection },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 
 export function Divider({ isVertical = false }: { isVertical?: boolean }): ReactElement {

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
 import { durationsMs } from '../../theme';
 
 const RISE_DISTANCE_DP = 12;

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles, type Tone, useTheme } from '../../theme';
 import { Icon } from './Icon';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+
 import { useTheme } from '../../theme';
 
 export function Logo({ size = 36 }: { size?: number }): ReactElement {

@@ -1,6 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
+
 import { useTheme } from '../../theme';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */

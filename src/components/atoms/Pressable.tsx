@@ -11,6 +11,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+
 import { durationsMs } from '../../theme';
 
 const PRESSED_SCALE = 0.98;

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
 import { createStyles, durationsMs, type Tone, useTheme } from '../../theme';
-import { convertToPercent } from './convertToPercent';
+import { convertToPercent } from '../../utils/convertToPercent';
 
 /** `value`, `secondaryValue` and `marker` are fractions from 0 to 1. */
 interface ProgressBarProps {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Stack, type StackProps } from './Stack';
 
 interface RowProps extends StackProps {

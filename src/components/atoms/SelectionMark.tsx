@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { Icon } from './Icon';
 

@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+
 import { type Theme, useTheme } from '../../theme';
 
 const PULSE_DURATION_MS = 800;

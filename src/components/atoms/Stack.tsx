@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+
 import { type Theme, useTheme } from '../../theme';
 
 export interface StackProps extends ViewProps {

@@ -4,6 +4,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+
 import {
   getTextColor,
   MAX_COMPACT_FONT_SCALE,

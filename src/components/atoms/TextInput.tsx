@@ -4,6 +4,7 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+
 import { createStyles, MAX_FONT_SCALE, useTheme } from '../../theme';
 import { InsideSheetContext } from './InsideSheetContext';
 import { useOptimisticText } from './useOptimisticText';

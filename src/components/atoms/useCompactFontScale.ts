@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+
 import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 
 /** The factor by which a shape grows to fit text limited to `MAX_COMPACT_FONT_SCALE`. */

@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+
 import { useOptimisticText } from './useOptimisticText';
 
 function renderWithTwoEdits() {

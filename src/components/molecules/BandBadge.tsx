@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Band } from '../../../engine/src/index.ts';
 import { getBandTone } from '../../theme';
 import { Badge } from '../atoms/Badge';

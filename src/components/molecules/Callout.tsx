@@ -6,10 +6,12 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+
 import { createStyles, type Tone, useTheme } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
+import { useAnnouncement } from '../atoms/useAnnouncement';
 import type { Action } from './Action';
 
 const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
@@ -38,6 +40,8 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? `${title ?? ''} ${message}`.trim() : null);
   return (
     <View style={[styles.callout, { backgroundColor: tones[tone].background }, style]}>
       <View style={styles.icon}>
@@ -45,8 +49,8 @@ export function Callout({
       </View>
       <View style={styles.body}>
         <Text
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
+          accessibilityLiveRegion={isAlert ? undefined : 'polite'}
           variant="note"
           tone={tone}
         >

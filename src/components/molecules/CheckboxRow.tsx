@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Pressable } from '../atoms/Pressable';
 import { SelectionMark } from '../atoms/SelectionMark';
 import { ListRowContent, type ListRowContentProps } from './ListRowContent';
@@ -7,14 +8,12 @@ interface CheckboxRowProps extends Omit<ListRowContentProps, 'accessory'> {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
   role?: 'checkbox' | 'radio';
-  isDisabled?: boolean;
 }
 
 export function CheckboxRow({
   isChecked,
   onChange,
   role = 'checkbox',
-  isDisabled,
   ...contentProps
 }: CheckboxRowProps): ReactElement {
   return (
@@ -23,11 +22,9 @@ export function CheckboxRow({
       label={contentProps.title}
       accessibilityHint={contentProps.subtitle}
       aria-checked={isChecked}
-      isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
     >
       <ListRowContent
-        titleTone={isDisabled ? 'muted' : 'heading'}
         {...contentProps}
         accessory={
           <SelectionMark isSelected={isChecked} shape={role === 'radio' ? 'circle' : 'square'} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Chip } from '../atoms/Chip';
 import { ChipRow } from './ChipRow';
 import type { SingleSelectProps } from './Option';

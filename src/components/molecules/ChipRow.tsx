@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
 import { createStyles } from '../../theme';
 
 interface ChipRowProps extends Omit<ViewProps, 'style'> {

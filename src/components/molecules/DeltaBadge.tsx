@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Badge } from '../atoms/Badge';
 
 /** `points` is a change in percentage points. */

@@ -2,9 +2,10 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import type { Band } from '../../../engine/src/index.ts';
 import { createStyles, getBandTone, type Tone } from '../../theme';
-import { convertToPercent } from '../atoms/convertToPercent';
+import { convertToPercent } from '../../utils/convertToPercent';
 import { Icon } from '../atoms/Icon';
 import { ProgressBar } from '../atoms/ProgressBar';
 import { Row } from '../atoms/Row';

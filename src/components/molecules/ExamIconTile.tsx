@@ -6,6 +6,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import Scale from 'lucide-react-native/icons/scale';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
+
 import { IconTile, type IconTileProps } from '../atoms/IconTile';
 
 const FIELD_TILES = {

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
+import { useAnnouncement } from '../atoms/useAnnouncement';
 
 interface FieldProps {
   label?: string;
@@ -15,6 +17,7 @@ interface FieldProps {
 /** Puts a label above a form control, and its error or hint below. */
 export function Field({ label, hint, error, counter, children }: FieldProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label || counter ? (
@@ -27,7 +30,7 @@ export function Field({ label, hint, error, counter, children }: FieldProps): Re
       ) : null}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+        <Text role="alert" variant="caption" tone="danger">
           {error}
         </Text>
       ) : null}

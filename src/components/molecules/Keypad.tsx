@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import {
   createStyles,
   MAX_COMPACT_FONT_SCALE,

@@ -1,4 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+
 import { useTheme } from '../../theme';
 import { Card } from '../atoms/Card';
 import { Divider } from '../atoms/Divider';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE, type Tone, useTheme } from '../../theme';
 import { Text } from '../atoms/Text';
 

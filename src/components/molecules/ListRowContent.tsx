@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE, type TextTone, type Tone } from '../../theme';
 import { IconTile } from '../atoms/IconTile';
 import { Text } from '../atoms/Text';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useTheme } from '../../theme';
 import { Card } from '../atoms/Card';
 import { Row } from '../atoms/Row';

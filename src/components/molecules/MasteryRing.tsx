@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import {
   durationsMs,
   MAX_COMPACT_FONT_SCALE,
@@ -9,7 +10,7 @@ import {
   type Tone,
   useTheme,
 } from '../../theme';
-import { convertToPercent } from '../atoms/convertToPercent';
+import { convertToPercent } from '../../utils/convertToPercent';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { useCompactFontScale } from '../atoms/useCompactFontScale';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import type { Tone } from '../../theme';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';

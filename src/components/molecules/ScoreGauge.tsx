@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
-import { convertToPercent } from '../atoms/convertToPercent';
+import { convertToPercent } from '../../utils/convertToPercent';
 import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
 import { computeGaugeAxisStart } from './computeGaugeAxisStart';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Row } from '../atoms/Row';

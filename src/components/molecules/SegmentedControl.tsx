@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+
 import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { Divider } from '../atoms/Divider';
 import { Row } from '../atoms/Row';

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { Text } from '../atoms/Text';
@@ -14,7 +15,6 @@ interface StepperProps {
   max: number;
   step?: number;
   onChange: (value: number) => void;
-  formatValue?: (value: number) => string;
 }
 
 export function Stepper({
@@ -24,7 +24,6 @@ export function Stepper({
   max,
   step = 1,
   onChange,
-  formatValue = String,
 }: StepperProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
@@ -36,8 +35,14 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="title" align="center" aria-live="polite" isTabular style={styles.value}>
-        {formatValue(value)}
+      <Text
+        variant="title"
+        align="center"
+        accessibilityLiveRegion="polite"
+        isTabular
+        style={styles.value}
+      >
+        {value}
       </Text>
       <IconButton
         icon={Plus}

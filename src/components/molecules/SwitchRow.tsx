@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { createStyles, durationsMs } from '../../theme';
 import { Pressable } from '../atoms/Pressable';
 import { ListRowContent, type ListRowContentProps } from './ListRowContent';

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 import { TextInput, type TextInputProps } from '../atoms/TextInput';
@@ -61,6 +62,8 @@ export function TextField({
         <TextInput
           {...inputProps}
           style={multiline && multilineStyle}
+          // iOS scrolls a multiline input above the keyboard only if the input does not scroll itself.
+          scrollEnabled={multiline && !isCapsule ? false : undefined}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

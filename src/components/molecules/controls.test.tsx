@@ -1,5 +1,7 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import '../../i18n';
+
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+
 import { Button } from '../atoms/Button';
 import { DomainScoreRow } from './DomainScoreRow';
 import { SearchField } from './SearchField';

@@ -21,7 +21,7 @@ export const useInputFrameStyles = createStyles(({ colors, radii, sizes, spacing
   focused: { borderColor: colors.selection, boxShadow: `0 0 0 3px ${colors.chartMuted}` },
   invalid: { borderColor: tones.danger.foreground },
   readOnly: { backgroundColor: colors.fill },
-  multilineInput: { minHeight: 112, maxHeight: 240, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 112, textAlignVertical: 'top' },
   multilineCapsuleInput: { maxHeight: 120 },
   value: { flex: 1, paddingVertical: spacing.md },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { createStyles } from '../../theme';
 import { Button } from '../atoms/Button';
 import { IconTile } from '../atoms/IconTile';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Calendar } from 'react-native-calendars';
+
 import type { LocalDate } from '../../../engine/src/index.ts';
 import { Button } from '../atoms/Button';
 import { CalendarDay } from './calendar/CalendarDay';

@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { StateView, type StateViewProps } from './StateView';
 
 export interface ErrorStateProps extends Partial<Omit<StateViewProps, 'action'>> {

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { Text } from '../atoms/Text';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { ErrorState, type ErrorStateProps } from './ErrorState';
 
 type OfflineStateProps = Omit<ErrorStateProps, 'illustration' | 'title'>;

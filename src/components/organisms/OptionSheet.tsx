@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Divider } from '../atoms/Divider';
 import { CheckboxRow } from '../molecules/CheckboxRow';
 import type { SingleSelectProps } from '../molecules/Option';

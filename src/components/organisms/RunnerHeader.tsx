@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { Pressable } from '../atoms/Pressable';
 import { ProgressBar } from '../atoms/ProgressBar';

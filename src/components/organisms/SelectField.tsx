@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+
 import type { SingleSelectProps } from '../molecules/Option';
 import { PickerField, type PickerFieldProps } from '../molecules/PickerField';
 import { OptionSheet } from './OptionSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { SheetContentProps } from './SheetContent';
-import { SheetModal } from './SheetModal';
+
+import { SheetModal, type SheetModalProps } from './SheetModal';
 
 export interface SheetVisibilityProps {
   isOpen: boolean;
@@ -15,6 +15,6 @@ export interface SheetVisibilityProps {
 export function Sheet({
   isOpen,
   ...contentProps
-}: SheetVisibilityProps & SheetContentProps): ReactElement | null {
+}: SheetVisibilityProps & SheetModalProps): ReactElement | null {
   return isOpen ? <SheetModal {...contentProps} /> : null;
 }

@@ -1,9 +1,10 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { InsideSheetContext } from '../atoms/InsideSheetContext';
@@ -18,6 +19,7 @@ export interface SheetContentProps {
   pinnedContent?: ReactNode;
   footer?: ReactNode;
   onClose: () => void;
+  scrollRef: Ref<BottomSheetScrollViewMethods>;
   children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function SheetContent({
   pinnedContent,
   footer,
   onClose,
+  scrollRef,
   children,
 }: SheetContentProps): ReactElement {
   const { t } = useTranslation('common');
@@ -65,7 +68,7 @@ export function SheetContent({
           </View>
           {pinnedContent ? <View style={[styles.body, styles.pinned]}>{pinnedContent}</View> : null}
         </View>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
           <View style={overlayPadding}>
             <View style={styles.body}>
               {subtitle ? <Text tone="muted">{subtitle}</Text> : null}

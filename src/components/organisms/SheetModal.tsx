@@ -3,12 +3,16 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStyles, durationsMs, useTheme } from '../../theme';
 import { SheetContent, type SheetContentProps } from './SheetContent';
+import { useRegisterOpenSheet } from './SheetProvider';
 
 const ANIMATION_CONFIG = { duration: durationsMs.slow };
 
@@ -33,13 +37,24 @@ function Background({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
+export interface SheetModalProps extends Omit<SheetContentProps, 'scrollRef'> {
+  /** The offset, in dp, that the content scrolls to when the sheet has opened. */
+  initialScrollOffset?: number;
+}
+
 /** Rises when mounted. When unmounted, the portal keeps the last content until it has slid away. */
-export function SheetModal(contentProps: SheetContentProps): ReactElement {
+export function SheetModal({
+  initialScrollOffset = 0,
+  ...contentProps
+}: SheetModalProps): ReactElement {
   const { onClose } = contentProps;
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const isMotionReduced = useReducedMotion();
   const requestClose = useEffectEvent(onClose);
+  useRegisterOpenSheet();
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -55,6 +70,13 @@ export function SheetModal(contentProps: SheetContentProps): ReactElement {
     });
     return () => subscription.remove();
   }, []);
+
+  // The library locks the content at offset 0 until the sheet reaches its snap point.
+  function handleSnapChange(snapIndex: number): void {
+    if (snapIndex === 0 && initialScrollOffset > 0) {
+      scrollRef.current?.scrollTo({ y: initialScrollOffset, animated: !isMotionReduced });
+    }
+  }
 
   function handleDismiss(): void {
     // After an unmount the owner may have opened another sheet, which `onClose` would close.
@@ -77,9 +99,10 @@ export function SheetModal(contentProps: SheetContentProps): ReactElement {
       handleComponent={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      onChange={handleSnapChange}
       onDismiss={handleDismiss}
     >
-      <SheetContent {...contentProps} />
+      <SheetContent {...contentProps} scrollRef={scrollRef} />
     </BottomSheetModal>
   );
 }

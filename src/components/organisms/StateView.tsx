@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Stack } from '../atoms/Stack';
@@ -30,7 +31,7 @@ export function StateView({
   return (
     <View style={styles.container}>
       <Illustration name={illustration} size={isCompact ? 112 : 184} />
-      <Stack gap="sm" aria-live="polite" style={styles.column}>
+      <Stack gap="sm" aria-live="polite" collapsable={false} style={styles.column}>
         <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}
         </Text>

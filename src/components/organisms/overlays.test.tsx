@@ -1,7 +1,9 @@
+import '../../i18n';
+
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import '../../i18n';
+
 import { Text } from '../atoms/Text';
 import { ConfirmDialog } from './ConfirmDialog';
 import { DatePickerSheet } from './DatePickerSheet';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
 import { createStyles } from '../../theme';
 import { NavyBackdrop } from '../atoms/NavyBackdrop';
 import { useLayoutSize } from '../atoms/useLayoutSize';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Tone } from '../../theme';
+
+import { BottomInsetContext } from '../atoms/BottomInsetContext';
 import { Footer } from '../organisms/Footer';
 import { Header, type HeaderProps } from '../organisms/Header';
 import { ScreenContent } from './ScreenContent';
@@ -14,12 +15,10 @@ export interface ScreenProps extends Omit<HeaderProps, 'variant'>, ScreenScrollV
   header?: ReactNode;
   banner?: ReactNode;
   footer?: ReactNode;
-  footerTone?: Tone;
   /** Rendered last, for absolutely positioned parts such as a non-modal sheet. */
   overlay?: ReactNode;
-  /** False for a body that holds its own list. */
+  /** False for a body that scrolls and pads itself, such as a `CardList`. */
   isScrollable?: boolean;
-  hasPadding?: boolean;
 }
 
 export function Screen({
@@ -27,10 +26,8 @@ export function Screen({
   header,
   banner,
   footer,
-  footerTone,
   overlay,
   isScrollable = true,
-  hasPadding = true,
   onRefresh,
   isRefreshing,
   scrollRef,
@@ -46,8 +43,8 @@ export function Screen({
   );
   const content = (
     <ScreenContent
-      hasBottomInset={!footer}
-      style={[!isScrollable && { flex: 1 }, !hasPadding && { padding: 0, gap: 0 }]}
+      hasBottomInset={isScrollable && !footer}
+      style={!isScrollable && { flex: 1, padding: 0, gap: 0 }}
     >
       {children}
     </ScreenContent>
@@ -62,9 +59,9 @@ export function Screen({
           {content}
         </ScreenScrollView>
       ) : (
-        content
+        <BottomInsetContext value={footer ? 0 : insets.bottom}>{content}</BottomInsetContext>
       )}
-      {footer ? <Footer tone={footerTone}>{footer}</Footer> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
       {overlay}
     </ScreenFrame>
   );

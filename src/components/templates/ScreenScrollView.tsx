@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
+
 import { useTheme } from '../../theme';
 
 export interface ScreenScrollViewProps {

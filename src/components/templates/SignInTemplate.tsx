@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { GraduationArt } from '../organisms/illustrations/GraduationArt';
@@ -10,7 +11,7 @@ const MAX_ART_SIZE_DP = 220;
 
 interface SignInTemplateProps extends Pick<
   NavyScreenProps,
-  'onBack' | 'onClose' | 'hero' | 'footer' | 'children'
+  'onBack' | 'hero' | 'footer' | 'children'
 > {
   title: string;
   subtitle?: string;

@@ -59,16 +59,21 @@ export function DrawerMenu({ onClose }: { onClose: () => void }): ReactElement {
     { route: 'MyExams', icon: GraduationCap, label: t('drawer.myExams') },
     { route: 'Settings', icon: Settings, label: t('drawer.settings') },
   ];
-  if (isEditor) entries.push({ route: 'Editor', icon: SquarePen, label: t('drawer.editor') });
+  if (isEditor) {
+    entries.push({ route: 'Editor', icon: SquarePen, label: t('drawer.editor') });
+  }
 
   function openEntry({ route, paywallReason }: MenuEntry): void {
     onClose();
-    if (paywallReason && !isPro) navigation.navigate('Paywall', { reason: paywallReason });
-    else navigation.navigate(route);
+    if (paywallReason && !isPro) {
+      navigation.navigate('Paywall', { reason: paywallReason });
+    } else {
+      navigation.navigate(route);
+    }
   }
 
   return (
-    <View role="menu" aria-label={t('drawer.label')} style={{ flexGrow: 1 }}>
+    <View role="navigation" aria-label={t('drawer.label')} style={{ flexGrow: 1 }}>
       <DrawerMenuItem icon={House} label={t('drawer.home')} isActive onPress={onClose} />
       {entries.map(entry => (
         <DrawerMenuItem

@@ -26,7 +26,6 @@ export function DrawerMenuItem({
   const tone = isActive ? 'lime' : 'onNavy';
   return (
     <Pressable
-      role="menuitem"
       label={label}
       accessibilityHint={badge}
       onPress={() => onPress()}

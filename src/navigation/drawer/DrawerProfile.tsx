@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Avatar } from '../../components/atoms/Avatar';
 import { Row } from '../../components/atoms/Row';
 import { Stack } from '../../components/atoms/Stack';
 import { Text } from '../../components/atoms/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPro, selectUser } from '../../store/account/selectors';
 import { selectActiveExam } from '../../store/exams/selectors';
-import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
-
-const AVATAR_SIZE_DP = 52;
+import { createStyles } from '../../theme';
 
 export function DrawerProfile(): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'drawer' });
@@ -19,15 +17,10 @@ export function DrawerProfile(): ReactElement {
   const exam = useAppSelector(selectActiveExam);
   const isPro = useAppSelector(selectIsPro);
   const name = displayName || email;
-  const [initial] = Array.from(name.toUpperCase());
 
   return (
     <Row gap="md" style={styles.profile}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="heading" tone="onNavy" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {initial}
-        </Text>
-      </View>
+      <Avatar name={name} />
       <Stack gap="none" isFlexible>
         <Text variant="heading" tone="onNavy" numberOfLines={1}>
           {name}
@@ -40,16 +33,6 @@ export function DrawerProfile(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ brand, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   profile: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  avatar: {
-    width: AVATAR_SIZE_DP,
-    height: AVATAR_SIZE_DP,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: brand.brightLime,
-    backgroundColor: brand.navyLight,
-  },
 }));

@@ -44,7 +44,9 @@ function UploadStatus(): ReactElement | null {
     const text = entryCount > 0 ? t('offlineWaiting', { status }) : t('offline');
     return <StatusLine icon={CloudOff} text={text} />;
   }
-  if (entryCount > 0) return <StatusLine icon={CloudUpload} text={status} />;
+  if (entryCount > 0) {
+    return <StatusLine icon={CloudUpload} text={status} />;
+  }
   return hasRejectedEntry ? null : <StatusLine icon={CloudCheck} text={t('synced')} />;
 }
 

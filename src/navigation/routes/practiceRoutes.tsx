@@ -4,11 +4,13 @@ import { PracticeUnavailableScreen } from '../../screens/Practice/PracticeUnavai
 import { QuestionDetailScreen } from '../../screens/Practice/QuestionDetail/QuestionDetailScreen';
 import { SessionMistakesScreen } from '../../screens/Practice/SessionMistakes/SessionMistakesScreen';
 import { SessionSummaryScreen } from '../../screens/Practice/SessionSummary/SessionSummaryScreen';
+import { ReviewQueueScreen } from '../../screens/Review/ReviewQueue/ReviewQueueScreen';
 import type { Item } from '../../services/api/types';
 import type { AnsweredStep, UnavailableReason } from '../../store/practice/types';
 import { RootStack } from '../RootStack';
 
 export type PracticeParamList = {
+  ReviewQueue: undefined;
   Practice: undefined;
   PracticeUnavailable: { reason: Exclude<UnavailableReason, 'dailyLimit'> };
   SessionSummary: undefined;
@@ -19,6 +21,7 @@ export type PracticeParamList = {
 
 export const practiceRoutes = (
   <>
+    <RootStack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
     <RootStack.Screen
       name="Practice"
       component={PracticeScreen}

@@ -18,11 +18,19 @@ export type TestParamList = {
 export const testRoutes = (
   <>
     <RootStack.Screen name="DiagnosticIntro" component={DiagnosticIntroScreen} />
-    <RootStack.Screen name="DiagnosticRunner" component={TestRunnerScreen} />
+    <RootStack.Screen
+      name="DiagnosticRunner"
+      component={TestRunnerScreen}
+      options={{ gestureEnabled: false }}
+    />
     <RootStack.Screen name="DiagnosticResult" component={TestReportScreen} />
     <RootStack.Screen name="MockList" component={MockListScreen} />
     <RootStack.Screen name="MockRules" component={MockRulesScreen} />
-    <RootStack.Screen name="MockRunner" component={TestRunnerScreen} />
+    <RootStack.Screen
+      name="MockRunner"
+      component={TestRunnerScreen}
+      options={{ gestureEnabled: false }}
+    />
     <RootStack.Screen name="ScoreReport" component={TestReportScreen} />
   </>
 );

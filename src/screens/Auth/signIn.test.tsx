@@ -114,9 +114,7 @@ describe('the code screen', () => {
     await screen.findByLabelText('Sign-in code');
     clock.advanceTime(30_000);
 
-    await userEvent.press(
-      await screen.findByRole('button', { name: 'Send a new code' }, { timeout: 5_000 }),
-    );
+    await userEvent.press(await screen.findByRole('button', { name: 'Send a new code' }));
 
     expect(await screen.findByText(/^A new code is on its way/)).toBeOnTheScreen();
   });

@@ -42,6 +42,8 @@ export function listDomainOptions({ domains }: Exam): Option<string>[] {
 /** Returns the rating that is nearest to `difficulty`, in logits. */
 export function getDifficultyRating(difficulty: number): DifficultyRating {
   const { easy, medium, hard } = AUTHORED_DIFFICULTY;
-  if (difficulty < (easy + medium) / 2) return 'easy';
+  if (difficulty < (easy + medium) / 2) {
+    return 'easy';
+  }
   return difficulty < (medium + hard) / 2 ? 'medium' : 'hard';
 }

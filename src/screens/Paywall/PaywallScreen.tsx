@@ -8,6 +8,8 @@ import { ProOffer } from './components/ProOffer';
 
 export function PaywallScreen({ navigation, route }: RouteProps<'Paywall'>): ReactElement {
   const isPro = useAppSelector(selectIsPro);
-  if (isPro) return <ProConfirmation onClose={navigation.goBack} />;
+  if (isPro) {
+    return <ProConfirmation onClose={navigation.goBack} />;
+  }
   return <ProOffer reason={route.params.reason} onClose={navigation.goBack} />;
 }

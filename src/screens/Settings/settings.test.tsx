@@ -1,6 +1,7 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { launchTestApp, type TestAppOptions } from '../../../test/launchTestApp';
+import { pressWhenEnabled } from '../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../test/renderApp';
 import { practiceQuestions } from '../../../test/studyActions';
 import type { SettingsParamList } from '../../navigation/routes/settingsRoutes';
@@ -13,19 +14,15 @@ async function openScreen(name: keyof SettingsParamList, options?: TestAppOption
   return app;
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
-}
-
 async function saveName(name: string) {
   await fireEventAsync.changeText(await screen.findByLabelText('Display name'), name);
-  await pressControl('button', 'Save');
+  await pressWhenEnabled('Save');
 }
 
 describe('the display name', () => {
   it('appears in Settings after it is saved', async () => {
     await openScreen('Settings');
-    await pressControl('button', /^Edit your name/);
+    await pressWhenEnabled(/^Edit your name/);
 
     await saveName(' Niño ');
 
@@ -63,9 +60,9 @@ describe('the reminder', () => {
   it('is scheduled for the chosen time', async () => {
     const { services } = await openScreen('Reminders');
 
-    await pressControl('radio', '12');
-    await pressControl('radio', '30');
-    await pressControl('radio', 'AM');
+    await pressWhenEnabled('12', 'radio');
+    await pressWhenEnabled('30', 'radio');
+    await pressWhenEnabled('AM', 'radio');
 
     const [reminders] = services.reminderScheduler.replaceReminders.mock.lastCall;
     expect(reminders[0].fireAt).toBe(Date.parse('2027-01-11T00:30:00-05:00'));
@@ -74,9 +71,9 @@ describe('the reminder', () => {
   it("leads to the phone's settings after a denial", async () => {
     const { reminderScheduler } = (await openScreen('Reminders')).services;
     reminderScheduler.requestPermission.mockResolvedValue(false);
-    await pressControl('switch', 'Daily reminder');
+    await pressWhenEnabled('Daily reminder', 'switch');
 
-    await pressControl('button', 'Open phone settings');
+    await pressWhenEnabled('Open phone settings');
 
     expect(reminderScheduler.openNotificationSettings).toHaveBeenCalled();
   });
@@ -86,7 +83,7 @@ describe('tutor consent', () => {
   it('is revoked on the server', async () => {
     const { account } = await openScreen('Privacy', CONSENTING_USER);
 
-    await pressControl('switch', 'Share with the AI tutor');
+    await pressWhenEnabled('Share with the AI tutor', 'switch');
 
     await waitFor(() => expect(account.user.tutorConsentAt).toBeNull());
   });
@@ -95,7 +92,7 @@ describe('tutor consent', () => {
     const { device } = await openScreen('Privacy', CONSENTING_USER);
     device.setNetworkMode('unresponsive');
 
-    await pressControl('switch', 'Share with the AI tutor');
+    await pressWhenEnabled('Share with the AI tutor', 'switch');
 
     await screen.findByText(/We couldn't reach Handa/);
     expect(
@@ -110,7 +107,7 @@ it.each([
 ] as const)('%s turns off %s', async (screenName, label, settingName) => {
   const { store } = await openScreen(screenName);
 
-  await pressControl('switch', label);
+  await pressWhenEnabled(label, 'switch');
 
   expect(store.getState().settings[settingName]).toBe(false);
 });
@@ -121,7 +118,23 @@ it('warns at sign-out with the count of unsynced answers', async () => {
   await practiceQuestions(app, 3);
   await renderRoute(app, 'Settings');
 
-  await pressControl('button', 'Sign out');
+  await pressWhenEnabled('Sign out');
 
   expect(await screen.findByText("3 answers aren't synced")).toBeOnTheScreen();
+});
+
+it('warns that deleting the account does not stop store billing', async () => {
+  await renderRoute(await launchTestApp({ isPro: true }), 'DeleteAccount');
+
+  expect(screen.getByText('The store keeps billing you until you cancel there.')).toBeOnTheScreen();
+});
+
+it('passes the chosen appearance to the operating system', async () => {
+  const app = await launchTestApp();
+  await renderRoute(app, 'Settings');
+  await pressWhenEnabled(/^Appearance/);
+
+  await pressWhenEnabled('Dark', 'radio');
+
+  expect(app.services.systemAppearance.setAppearance).toHaveBeenLastCalledWith('dark');
 });

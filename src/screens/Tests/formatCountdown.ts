@@ -9,6 +9,8 @@ export function formatCountdown(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / secondsInHour);
   const minutes = Math.floor(totalSeconds / secondsInMinute) % minutesInHour;
   const secondsText = padToTwoDigits(totalSeconds % secondsInMinute);
-  if (hours === 0) return `${minutes}:${secondsText}`;
+  if (hours === 0) {
+    return `${minutes}:${secondsText}`;
+  }
   return `${hours}:${padToTwoDigits(minutes)}:${secondsText}`;
 }

@@ -13,7 +13,9 @@ export interface ApiClient {
 }
 
 function isErrorBody(body: unknown): body is ApiErrorBody {
-  if (typeof body !== 'object' || body === null) return false;
+  if (typeof body !== 'object' || body === null) {
+    return false;
+  }
   return 'code' in body && typeof body.code === 'string' && 'message' in body;
 }
 
@@ -24,9 +26,15 @@ function createInvalidResponseError(status: number): ApiError {
 
 function convertError(error: AxiosError): ApiError {
   const { response, message } = error;
-  if (error.code === 'ERR_CANCELED') return new ApiError(null, { code: 'cancelled', message });
-  if (!response) return new ApiError(null, { code: 'network_error', message });
-  if (!isErrorBody(response.data)) return createInvalidResponseError(response.status);
+  if (error.code === 'ERR_CANCELED') {
+    return new ApiError(null, { code: 'cancelled', message });
+  }
+  if (!response) {
+    return new ApiError(null, { code: 'network_error', message });
+  }
+  if (!isErrorBody(response.data)) {
+    return createInvalidResponseError(response.status);
+  }
   return new ApiError(response.status, response.data);
 }
 
@@ -48,7 +56,9 @@ export function createApiClient(baseUrl: string): ApiClient {
   // Synchronous, so that a request carries the token of the user whose data it was built from.
   http.interceptors.request.use(
     config => {
-      if (sessionToken !== null) config.headers.Authorization = `Bearer ${sessionToken}`;
+      if (sessionToken !== null) {
+        config.headers.Authorization = `Bearer ${sessionToken}`;
+      }
       config.signal ??= sessionAbortController.signal;
       return config;
     },
@@ -59,7 +69,9 @@ export function createApiClient(baseUrl: string): ApiClient {
   http.interceptors.response.use(requireJsonBody, (error: AxiosError) => {
     const apiError = convertError(error);
     const hasCurrentToken = error.config?.headers.Authorization === `Bearer ${sessionToken}`;
-    if (apiError.status === 401 && hasCurrentToken) unauthorizedListener?.();
+    if (apiError.status === 401 && hasCurrentToken) {
+      unauthorizedListener?.();
+    }
     throw apiError;
   });
 

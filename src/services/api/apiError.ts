@@ -30,12 +30,15 @@ export class ApiError extends Error {
   }
 }
 
+/** Returns the `code` of an `ApiError` or of a native module's rejection, and null without one. */
 export function getErrorCode(error: unknown): string | null {
-  return error instanceof ApiError ? error.code : null;
+  return error instanceof Error && 'code' in error ? String(error.code) : null;
 }
 
 /** Whether the server refused the request in a way that repeating it cannot change. */
 export function isPermanentRefusal(error: unknown): error is ApiError {
-  if (!(error instanceof ApiError) || error.status === null) return false;
+  if (!(error instanceof ApiError) || error.status === null) {
+    return false;
+  }
   return error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }

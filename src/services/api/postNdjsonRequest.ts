@@ -1,6 +1,6 @@
-import { HttpStatusCode, type AxiosProgressEvent } from 'axios';
+import { type AxiosProgressEvent, HttpStatusCode } from 'axios';
 
-import { REQUEST_TIMEOUT_MS, type ApiClient } from './apiClient';
+import { type ApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
 import { ApiError } from './apiError';
 
 interface StreamOptions<Event> {
@@ -23,7 +23,9 @@ function parseEvents<Event>(body: string): Event[] {
 
 /** `responseType: 'text'` turns off axios's JSON parsing, which a refusal still needs. */
 function parseRefusal(body: string, _headers: unknown, status?: number): unknown {
-  if (status === HttpStatusCode.Ok) return body;
+  if (status === HttpStatusCode.Ok) {
+    return body;
+  }
   try {
     return JSON.parse(body);
   } catch {
@@ -44,7 +46,9 @@ export async function postNdjsonRequest<Event>(
 ): Promise<Event[]> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  if (signal.aborted) abortRequest();
+  if (signal.aborted) {
+    abortRequest();
+  }
   signal.addEventListener('abort', abortRequest);
   let idleTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
 
@@ -66,7 +70,9 @@ export async function postNdjsonRequest<Event>(
     return parseEvents(data);
   } catch (error) {
     const hasTimedOut = controller.signal.aborted && !signal.aborted;
-    if (!hasTimedOut) throw error;
+    if (!hasTimedOut) {
+      throw error;
+    }
     const message = `No chunk arrived within ${REQUEST_TIMEOUT_MS} ms`;
     throw new ApiError(null, { code: 'network_error', message });
   } finally {

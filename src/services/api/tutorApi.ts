@@ -32,7 +32,9 @@ export async function sendTutorMessage(
       onText(events.map(event => (event.type === 'delta' ? event.text : '')).join('')),
   });
   const doneEvent = allEvents.find(event => event.type === 'done');
-  if (doneEvent) return doneEvent;
+  if (doneEvent) {
+    return doneEvent;
+  }
   throw new ApiError(null, { code: 'invalid_response', message: 'The stream has no done event' });
 }
 

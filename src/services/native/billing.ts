@@ -26,15 +26,21 @@ export function createBilling(): Billing {
       const availablePlans: BillingPlan[] = [];
       for (const plan of PLANS) {
         const product = products.find(({ id }) => id === plan.id);
-        if (product) availablePlans.push({ ...product, period: plan.period });
+        if (product) {
+          availablePlans.push({ ...product, period: plan.period });
+        }
       }
       return availablePlans;
     },
 
     async purchase(planId) {
-      if (accountId === null) throw new Error(`Call setAccountId before purchasing ${planId}`);
+      if (accountId === null) {
+        throw new Error(`Call setAccountId before purchasing ${planId}`);
+      }
       const { purchase, isPending } = await NativeBilling.purchaseProduct(planId, accountId);
-      if (purchase) return { status: 'purchased', purchase: convertPurchase(purchase) };
+      if (purchase) {
+        return { status: 'purchased', purchase: convertPurchase(purchase) };
+      }
       return { status: isPending ? 'pending' : 'cancelled' };
     },
 

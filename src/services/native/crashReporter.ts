@@ -27,20 +27,27 @@ const unconfiguredCrashReporter: CrashReporter = {
 /** Also routes uncaught errors and unhandled rejections through `sanitizeError`. */
 export function createCrashReporter(): CrashReporter {
   const hasFirebaseConfig = getApps().length > 0;
-  if (!hasFirebaseConfig) return unconfiguredCrashReporter;
+  if (!hasFirebaseConfig) {
+    return unconfiguredCrashReporter;
+  }
 
   // Read first: getCrashlytics() installs a global handler that reports unfiltered messages.
   const defaultErrorHandler = ErrorUtils.getGlobalHandler();
   const crashlytics = getCrashlytics();
 
   function recordSanitizedError(error: unknown): void {
-    if (crashlytics.isCrashlyticsCollectionEnabled) recordError(crashlytics, sanitizeError(error));
+    if (crashlytics.isCrashlyticsCollectionEnabled) {
+      recordError(crashlytics, sanitizeError(error));
+    }
   }
 
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
     // The default handler turns a fatal error into a native crash, which Crashlytics records.
-    if (isFatal) defaultErrorHandler(sanitizeError(error), true);
-    else recordSanitizedError(error);
+    if (isFatal) {
+      defaultErrorHandler(sanitizeError(error), true);
+    } else {
+      recordSanitizedError(error);
+    }
   });
   AppRegistry.setWrapperComponentProvider(() => FatalErrorBoundary);
   HermesInternal.enablePromiseRejectionTracker({
@@ -51,7 +58,9 @@ export function createCrashReporter(): CrashReporter {
   return {
     setEnabled(isEnabled) {
       // Crashlytics stores crashes while collection is off and would upload them once it is on.
-      if (!crashlytics.isCrashlyticsCollectionEnabled) void deleteUnsentReports(crashlytics);
+      if (!crashlytics.isCrashlyticsCollectionEnabled) {
+        void deleteUnsentReports(crashlytics);
+      }
       void setCrashlyticsCollectionEnabled(crashlytics, isEnabled);
     },
     recordError: recordSanitizedError,

@@ -13,6 +13,7 @@ import { passkeyClient } from './passkeyClient';
 import { createReminderScheduler } from './reminderScheduler';
 import NativeBuildSettings from './specs/NativeBuildSettings';
 import { splashScreen } from './splashScreen';
+import { systemAppearance } from './systemAppearance';
 import { tokenStorage } from './tokenStorage';
 
 const clock: Clock = { now: () => Date.now() };
@@ -36,6 +37,7 @@ export function createNativeServices({
     queryClient: createQueryClient(),
     reminderScheduler: createReminderScheduler(clock),
     splashScreen,
+    systemAppearance,
     tokenStorage,
   };
 }

@@ -17,6 +17,8 @@ export const fileExporter: FileExporter = {
   },
 
   async deleteExportedFiles() {
-    if (await exists(EXPORT_DIRECTORY)) await unlink(EXPORT_DIRECTORY);
+    if (await exists(EXPORT_DIRECTORY)) {
+      await unlink(EXPORT_DIRECTORY);
+    }
   },
 };

@@ -1,9 +1,9 @@
 import {
+  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
   pick,
   types,
-  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 
 import type { FilePicker, PickedFile } from '../deviceTypes';
@@ -29,7 +29,9 @@ export const filePicker: FilePicker = {
       const [pickedDocument] = await pick({ type: SPREADSHEET_TYPES });
       return convertDocument(pickedDocument);
     } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return null;
+      }
       throw error;
     }
   },

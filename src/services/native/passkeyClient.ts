@@ -8,8 +8,12 @@ function isPasskeyError(reason: unknown): reason is PasskeyError {
 
 /** The library rejects with plain objects, also when the learner dismisses the prompt. */
 function handleRejection(reason: unknown): null {
-  if (!isPasskeyError(reason)) throw reason;
-  if (reason.error === 'UserCancelled') return null;
+  if (!isPasskeyError(reason)) {
+    throw reason;
+  }
+  if (reason.error === 'UserCancelled') {
+    return null;
+  }
   throw Object.assign(new Error(reason.message), { name: 'PasskeyError', code: reason.error });
 }
 

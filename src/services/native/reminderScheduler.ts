@@ -12,7 +12,9 @@ const MIN_LEAD_TIME_MS = 1000;
 
 async function hasPermission(): Promise<boolean> {
   const { authorizationStatus } = await notifee.getNotificationSettings();
-  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) {
+    return false;
+  }
   const isChannelBlocked = await notifee.isChannelBlocked(ANDROID_CHANNEL_ID);
   return !isChannelBlocked;
 }
@@ -40,7 +42,9 @@ export function createReminderScheduler(clock: Clock): ReminderScheduler {
   async function rescheduleReminders(reminders: Reminder[]): Promise<void> {
     await notifee.cancelTriggerNotifications();
     for (const reminder of reminders) {
-      if (reminder.fireAt - clock.now() >= MIN_LEAD_TIME_MS) await scheduleReminder(reminder);
+      if (reminder.fireAt - clock.now() >= MIN_LEAD_TIME_MS) {
+        await scheduleReminder(reminder);
+      }
     }
   }
 

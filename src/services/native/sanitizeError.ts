@@ -5,7 +5,9 @@ const BUNDLE_FRAME_PATTERN =
   /^ {4}at ([\w$?]+) \((address at )?(?:.*\/)?((?:index\.android\.bundle|main\.jsbundle):\d+:\d+)\)$/gm;
 
 function getSafeCode(error: Error): string {
-  if (!('code' in error) || typeof error.code !== 'string') return 'no_code';
+  if (!('code' in error) || typeof error.code !== 'string') {
+    return 'no_code';
+  }
   return ERROR_CODE_PATTERN.test(error.code) ? error.code : 'no_code';
 }
 
@@ -27,7 +29,9 @@ function createError(message: string, frames: string[]): Error {
  * quote an e-mail address or an answer, and free text cannot be recognized, so none is copied.
  */
 export function sanitizeError(error: unknown): Error {
-  if (!(error instanceof Error)) return createError(`NonError: ${typeof error}`, []);
+  if (!(error instanceof Error)) {
+    return createError(`NonError: ${typeof error}`, []);
+  }
   const name = ERROR_NAME_PATTERN.test(error.name) ? error.name : 'Error';
   return createError(`${name}: ${getSafeCode(error)}`, getBundleFrames(error.stack ?? ''));
 }

@@ -1,9 +1,9 @@
 import {
   ACCESSIBLE,
-  STORAGE_TYPE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
+  STORAGE_TYPE,
 } from 'react-native-keychain';
 
 import type { TokenStorage } from '../deviceTypes';
@@ -22,7 +22,9 @@ export const tokenStorage: TokenStorage = {
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
-    if (!result) throw new Error(`The keychain did not store the entry ${KEYCHAIN_SERVICE}`);
+    if (!result) {
+      throw new Error(`The keychain did not store the entry ${KEYCHAIN_SERVICE}`);
+    }
   },
 
   async clearCredentials() {

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { Pressable } from '../../atoms/Pressable';
 import { Text } from '../../atoms/Text';

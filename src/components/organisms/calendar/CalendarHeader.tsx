@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { IconButton } from '../../atoms/IconButton';
 import { Row } from '../../atoms/Row';
@@ -29,7 +30,7 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactE
         <Text
           variant="heading"
           align="center"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={{ flex: 1 }}
         >

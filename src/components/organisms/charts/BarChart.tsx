@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
+
 import { type Tone, useTheme } from '../../../theme';
 import { Row } from '../../atoms/Row';
 import { ChartFrame } from './ChartFrame';

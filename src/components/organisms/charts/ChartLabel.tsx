@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+
 import { Text } from '../../atoms/Text';
 
 /** Does not scale: a chart's geometry is fixed, and its summary serves screen readers. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ChartFrame } from './ChartFrame';
 import { LinePlot, type LinePlotProps } from './LinePlot';
 

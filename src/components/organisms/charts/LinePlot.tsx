@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextStyle, View } from 'react-native';
 import { CurveType, LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 import Svg, { Circle, Line } from 'react-native-svg';
+
 import { useTheme } from '../../../theme';
 import { ChartLabel } from './ChartLabel';
-import { PLOT_TOP_DP } from './plotInsets';
 import { createLinearScale } from './createLinearScale';
+import { PLOT_TOP_DP } from './plotInsets';
 
 const PLOT_LEFT_DP = 38;
 const PLOT_RIGHT_DP = 8;

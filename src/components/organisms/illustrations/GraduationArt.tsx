@@ -1,6 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
 import { useTheme } from '../../../theme';
 
 /** A graduation cap on a lime disc with two halos, for navy backgrounds. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, type PathProps } from 'react-native-svg';
+
 import { createStyles, type Theme, useTheme } from '../../../theme';
 import { Icon } from '../../atoms/Icon';
 import { LimeBackdrop } from '../../atoms/LimeBackdrop';

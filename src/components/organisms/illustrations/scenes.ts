@@ -8,6 +8,7 @@ import Star from 'lucide-react-native/icons/star';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+
 import { createCirclePath, createRectPath, type Shape } from './shapes';
 
 interface Scene {

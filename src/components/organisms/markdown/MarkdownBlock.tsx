@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, type TextStyle, View } from 'react-native';
 import type { Token, Tokens } from 'react-native-marked';
+
 import type { TextTone, TextVariant, Tone } from '../../../theme';
 import { Divider } from '../../atoms/Divider';
 import { Stack } from '../../atoms/Stack';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import type { Tokens } from 'react-native-marked';
+
 import { MAX_FONT_SCALE } from '../../../theme';
 import { Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';

@@ -1,4 +1,5 @@
 import { memo, type ReactElement, useMemo } from 'react';
+
 import { Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';
 import { type MarkdownAppearance, MarkdownBlock } from './MarkdownBlock';

@@ -7,8 +7,12 @@ function getTokensText(tokens: Token[], separator: string): string {
 }
 
 function getTokenText(token: Token): string {
-  if (token.type === 'list') return getTokensText(token.items, ' ');
-  if ('tokens' in token && token.tokens) return getTokensText(token.tokens, '');
+  if (token.type === 'list') {
+    return getTokensText(token.items, ' ');
+  }
+  if ('tokens' in token && token.tokens) {
+    return getTokensText(token.tokens, '');
+  }
   return 'text' in token ? token.text : ' ';
 }
 

@@ -3,6 +3,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Icon } from '../../atoms/Icon';
 import { Pressable } from '../../atoms/Pressable';
 import { MarkdownText } from '../markdown/MarkdownText';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Answer } from '../../../../engine/src/index.ts';
 import type { AnswerDraft } from '../../../utils/answerDraft';
 import { Stack } from '../../atoms/Stack';

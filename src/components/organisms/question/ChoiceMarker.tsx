@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { Icon } from '../../atoms/Icon';
 import { Text } from '../../atoms/Text';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Pressable } from '../../atoms/Pressable';
 import { Text } from '../../atoms/Text';
 import { MarkdownText } from '../markdown/MarkdownText';

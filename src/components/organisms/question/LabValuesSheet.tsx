@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { createStyles } from '../../../theme';
 import { Row } from '../../atoms/Row';
 import { Text } from '../../atoms/Text';
 import { ListGroup } from '../../molecules/ListGroup';
-import { createStyles } from '../../../theme';
 import { Sheet, type SheetVisibilityProps } from '../Sheet';
 
 function LabValueGroups(): ReactElement[] {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { parseNumericAnswer } from '../../../../engine/src/index.ts';
 import { createStyles } from '../../../theme';
 import { Text } from '../../atoms/Text';

@@ -1,6 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Keypad, type KeypadKey } from '../../molecules/Keypad';
 import { createDigitKeys } from './createDigitKeys';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { type Answer, gradeAnswer } from '../../../../engine/src/index.ts';
 import { Stack } from '../../atoms/Stack';
 import { formatNumber } from './formatNumber';

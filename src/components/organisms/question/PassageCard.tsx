@@ -3,7 +3,9 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
 import { createStyles } from '../../../theme';
 import { Card } from '../../atoms/Card';
 import { Icon } from '../../atoms/Icon';
@@ -47,6 +49,7 @@ export function PassageCard({ title, text }: PassageCardProps): ReactElement {
         nestedScrollEnabled
         persistentScrollbar
         bounces={false}
+        scrollEnabled={!isExpanded && textHeight > collapsedHeight}
         style={!isExpanded && { maxHeight: collapsedHeight }}
       >
         <View onLayout={measureText} style={styles.text}>

@@ -1,9 +1,10 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Chip } from '../../atoms/Chip';
 import { Text } from '../../atoms/Text';
 import { ChipRow } from '../../molecules/ChipRow';
@@ -19,6 +20,8 @@ interface QuestionToolsProps extends ExamTools {
   canCrossOut: boolean;
   isCrossOutMode: boolean;
   onToggleCrossOutMode: () => void;
+  /** Chips that follow the tools. */
+  actions?: ReactNode;
 }
 
 export function QuestionTools({
@@ -27,12 +30,13 @@ export function QuestionTools({
   canCrossOut,
   isCrossOutMode,
   onToggleCrossOutMode,
+  actions,
 }: QuestionToolsProps): ReactElement | null {
   const { t } = useTranslation('question');
   const [openTool, setOpenTool] = useState<'calculator' | 'labValues' | null>(null);
   const hasCalculator = calculator !== 'none';
   const closeTool = (): void => setOpenTool(null);
-  if (!canCrossOut && !hasCalculator && !hasLabValues) {
+  if (!canCrossOut && !hasCalculator && !hasLabValues && !actions) {
     return null;
   }
 
@@ -61,9 +65,10 @@ export function QuestionTools({
             onPress={() => setOpenTool('labValues')}
           />
         )}
+        {actions}
       </ChipRow>
       {isCrossOutMode && (
-        <Text variant="caption" aria-live="polite">
+        <Text variant="caption" accessibilityLiveRegion="polite">
           {t('crossOut.hint')}
         </Text>
       )}

@@ -1,6 +1,8 @@
+import '../../../i18n';
+
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import '../../../i18n';
+
 import { EMPTY_ANSWER_DRAFT } from '../../../utils/answerDraft';
 import { QuestionView } from './QuestionView';
 

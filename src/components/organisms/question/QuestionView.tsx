@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import type { Answer } from '../../../../engine/src/index.ts';
 import { useTheme } from '../../../theme';
 import { type AnswerDraft, EMPTY_ANSWER_DRAFT } from '../../../utils/answerDraft';
@@ -26,6 +27,8 @@ export interface QuestionViewProps extends ExamTools {
   /** Undefined while answering. An answer, or null for "unanswered", shows the key and rationale. */
   submittedAnswer?: Answer | null;
   tags?: ReactNode;
+  /** Chips shown after the tools, until the answer is submitted. */
+  toolActions?: ReactNode;
   rationaleActions?: ReactNode;
   /** True when the screen pins its own `NumericKeypad`. */
   isKeypadHidden?: boolean;
@@ -40,6 +43,7 @@ export function QuestionView({
   onChangeDraft,
   submittedAnswer,
   tags,
+  toolActions,
   rationaleActions,
   isKeypadHidden = false,
   onRationaleLayout,
@@ -85,6 +89,7 @@ export function QuestionView({
         ) : (
           <QuestionTools
             {...examTools}
+            actions={toolActions}
             canCrossOut={!isNumeric}
             isCrossOutMode={isCrossOutMode}
             onToggleCrossOutMode={() => setCrossOutItemId(isCrossOutMode ? null : item.id)}

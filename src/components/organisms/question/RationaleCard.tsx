@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
+
 import { useTheme } from '../../../theme';
 import { Card } from '../../atoms/Card';
 import { Text } from '../../atoms/Text';

@@ -4,7 +4,9 @@ import type { AnswerDraft } from '../../../utils/answerDraft';
 export type ChoiceState = 'idle' | 'selected' | 'crossedOut' | 'correct' | 'wrong' | 'missed';
 
 export function getDraftChoiceState(draft: AnswerDraft, key: string): ChoiceState {
-  if (draft.selectedKeys.includes(key)) return 'selected';
+  if (draft.selectedKeys.includes(key)) {
+    return 'selected';
+  }
   return draft.crossedOutKeys.includes(key) ? 'crossedOut' : 'idle';
 }
 
@@ -13,7 +15,9 @@ export function getGradedChoiceState(
   isCorrect: boolean,
   isSelected: boolean,
 ): ChoiceState {
-  if (!isCorrect) return isSelected ? 'wrong' : 'idle';
+  if (!isCorrect) {
+    return isSelected ? 'wrong' : 'idle';
+  }
   return isSelected || itemType === 'single' ? 'correct' : 'missed';
 }
 

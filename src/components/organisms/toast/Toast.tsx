@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { createStyles } from '../../../theme';
 import { Button } from '../../atoms/Button';
 import { FadeInView } from '../../atoms/FadeInView';

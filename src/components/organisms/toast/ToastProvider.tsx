@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+
 import { Toast } from './Toast';
 import { ToastContext, type ToastOptions } from './ToastContext';
 

@@ -1,4 +1,5 @@
 import { useContext } from 'react';
+
 import { ToastContext, type ToastController } from './ToastContext';
 
 export function useToast(): ToastController {

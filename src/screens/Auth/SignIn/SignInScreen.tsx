@@ -32,7 +32,9 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
   });
 
   const submitForm = handleSubmit(({ email }) => {
-    if (codeRequest.isPending) return;
+    if (codeRequest.isPending) {
+      return;
+    }
     codeRequest.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) });
   });
 

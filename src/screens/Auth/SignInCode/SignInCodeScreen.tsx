@@ -27,16 +27,23 @@ export function SignInCodeScreen({ navigation, route }: RouteProps<'SignInCode'>
     verification.mutate(completeCode, {
       onError: verificationError => {
         // After any other failure the same code can be sent again.
-        if (getErrorCode(verificationError) === 'invalid_code') setCode('');
+        if (getErrorCode(verificationError) === 'invalid_code') {
+          setCode('');
+        }
       },
     });
   }
 
   function changeCode(nextCode: string): void {
-    if (verification.isPending || nextCode === code) return;
+    if (verification.isPending || nextCode === code) {
+      return;
+    }
     setCode(nextCode);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode);
-    else verification.reset();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+      submitCode(nextCode);
+    } else {
+      verification.reset();
+    }
   }
 
   function resendCode(): void {

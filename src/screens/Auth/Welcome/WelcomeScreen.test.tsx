@@ -1,20 +1,17 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { refuseRequest } from '../../../../test/api/rows';
 import { launchTestApp } from '../../../../test/launchTestApp';
+import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderApp } from '../../../../test/renderApp';
 import { settingsChanged } from '../../../store/settings/slice';
 import { synchronize } from '../../../store/sync/thunks';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('records when the disclaimer of the first launch is accepted', async () => {
   const app = await launchTestApp({ isSignedIn: false });
   await renderApp(app);
 
-  await pressButton('Accept and continue');
+  await pressWhenEnabled('Accept and continue');
 
   expect(app.store.getState().settings.disclaimerAcceptedAt).toBe('2027-01-10T17:00:00.000Z');
 });
@@ -23,9 +20,9 @@ it.each(['Continue with e-mail', 'Use a passkey'])(
   'shows a dismissed disclaimer again on "%s"',
   async name => {
     await renderApp(await launchTestApp({ isSignedIn: false }));
-    await pressButton('Close');
+    await pressWhenEnabled('Close');
 
-    await pressButton(name);
+    await pressWhenEnabled(name);
 
     expect(await screen.findByText(/It is not medical advice/)).toBeOnTheScreen();
   },
@@ -33,10 +30,10 @@ it.each(['Continue with e-mail', 'Use a passkey'])(
 
 it('continues the chosen sign-in once the disclaimer is accepted', async () => {
   await renderApp(await launchTestApp({ isSignedIn: false }));
-  await pressButton('Close');
-  await pressButton('Continue with e-mail');
+  await pressWhenEnabled('Close');
+  await pressWhenEnabled('Continue with e-mail');
 
-  await pressButton('Accept and continue');
+  await pressWhenEnabled('Accept and continue');
 
   expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
 });

@@ -35,7 +35,7 @@ export function SignInForm({ submitButton, ...templateProps }: SignInFormProps):
     <SignInTemplate
       {...templateProps}
       hero={isKeyboardVisible ? false : undefined}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       footer={<Button {...submitButton} style={{ marginHorizontal: spacing.sm }} />}
     />
   );

@@ -7,7 +7,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
@@ -15,11 +15,11 @@ import { IconButton } from '../../../components/atoms/IconButton';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
+import { usePullToRefetch } from '../../../hooks/usePullToRefetch';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import type { InboxReport, ItemFilter } from '../../../services/api/editorApi';
 import { selectActiveExam } from '../../../store/exams/selectors';
-import { usePullToRefetch } from '../../Reports/ReportCard/hooks/usePullToRefetch';
 import { FallbackScreen } from '../components/FallbackScreen';
 import { useEditorOverview } from '../hooks/useEditorOverview';
 import { ExamSummary } from './components/ExamSummary';
@@ -30,7 +30,9 @@ export function EditorScreen({ navigation }: RouteProps<'Editor'>): ReactElement
   const [examId, setExamId] = useState(activeExamId);
   const query = useEditorOverview();
   const refreshProps = usePullToRefetch(query.refetch);
-  if (!query.data) return <FallbackScreen title={t('home.title')} query={query} />;
+  if (!query.data) {
+    return <FallbackScreen title={t('home.title')} query={query} />;
+  }
   const { openReportCounts } = query.data;
 
   function openList(filter: ItemFilter): void {

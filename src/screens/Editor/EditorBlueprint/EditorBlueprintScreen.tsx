@@ -12,8 +12,12 @@ export function EditorBlueprintScreen({ route }: RouteProps<'EditorBlueprint'>):
   const { examId } = route.params;
   const overviewQuery = useEditorOverview();
   const blueprintQuery = useBlueprint(examId);
-  if (!blueprintQuery.data) return <FallbackScreen title={t('title')} query={blueprintQuery} />;
-  if (!overviewQuery.data) return <FallbackScreen title={t('title')} query={overviewQuery} />;
+  if (!blueprintQuery.data) {
+    return <FallbackScreen title={t('title')} query={blueprintQuery} />;
+  }
+  if (!overviewQuery.data) {
+    return <FallbackScreen title={t('title')} query={overviewQuery} />;
+  }
   return (
     <BlueprintForm
       exam={getEditorExam(overviewQuery.data, examId)}

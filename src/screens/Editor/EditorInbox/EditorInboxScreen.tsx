@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../../components/molecules/ChipGroup';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
+import { Toolbar } from '../../../components/molecules/Toolbar';
 import { Screen } from '../../../components/templates/Screen';
 import type { RouteProps } from '../../../navigation/types';
 import { ReportList } from '../components/ReportList';
-import { Toolbar } from '../components/Toolbar';
 
 const REPORT_KINDS = ['item', 'tutor'] as const;
 const REPORT_STATES = ['open', 'resolved'] as const;
@@ -16,7 +16,7 @@ export function EditorInboxScreen({ navigation, route }: RouteProps<'EditorInbox
   const [kind, setKind] = useState(route.params.kind);
   const [state, setState] = useState<(typeof REPORT_STATES)[number]>('open');
   return (
-    <Screen title={t('title')} onBack={navigation.goBack} isScrollable={false} hasPadding={false}>
+    <Screen title={t('title')} onBack={navigation.goBack} isScrollable={false}>
       <Toolbar>
         <SegmentedControl
           role="tab"

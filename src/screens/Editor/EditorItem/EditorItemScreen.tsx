@@ -1,24 +1,22 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
-import { Stack } from '../../../components/atoms/Stack';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
+import { Toolbar } from '../../../components/molecules/Toolbar';
 import { Screen } from '../../../components/templates/Screen';
-import { ScreenScrollView } from '../../../components/templates/ScreenScrollView';
+import { TabScrollView } from '../../../components/templates/TabScrollView';
 import { formatDate } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
-import { createStyles } from '../../../theme';
 import { FallbackScreen } from '../components/FallbackScreen';
 import { ItemPreview } from '../components/ItemPreview';
 import { ReportList } from '../components/ReportList';
 import { StatusBadge } from '../components/StatusBadge';
 import { StatusButton } from '../components/StatusButton';
-import { Toolbar } from '../components/Toolbar';
 import { useEditorItem } from '../hooks/useEditorItems';
 import { getEditorExam, useEditorOverview } from '../hooks/useEditorOverview';
 import { StatisticsTab } from './components/StatisticsTab';
@@ -27,13 +25,16 @@ const TABS = ['question', 'statistics', 'reports'] as const;
 
 export function EditorItemScreen({ navigation, route }: RouteProps<'EditorItem'>): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
-  const styles = useStyles();
   const { itemId } = route.params;
   const [tab, setTab] = useState<(typeof TABS)[number]>('question');
   const overviewQuery = useEditorOverview();
   const itemQuery = useEditorItem(itemId);
-  if (!itemQuery.data) return <FallbackScreen title={t('field.stem')} query={itemQuery} />;
-  if (!overviewQuery.data) return <FallbackScreen title={t('field.stem')} query={overviewQuery} />;
+  if (!itemQuery.data) {
+    return <FallbackScreen title={t('field.stem')} query={itemQuery} />;
+  }
+  if (!overviewQuery.data) {
+    return <FallbackScreen title={t('field.stem')} query={overviewQuery} />;
+  }
 
   const item = itemQuery.data;
   const { examId, content, status } = item;
@@ -50,7 +51,6 @@ export function EditorItemScreen({ navigation, route }: RouteProps<'EditorItem'>
         />
       }
       isScrollable={false}
-      hasPadding={false}
       footer={
         <Row>
           <StatusButton
@@ -83,25 +83,19 @@ export function EditorItemScreen({ navigation, route }: RouteProps<'EditorItem'>
       {tab === 'reports' ? (
         <ReportList filter={{ kind: 'item', isResolved: false, itemId }} />
       ) : (
-        <ScreenScrollView key={tab}>
-          <Stack style={styles.body}>
-            {tab === 'statistics' ? (
-              <StatisticsTab item={item} />
-            ) : (
-              <ItemPreview
-                exam={getEditorExam(overviewQuery.data, examId)}
-                content={content}
-                submittedAnswer={content.numericAnswer ?? content.correctKeys}
-                tags={<StatusBadge status={status} />}
-              />
-            )}
-          </Stack>
-        </ScreenScrollView>
+        <TabScrollView key={tab}>
+          {tab === 'statistics' ? (
+            <StatisticsTab item={item} />
+          ) : (
+            <ItemPreview
+              exam={getEditorExam(overviewQuery.data, examId)}
+              content={content}
+              submittedAnswer={content.numericAnswer ?? content.correctKeys}
+              tags={<StatusBadge status={status} />}
+            />
+          )}
+        </TabScrollView>
       )}
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  body: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-}));

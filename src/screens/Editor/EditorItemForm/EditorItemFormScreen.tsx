@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { useRef, useState, type ReactElement } from 'react';
-import { useWatch, type FieldErrors } from 'react-hook-form';
+import { type ReactElement, useRef, useState } from 'react';
+import { type FieldErrors, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -41,13 +41,18 @@ export function EditorItemFormScreen({
   const scrollRef = useRef<ScrollView>(null);
   const [choicesOffsetY, setChoicesOffsetY] = useState(0);
   const title = t(item ? 'form.editTitle' : 'form.createTitle');
-  if (!query.data) return <FallbackScreen title={title} query={query} />;
+  if (!query.data) {
+    return <FallbackScreen title={title} query={query} />;
+  }
   const exam = getEditorExam(query.data, examId);
 
   /** The form focuses an invalid text field by itself. These controls cannot take focus. */
   function scrollToError(errors: FieldErrors<ItemValues>): void {
-    if (errors.domainId || errors.stem) scrollRef.current?.scrollTo({ y: 0 });
-    else if (errors.correctKeys) scrollRef.current?.scrollTo({ y: choicesOffsetY - spacing.md });
+    if (errors.domainId || errors.stem) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (errors.correctKeys) {
+      scrollRef.current?.scrollTo({ y: choicesOffsetY - spacing.md });
+    }
   }
 
   function submitForm(onValid: (values: ItemValues) => void): void {

@@ -4,10 +4,10 @@ import { z } from 'zod';
 
 import {
   AUTHORED_DIFFICULTY,
+  type ItemIssueCode,
   MAX_CHOICE_COUNT,
   parseNumericAnswer,
   validateItemContent,
-  type ItemIssueCode,
   type ValidationIssue,
 } from '../../../../engine/src/index.ts';
 import type { EditorItem, ItemContent, ItemStatus } from '../../../services/api/editorApi';
@@ -132,7 +132,9 @@ function getIssueMessage({ path: [field], code }: ValidationIssue<ItemIssueCode>
 export const itemValuesSchema = z.custom<ItemValues>().superRefine((values, context) => {
   const issues = validateItemContent(convertValuesToContent(values));
   for (const field of ['domainId', 'externalId'] as const) {
-    if (values[field].trim() === '') issues.push({ path: [field], code: 'required' });
+    if (values[field].trim() === '') {
+      issues.push({ path: [field], code: 'required' });
+    }
   }
   for (const issue of issues) {
     context.addIssue({ code: 'custom', path: [...issue.path], message: getIssueMessage(issue) });

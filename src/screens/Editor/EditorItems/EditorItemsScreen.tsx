@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 
@@ -8,13 +8,14 @@ import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Row';
 import { Stack } from '../../../components/atoms/Stack';
 import { SearchField } from '../../../components/molecules/SearchField';
+import { Toolbar } from '../../../components/molecules/Toolbar';
 import { StateView } from '../../../components/organisms/StateView';
 import { Screen } from '../../../components/templates/Screen';
 import type { RouteProps } from '../../../navigation/types';
 import type { ItemFilter, ItemListEntry } from '../../../services/api/editorApi';
-import { PagedList } from '../components/PagedList';
+import { PagedList } from '../../shared/PagedList';
+import { EditorFallback } from '../components/EditorFallback';
 import { StatusButton } from '../components/StatusButton';
-import { Toolbar } from '../components/Toolbar';
 import { useItemList } from '../hooks/useEditorItems';
 import { useEditorOverview } from '../hooks/useEditorOverview';
 import { FilterBar } from './components/FilterBar';
@@ -90,7 +91,6 @@ export function EditorItemsScreen({ navigation, route }: RouteProps<'EditorItems
       onBack={navigation.goBack}
       actions={<IconButton icon={Plus} label={t('form.createTitle')} onPress={openNewItem} />}
       isScrollable={false}
-      hasPadding={false}
       footer={
         selection.selectedIds && (
           <Row>
@@ -107,7 +107,13 @@ export function EditorItemsScreen({ navigation, route }: RouteProps<'EditorItems
         </Stack>
         <SelectionBar totalCount={query.data?.totalCount} selection={selection} />
       </Toolbar>
-      <PagedList query={query} renderEntry={renderEntry} emptyState={emptyState} />
+      <PagedList
+        query={query}
+        entries={query.data?.entries}
+        fallback={<EditorFallback query={query} />}
+        renderEntry={renderEntry}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
@@ -18,7 +18,9 @@ export function EditorPreviewScreen({
   const query = useEditorOverview();
   const [draft, setDraft] = useState(EMPTY_ANSWER_DRAFT);
   const [isGraded, setIsGraded] = useState(false);
-  if (!query.data) return <FallbackScreen title={t('title')} query={query} />;
+  if (!query.data) {
+    return <FallbackScreen title={t('title')} query={query} />;
+  }
 
   const answer = parseAnswerDraft(content.type, draft);
   const correctAnswer = content.numericAnswer ?? content.correctKeys;

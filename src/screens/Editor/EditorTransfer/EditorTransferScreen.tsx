@@ -24,7 +24,9 @@ export function EditorTransferScreen({
   const { t } = useTranslation('editor', { keyPrefix: 'transfer' });
   const query = useEditorOverview();
   const flow = useImportFlow(query.data?.importLimits.maxFileBytes);
-  if (!query.data) return <FallbackScreen title={t('title')} query={query} />;
+  if (!query.data) {
+    return <FallbackScreen title={t('title')} query={query} />;
+  }
 
   const overview = query.data;
   const { step } = flow;

@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,18 +6,18 @@ import { StateView } from '../../../components/organisms/StateView';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { getErrorCode } from '../../../services/api/apiError';
-import { QueryFallback } from '../../Reports/components/QueryFallback';
-
-interface EditorFallbackProps {
-  query: Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'>;
-}
+import { QueryFallback, type QueryFallbackProps } from '../../shared/QueryFallback';
 
 /** The loading, offline, error or no-access state of a query without data. */
-export function EditorFallback({ query }: EditorFallbackProps): ReactElement {
+export function EditorFallback({ query }: Pick<QueryFallbackProps, 'query'>): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useRootNavigation();
-  if (!query.error) return <ListSkeleton rowCount={6} hasIcons={false} />;
-  if (getErrorCode(query.error) !== 'editor_required') return <QueryFallback query={query} />;
+
+  if (getErrorCode(query.error) !== 'editor_required') {
+    return (
+      <QueryFallback query={query} skeleton={<ListSkeleton rowCount={6} hasIcons={false} />} />
+    );
+  }
   return (
     <StateView
       illustration="locked"

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { StateView } from '../../../components/organisms/StateView';
 import type { InboxFilter } from '../../../services/api/editorApi';
+import { PagedList } from '../../shared/PagedList';
 import { useInboxReports } from '../hooks/useInbox';
-import { PagedList } from './PagedList';
+import { EditorFallback } from './EditorFallback';
 import { InboxCard } from './InboxCard';
 
 export function ReportList({ filter }: { filter: InboxFilter }): ReactElement {
@@ -14,6 +15,8 @@ export function ReportList({ filter }: { filter: InboxFilter }): ReactElement {
   return (
     <PagedList
       query={query}
+      entries={query.data?.entries}
+      fallback={<EditorFallback query={query} />}
       renderEntry={report => <InboxCard report={report} canOpenItem={!filter.itemId} />}
       emptyState={
         <StateView

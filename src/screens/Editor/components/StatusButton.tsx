@@ -1,11 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Send from 'lucide-react-native/icons/send';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { ConfirmDialog } from '../../../components/organisms/ConfirmDialog';
-import { useUpdateItemStatus, type StatusChange } from '../hooks/useEditorItems';
+import { type StatusChange, useUpdateItemStatus } from '../hooks/useEditorItems';
 
 interface StatusButtonProps {
   itemIds: string[];
@@ -24,14 +24,14 @@ export function StatusButton({
   onChanged,
 }: StatusButtonProps): ReactElement {
   const { t } = useTranslation('editor');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { mutate, isPending } = useUpdateItemStatus();
   const actionLabel = t(`statusChange.${status}.action`);
 
   function changeStatus(): void {
     mutate(
       { ids: itemIds, status },
-      { onSuccess: () => onChanged?.(), onSettled: () => setIsConfirming(false) },
+      { onSuccess: () => onChanged?.(), onSettled: () => setIsDialogOpen(false) },
     );
   }
 
@@ -42,10 +42,10 @@ export function StatusButton({
         variant={variant}
         isFlexible
         isDisabled={itemIds.length === 0}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={isDialogOpen}
         icon={status === 'published' ? Send : Archive}
         isDestructive={status === 'retired'}
         isLoading={isPending}
@@ -53,7 +53,7 @@ export function StatusButton({
         message={t(`statusChange.${status}.message`)}
         confirmLabel={t(`statusChange.${status}.confirm`)}
         onConfirm={changeStatus}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setIsDialogOpen(false)}
       />
     </>
   );

@@ -1,13 +1,13 @@
 import {
   useMutation,
-  useQuery,
   type UseMutationResult,
+  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { useServices } from '../../../hooks/useServices';
 import { getErrorCode } from '../../../services/api/apiError';
-import { getBlueprint, saveBlueprint, type EditorBlueprint } from '../../../services/api/editorApi';
+import { type EditorBlueprint, getBlueprint, saveBlueprint } from '../../../services/api/editorApi';
 import type { Schemas } from '../../../services/api/types';
 import { EDITOR_KEY, useInvalidateEditorQueries } from './editorCache';
 

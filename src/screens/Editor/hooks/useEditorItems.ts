@@ -1,10 +1,10 @@
 import {
   useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useMutation,
+  type UseMutationResult,
   useQuery,
   useQueryClient,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -14,23 +14,23 @@ import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useServices } from '../../../hooks/useServices';
 import {
   createItem,
+  type EditorItem,
   getItem,
   getItemStatistics,
+  type ItemFilter,
+  type ItemListEntry,
+  type ItemStatistics,
   listItemIds,
   listItems,
   updateItem,
   updateItemStatus,
-  type EditorItem,
-  type ItemFilter,
-  type ItemListEntry,
-  type ItemStatistics,
 } from '../../../services/api/editorApi';
 import type { Schemas } from '../../../services/api/types';
 import {
   EDITOR_KEY,
   joinPages,
-  useInvalidateEditorQueries,
   type PagedEntries,
+  useInvalidateEditorQueries,
 } from './editorCache';
 
 interface SaveItemRequest extends Omit<Schemas['CreateItemRequest'], 'examId'> {
@@ -96,7 +96,9 @@ export function useSaveItem(examId: string): UseMutationResult<EditorItem, Error
   const invalidateQueries = useInvalidateEditorQueries();
   return useMutation({
     mutationFn({ baseItem, externalId, ...fields }) {
-      if (!baseItem) return createItem(apiClient, { ...fields, examId, externalId });
+      if (!baseItem) {
+        return createItem(apiClient, { ...fields, examId, externalId });
+      }
       return updateItem(apiClient, baseItem.id, {
         ...fields,
         expectedRevision: baseItem.revision,

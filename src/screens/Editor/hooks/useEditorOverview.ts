@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../../../hooks/useServices';
-import { getEditorOverview, type EditorOverview } from '../../../services/api/editorApi';
+import { type EditorOverview, getEditorOverview } from '../../../services/api/editorApi';
 import type { Exam } from '../../../services/api/types';
 import { EDITOR_KEY } from './editorCache';
 
@@ -15,6 +15,8 @@ export function useEditorOverview(): UseQueryResult<EditorOverview> {
 
 export function getEditorExam({ exams }: EditorOverview, examId: string): Exam {
   const exam = exams.find(({ id }) => id === examId);
-  if (!exam) throw new Error(`The editor overview has no exam ${examId}`);
+  if (!exam) {
+    throw new Error(`The editor overview has no exam ${examId}`);
+  }
   return exam;
 }

@@ -1,23 +1,23 @@
 import {
   useInfiniteQuery,
-  useMutation,
   type UseInfiniteQueryResult,
+  useMutation,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useServices } from '../../../hooks/useServices';
 import {
-  listInboxReports,
-  updateInboxReport,
   type InboxFilter,
   type InboxReport,
+  listInboxReports,
+  updateInboxReport,
 } from '../../../services/api/editorApi';
 import {
   EDITOR_KEY,
   joinPages,
-  useInvalidateEditorQueries,
   type PagedEntries,
+  useInvalidateEditorQueries,
 } from './editorCache';
 
 export function useInboxReports(

@@ -4,8 +4,8 @@ import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useServices } from '../../../hooks/useServices';
 import {
   downloadSpreadsheet,
-  importItems,
   type ExportQuery,
+  importItems,
   type ImportRequest,
   type ImportResult,
 } from '../../../services/api/editorApi';
@@ -17,7 +17,9 @@ export function useImportItems(): UseMutationResult<ImportResult, Error, ImportR
   return useMutation({
     mutationFn: request => importItems(apiClient, request),
     onSuccess(_result, { isDryRun }) {
-      if (!isDryRun) void invalidateQueries();
+      if (!isDryRun) {
+        void invalidateQueries();
+      }
     },
   });
 }

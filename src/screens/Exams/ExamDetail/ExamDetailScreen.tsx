@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../../components/molecules/Callout';
+import { ListSkeleton } from '../../../components/molecules/ListSkeleton';
 import { ErrorState } from '../../../components/organisms/ErrorState';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { Screen } from '../../../components/templates/Screen';
@@ -9,7 +10,7 @@ import { useExamCatalog } from '../../../hooks/useExamCatalog';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectEnrolledExam } from '../../../store/exams/selectors';
-import { CatalogPlaceholder } from '../components/CatalogPlaceholder';
+import { QueryFallback } from '../../shared/QueryFallback';
 import { BasisList } from './components/BasisList';
 import { BlueprintCard } from './components/BlueprintCard';
 import { ExamHero } from './components/ExamHero';
@@ -24,7 +25,7 @@ export function ExamDetailScreen({ navigation, route }: RouteProps<'ExamDetail'>
   const enrolledExam = useAppSelector(state => selectEnrolledExam(state, examId));
   const catalogQuery = useExamCatalog({ isEnabled: !enrolledExam });
   const exam = enrolledExam?.exam ?? catalogQuery.data?.find(({ id }) => id === examId);
-  const headerProps = { title: t('detail.title'), onBack: () => navigation.goBack() };
+  const headerProps = { title: t('detail.title'), onBack: navigation.goBack };
 
   if (!exam) {
     return (
@@ -32,7 +33,7 @@ export function ExamDetailScreen({ navigation, route }: RouteProps<'ExamDetail'>
         {catalogQuery.data ? (
           <ErrorState illustration="search" message={t('app:errors.notFound')} />
         ) : (
-          <CatalogPlaceholder query={catalogQuery} />
+          <QueryFallback query={catalogQuery} skeleton={<ListSkeleton rowCount={6} />} />
         )}
       </Screen>
     );

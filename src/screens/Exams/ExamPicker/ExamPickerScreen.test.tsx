@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildExam } from '../../../../test/builders';
 import { launchTestApp } from '../../../../test/launchTestApp';
+import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { selectActiveExam } from '../../../store/exams/selectors';
 
@@ -23,10 +24,6 @@ function launchWithCatalog(enrolledExamIds: string[] = []) {
   return launchTestApp({ exams, enrolledExamIds });
 }
 
-async function pressControl(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 it('lists Civil Service once for its two levels', async () => {
   await renderRoute(await launchWithCatalog(), 'Main');
 
@@ -46,13 +43,13 @@ it('finds an exam by the words of its description', async () => {
 it('saves several exams, each with its level and date', async () => {
   const app = await launchWithCatalog();
   await renderRoute(app, 'Main');
-  await pressControl('checkbox', 'SAT');
-  await pressControl('button', /^Add exam date/);
-  await pressControl('button', 'January 30, 2027');
-  await pressControl('checkbox', 'Civil Service');
-  await pressControl('radio', 'Sub-Professional');
+  await pressWhenEnabled('SAT', 'checkbox');
+  await pressWhenEnabled(/^Add exam date/);
+  await pressWhenEnabled('January 30, 2027');
+  await pressWhenEnabled('Civil Service', 'checkbox');
+  await pressWhenEnabled('Sub-Professional', 'radio');
 
-  await pressControl('button', 'Save 2 exams');
+  await pressWhenEnabled('Save 2 exams');
 
   await waitFor(() =>
     expect(app.account.enrollments).toMatchObject([
@@ -65,10 +62,10 @@ it('saves several exams, each with its level and date', async () => {
 it('opens the diagnostic of the first chosen exam', async () => {
   const app = await launchWithCatalog(['pnle']);
   const navigation = await renderRoute(app, 'ExamPicker');
-  await pressControl('checkbox', 'SAT');
-  await pressControl('checkbox', 'Civil Service');
+  await pressWhenEnabled('SAT', 'checkbox');
+  await pressWhenEnabled('Civil Service', 'checkbox');
 
-  await pressControl('button', 'Save 2 exams');
+  await pressWhenEnabled('Save 2 exams');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('DiagnosticIntro'));
   expect(selectActiveExam(app.store.getState()).id).toBe('sat');
@@ -83,10 +80,10 @@ it('does not offer an exam that is already added', async () => {
 it('keeps the selection when saving fails', async () => {
   const app = await launchWithCatalog();
   await renderRoute(app, 'Main');
-  await pressControl('checkbox', 'PNLE');
+  await pressWhenEnabled('PNLE', 'checkbox');
   app.device.setNetworkMode('unresponsive');
 
-  await pressControl('button', 'Save 1 exam');
+  await pressWhenEnabled('Save 1 exam');
 
   expect(await screen.findByText(/couldn't reach Handa/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'PNLE' })).toBeChecked();
@@ -99,7 +96,7 @@ it('loads the catalog on a retry', async () => {
   await screen.findByText(/couldn't reach Handa/);
   await act(async () => app.device.setNetworkMode('online'));
 
-  await pressControl('button', 'Try again');
+  await pressWhenEnabled('Try again');
 
   expect(await screen.findByRole('heading', { name: 'United States' })).toBeOnTheScreen();
 });
@@ -107,7 +104,7 @@ it('loads the catalog on a retry', async () => {
 it('lets an account without exams reach Settings', async () => {
   await renderRoute(await launchWithCatalog(), 'Main');
 
-  await pressControl('button', 'Settings');
+  await pressWhenEnabled('Settings');
 
   expect(await screen.findByRole('button', { name: /^Sign out/ })).toBeOnTheScreen();
 });

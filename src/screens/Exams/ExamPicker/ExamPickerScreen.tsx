@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { Text } from '../../../components/atoms/Text';
+import { ListSkeleton } from '../../../components/molecules/ListSkeleton';
 import { ErrorState } from '../../../components/organisms/ErrorState';
 import { Screen } from '../../../components/templates/Screen';
 import { useExamCatalog } from '../../../hooks/useExamCatalog';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
-import { CatalogPlaceholder } from '../components/CatalogPlaceholder';
+import { useSaveExams } from '../../../hooks/useSaveExams';
+import { QueryFallback } from '../../shared/QueryFallback';
 import { ExamCatalog, type ExamSelections } from './components/ExamCatalog';
 import { FirstRunHeading } from './components/FirstRunHeading';
-import { useSaveExams } from './hooks/useSaveExams';
 
 /** The first-run form is the root screen of an account without exams, so it has no way back. */
 export function ExamPickerScreen({ isFirstRun = false }: { isFirstRun?: boolean }): ReactElement {
@@ -20,7 +21,7 @@ export function ExamPickerScreen({ isFirstRun = false }: { isFirstRun?: boolean 
   const { saveExams, isSaving } = useSaveExams(isFirstRun);
   const [selections, setSelections] = useState<ExamSelections>(new Map());
   const exams = catalogQuery.data;
-  const headerProps = isFirstRun ? {} : { title: t('title'), onBack: () => navigation.goBack() };
+  const headerProps = isFirstRun ? {} : { title: t('title'), onBack: navigation.goBack };
   const saveButton = (
     <Button
       label={t('save', { count: selections.size })}
@@ -31,7 +32,9 @@ export function ExamPickerScreen({ isFirstRun = false }: { isFirstRun?: boolean 
   );
 
   function renderCatalog(): ReactElement {
-    if (!exams) return <CatalogPlaceholder query={catalogQuery} />;
+    if (!exams) {
+      return <QueryFallback query={catalogQuery} skeleton={<ListSkeleton rowCount={6} />} />;
+    }
     if (exams.length === 0) {
       return (
         <ErrorState

@@ -17,8 +17,11 @@ export function listCatalogEntries(exams: Exam[], searchText: string): CatalogEn
   for (const exam of exams) {
     const name = exam.family?.name ?? exam.shortName;
     const familyEntry = entries.find(entry => entry.name === name);
-    if (familyEntry) familyEntry.exams.push(exam);
-    else entries.push({ name, exams: [exam] });
+    if (familyEntry) {
+      familyEntry.exams.push(exam);
+    } else {
+      entries.push({ name, exams: [exam] });
+    }
   }
   const words = searchText.toLowerCase().split(/\s+/);
   return entries.filter(entry => words.every(word => getSearchText(entry).includes(word)));

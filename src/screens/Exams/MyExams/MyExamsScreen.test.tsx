@@ -1,19 +1,16 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildExam } from '../../../../test/builders';
 import { launchTestApp } from '../../../../test/launchTestApp';
+import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { completeTest } from '../../../../test/studyActions';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 it('returns to Home on the exam that was switched to', async () => {
   const exams = [buildExam(), buildExam({ id: 'let' })];
   await renderRoute(await launchTestApp({ exams }), 'MyExams');
 
-  await pressButton('Switch to LET');
+  await pressWhenEnabled('Switch to LET');
 
   expect(await screen.findByRole('button', { name: 'Switch exam, LET' })).toBeOnTheScreen();
 });
@@ -21,19 +18,19 @@ it('returns to Home on the exam that was switched to', async () => {
 it("changes an exam's date", async () => {
   await renderRoute(await launchTestApp(), 'MyExams');
 
-  await pressButton(/^Add exam date/);
-  await pressButton('January 30, 2027');
+  await pressWhenEnabled(/^Add exam date/);
+  await pressWhenEnabled('January 30, 2027');
 
   expect(await screen.findByText('Exam on Jan 30 · 20 days')).toBeOnTheScreen();
 });
 
 it('leads back to the Exam Picker after the last exam is removed', async () => {
   await renderRoute(await launchTestApp(), 'MyExams');
-  await pressButton('Remove PNLE');
-  await pressButton('Remove');
+  await pressWhenEnabled('Remove PNLE');
+  await pressWhenEnabled('Remove');
   await screen.findByText('No exams yet');
 
-  await pressButton('Back');
+  await pressWhenEnabled('Back');
 
   expect(await screen.findByText('What are you preparing for?')).toBeOnTheScreen();
 });
@@ -43,7 +40,7 @@ it('opens the result of a finished diagnostic', async () => {
   const sessionId = await completeTest(app, 'diagnostic');
   const navigation = await renderRoute(app, 'MyExams');
 
-  await pressButton('Diagnostic result');
+  await pressWhenEnabled('Diagnostic result');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'DiagnosticResult',
@@ -55,7 +52,7 @@ describe('the download', () => {
   it('opens the Paywall for a free learner', async () => {
     const navigation = await renderRoute(await launchTestApp(), 'MyExams');
 
-    await pressButton(/^Download for offline/);
+    await pressWhenEnabled(/^Download for offline/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Paywall',
@@ -68,7 +65,7 @@ describe('the download', () => {
     app.device.setNetworkMode('unresponsive');
     await renderRoute(app, 'MyExams');
 
-    await pressButton(/^Download for offline/);
+    await pressWhenEnabled(/^Download for offline/);
 
     expect(await screen.findByText(/couldn't reach Handa/)).toBeOnTheScreen();
     expect(screen.getByText(/^40 of 150 questions · \d+ kB$/)).toBeOnTheScreen();
@@ -78,11 +75,11 @@ describe('the download', () => {
     const app = await launchTestApp({ isPro: true });
     app.device.setNetworkMode('unresponsive');
     await renderRoute(app, 'MyExams');
-    await pressButton(/^Download for offline/);
+    await pressWhenEnabled(/^Download for offline/);
     await screen.findByText('Download paused');
     await act(async () => app.device.setNetworkMode('online'));
 
-    await pressButton('Resume download');
+    await pressWhenEnabled('Resume download');
 
     expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectEnrolledExams } from '../../../store/exams/selectors';
-import { SyncBanner } from '../../Sync/SyncBanner';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { EnrollmentCard } from './components/EnrollmentCard';
 
 export function MyExamsScreen({ navigation }: RouteProps<'MyExams'>): ReactElement {
@@ -28,7 +28,7 @@ export function MyExamsScreen({ navigation }: RouteProps<'MyExams'>): ReactEleme
     <Screen
       {...refreshProps}
       title={t('title')}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       banner={<SyncBanner />}
       footer={isEmpty ? null : <Button {...addAction} />}
     >

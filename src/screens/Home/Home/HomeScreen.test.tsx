@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MS_PER_DAY } from '../../../../engine/src/index.ts';
 import { buildExam } from '../../../../test/builders';
 import { launchTestApp } from '../../../../test/launchTestApp';
+import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import {
   answerTestItems,
@@ -11,12 +12,9 @@ import {
   WRONG_DRAFT,
 } from '../../../../test/studyActions';
 import { updateClock } from '../../../store/clock/thunks';
+import { activeExamChanged } from '../../../store/exams/slice';
 import { selectReadiness } from '../../../store/progress/selectors';
 import { startTest } from '../../../store/testRuns/thunks';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('the daily plan', () => {
   it.each([
@@ -46,7 +44,7 @@ describe('the daily plan', () => {
   it('counts down to a newly chosen date', async () => {
     await renderRoute(await launchTestApp({ targetDate: '2027-01-09' }), 'Main');
 
-    await pressButton('Set a new date');
+    await pressWhenEnabled('Set a new date');
     await userEvent.press(await screen.findByRole('button', { name: 'January 30, 2027' }));
 
     expect(await screen.findByText('20 days to your exam')).toBeOnTheScreen();
@@ -57,7 +55,7 @@ describe('the daily plan', () => {
     app.device.setNetworkMode('unresponsive');
     await renderRoute(app, 'Main');
 
-    await pressButton('Set your exam date');
+    await pressWhenEnabled('Set your exam date');
     await userEvent.press(await screen.findByRole('button', { name: 'January 30, 2027' }));
 
     expect(await screen.findByText(/couldn't reach Handa/)).toBeOnTheScreen();
@@ -93,7 +91,7 @@ describe('the daily plan', () => {
     const exams = [buildExam(), buildExam({ id: 'let' })];
     await renderRoute(await launchTestApp({ exams }), 'Main');
 
-    await pressButton('Switch exam, PNLE');
+    await pressWhenEnabled('Switch exam, PNLE');
     await userEvent.press(await screen.findByRole('radio', { name: 'LET' }));
 
     expect(screen.getByRole('button', { name: 'Switch exam, LET' })).toBeOnTheScreen();
@@ -151,7 +149,7 @@ describe('shortcuts', () => {
   ])('opens $expectedRoute from $name', async ({ isPro, name, expectedRoute }) => {
     const navigation = await renderRoute(await launchTestApp({ isPro }), 'Main');
 
-    await pressButton(name);
+    await pressWhenEnabled(name);
 
     expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
   });
@@ -165,7 +163,7 @@ describe('shortcuts', () => {
     answerTestItems(app, id, 3);
     const navigation = await renderRoute(app, 'Main');
 
-    await pressButton(name);
+    await pressWhenEnabled(name);
 
     expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
   });
@@ -175,7 +173,7 @@ describe('shortcuts', () => {
     const sessionId = await completeTest(app, 'mock');
     const navigation = await renderRoute(app, 'Main');
 
-    await pressButton(/^See your Score Report/);
+    await pressWhenEnabled(/^See your Score Report/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ScoreReport',
@@ -198,7 +196,7 @@ describe('shortcuts', () => {
     const app = await launchTestApp();
     await renderRoute(app, 'Main');
 
-    await pressButton(/^Practice Mother and Child/);
+    await pressWhenEnabled(/^Practice Mother and Child/);
 
     await waitFor(() => expect(app.store.getState().practice.run?.focusDomainId).toBe('pnle-d2'));
   });
@@ -221,8 +219,30 @@ describe('under another screen', () => {
     await renderRoute(app, 'MyExams');
     await act(() => practiceQuestions(app, 3));
 
-    await pressButton('Back');
+    await pressWhenEnabled('Back');
 
     expect(await screen.findByText('3 / 20 free')).toBeOnTheScreen();
   });
+});
+
+it('explains how the forecast works', async () => {
+  await renderRoute(await launchTestApp(), 'Main');
+
+  await pressWhenEnabled('How it works');
+
+  expect(
+    await screen.findByText(/^Your chance is how often you would reach 75%/),
+  ).toBeOnTheScreen();
+});
+
+it('shows a streak that spans two exams', async () => {
+  const app = await launchTestApp({ exams: [buildExam(), buildExam({ id: 'let' })] });
+  await practiceQuestions(app, 1);
+  app.clock.advanceTime(MS_PER_DAY);
+  app.store.dispatch(activeExamChanged('let'));
+  await practiceQuestions(app, 1);
+
+  await renderRoute(app, 'Main');
+
+  expect(screen.getByText('2-day streak')).toBeOnTheScreen();
 });

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
+import { CardList } from '../../../components/organisms/CardList';
 import { StateView } from '../../../components/organisms/StateView';
 import { Screen } from '../../../components/templates/Screen';
 import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useStartPractice } from '../../../hooks/useStartPractice';
+import { useStartPracticeAction } from '../../../hooks/useStartPracticeAction';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectMaxCustomSetCount } from '../../../store/customSets/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
-import { startAdaptivePractice } from '../../../store/practice/adaptiveThunks';
 import { startCustomSet } from '../../../store/practice/queueThunks';
 import { useTheme } from '../../../theme';
-import { SyncBanner } from '../../Sync/SyncBanner';
-import { CardList } from '../components/CardList';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { BookmarkCard } from './components/BookmarkCard';
 import { DownloadStatus } from './components/DownloadStatus';
 import { useBookmarkedItems } from './hooks/useBookmarkedItems';
@@ -24,6 +24,7 @@ export function BookmarksScreen({ navigation }: RouteProps<'Bookmarks'>): ReactE
   const { spacing } = useTheme();
   const refreshProps = usePullToSync();
   const { startPractice, isStarting } = useStartPractice();
+  const practiceAction = useStartPracticeAction(t('emptyAction'));
   const { domains } = useAppSelector(selectActiveExam);
   const maxCount = useAppSelector(selectMaxCustomSetCount);
   const { items, ...download } = useBookmarkedItems();
@@ -45,11 +46,7 @@ export function BookmarksScreen({ navigation }: RouteProps<'Bookmarks'>): ReactE
             illustration="bookmarks"
             title={t('emptyTitle')}
             message={t('emptyMessage')}
-            action={{
-              label: t('emptyAction'),
-              isLoading: isStarting,
-              onPress: () => startPractice(startAdaptivePractice()),
-            }}
+            action={practiceAction}
           />
         )}
       </Screen>
@@ -61,7 +58,6 @@ export function BookmarksScreen({ navigation }: RouteProps<'Bookmarks'>): ReactE
       {...screenProps}
       subtitle={t('count', { count: items.length + download.missingCount })}
       isScrollable={false}
-      hasPadding={false}
       footer={
         <Button
           label={items.length > maxCount ? t('practiceSample', { count: maxCount }) : t('practice')}

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
+import { CardList } from '../../../components/organisms/CardList';
 import { StateView } from '../../../components/organisms/StateView';
 import { Screen } from '../../../components/templates/Screen';
 import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectActiveCustomSets } from '../../../store/customSets/selectors';
-import { SyncBanner } from '../../Sync/SyncBanner';
-import { CardList } from '../components/CardList';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { CustomSetCard } from './components/CustomSetCard';
 
 export function CustomSetsScreen({ navigation }: RouteProps<'CustomSets'>): ReactElement {
@@ -37,7 +37,6 @@ export function CustomSetsScreen({ navigation }: RouteProps<'CustomSets'>): Reac
     <Screen
       {...screenProps}
       isScrollable={false}
-      hasPadding={false}
       footer={<Button icon={Plus} label={t('create')} onPress={openBuilder} />}
     >
       <CardList

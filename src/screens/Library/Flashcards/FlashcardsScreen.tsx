@@ -7,13 +7,13 @@ import { IconButton } from '../../../components/atoms/IconButton';
 import { Stack } from '../../../components/atoms/Stack';
 import { SearchField } from '../../../components/molecules/SearchField';
 import { StatRow } from '../../../components/molecules/StatRow';
+import { CardList } from '../../../components/organisms/CardList';
 import { StateView } from '../../../components/organisms/StateView';
 import { Screen } from '../../../components/templates/Screen';
 import { usePullToSync } from '../../../hooks/usePullToSync';
 import type { RouteProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
-import { SyncBanner } from '../../Sync/SyncBanner';
-import { CardList } from '../components/CardList';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { FlashcardPreview } from './components/FlashcardPreview';
 import { StudyButtons } from './components/StudyButtons';
 import { useFlashcardEntries } from './hooks/useFlashcardEntries';
@@ -61,7 +61,6 @@ export function FlashcardsScreen({ navigation }: RouteProps<'Flashcards'>): Reac
     <Screen
       {...screenProps}
       isScrollable={false}
-      hasPadding={false}
       footer={
         matchingEntries.length > 0 && (
           <StudyButtons entries={matchingEntries} isFiltered={isFiltered} />

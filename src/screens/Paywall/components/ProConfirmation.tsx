@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
 import { FadeInView } from '../../../components/atoms/FadeInView';
+import { BrandHero } from '../../../components/molecules/BrandHero';
 import { GraduationArt } from '../../../components/organisms/illustrations/GraduationArt';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
-import { useManageSubscription } from '../hooks/useManageSubscription';
-import { useProStatusText } from '../hooks/useProStatusText';
-import { BenefitList } from './BenefitList';
-import { BrandHero } from './BrandHero';
+import { useManageSubscription } from '../../../hooks/useManageSubscription';
+import { useProStatusText } from '../../../hooks/useProStatusText';
+import { BenefitList } from '../../shared/BenefitList';
 
 export function ProConfirmation({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -9,6 +9,7 @@ import {
 } from '../../../../engine/src/index.ts';
 import { Button } from '../../../components/atoms/Button';
 import { Stack } from '../../../components/atoms/Stack';
+import { BrandHero } from '../../../components/molecules/BrandHero';
 import { OfflineState } from '../../../components/organisms/OfflineState';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -16,11 +17,10 @@ import { useStorePurchase } from '../../../hooks/useStorePurchase';
 import type { PaywallReason } from '../../../navigation/routes/paywallRoutes';
 import { selectIsOffline } from '../../../store/sync/selectors';
 import { useTheme } from '../../../theme';
+import { BenefitList } from '../../shared/BenefitList';
+import { PurchaseNotice } from '../../shared/PurchaseNotice';
 import { usePlans } from '../hooks/usePlans';
-import { BenefitList } from './BenefitList';
-import { BrandHero } from './BrandHero';
 import { PlanPicker } from './PlanPicker';
-import { PurchaseNotice } from './PurchaseNotice';
 import { RenewalTerms } from './RenewalTerms';
 
 /** In a shorter window, the benefits would push the plans out of view. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardList } from '../../../components/organisms/CardList';
 import { Screen } from '../../../components/templates/Screen';
 import type { RouteProps } from '../../../navigation/types';
-import { CardList } from '../../Library/components/CardList';
 import { MistakeCard } from './components/MistakeCard';
 
 export function SessionMistakesScreen({
@@ -18,7 +18,6 @@ export function SessionMistakesScreen({
       subtitle={t('count', { count: mistakes.length })}
       onBack={navigation.goBack}
       isScrollable={false}
-      hasPadding={false}
     >
       <CardList
         data={mistakes}

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { isCertain, listMistakes } from '../../../store/practice/runResults';
 import { selectPracticeRun } from '../../../store/practice/selectors';
-import { SyncBanner } from '../../Sync/SyncBanner';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { DomainChanges } from './components/DomainChanges';
 import { GradeCounts } from './components/GradeCounts';
@@ -25,7 +25,9 @@ export function SessionSummaryScreen({
   const { t } = useTranslation(['practice', 'common']);
   // "Keep practicing" replaces the store's run before this screen has left.
   const [run] = useState(useAppSelector(selectPracticeRun));
-  if (!run?.ending) return null;
+  if (!run?.ending) {
+    return null;
+  }
 
   const mistakes = listMistakes(run);
   const certainMistakeCount = mistakes.filter(isCertain).length;

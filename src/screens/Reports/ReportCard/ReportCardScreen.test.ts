@@ -1,13 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addReportRoutes } from '../../../../test/api/reportRoutes';
 import { launchTestApp, type TestApp, type TestAppOptions } from '../../../../test/launchTestApp';
+import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { completeTest, practiceQuestions, WRONG_DRAFT } from '../../../../test/studyActions';
 import { synchronize } from '../../../store/sync/thunks';
-
-/** Two pages load and render in turn, which can exceed the default of one second. */
-const PAGING_TIMEOUT_MS = 20_000;
 
 async function launchApp(options: TestAppOptions = {}) {
   const app = await launchTestApp(options);
@@ -15,14 +13,10 @@ async function launchApp(options: TestAppOptions = {}) {
   return app;
 }
 
-async function pressControl(role: 'button' | 'radio' | 'tab', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openTab(app: TestApp, name: string) {
   await app.store.dispatch(synchronize());
   const navigation = await renderRoute(app, 'ReportCard');
-  await pressControl('tab', name);
+  await pressWhenEnabled(name, 'tab');
   return navigation;
 }
 
@@ -73,7 +67,7 @@ describe.each([
     const navigation = await openTab(app, 'Mastery');
     app.account.entitlement = { pro: false, expiresAt: null, source: 'none' };
 
-    await pressControl('tab', tabName);
+    await pressWhenEnabled(tabName, 'tab');
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Paywall'));
   });
@@ -85,7 +79,7 @@ describe('Trends', () => {
     await completeTest(app, 'diagnostic');
     await openTab(app, 'Trends');
 
-    await pressControl('radio', 'Exam day');
+    await pressWhenEnabled('Exam day', 'radio');
 
     expect(screen.getByText('Mastery now and in 47 days without practice')).toBeOnTheScreen();
   });
@@ -97,7 +91,7 @@ describe('Trends', () => {
     await screen.findByText(/We couldn't reach Handa/);
     app.device.setNetworkMode('online');
 
-    await pressControl('button', 'Try again');
+    await pressWhenEnabled('Try again');
 
     expect(await screen.findByRole('heading', { name: 'No trends yet' })).toBeOnTheScreen();
   });
@@ -110,15 +104,13 @@ describe('History', () => {
 
     await openTab(app, 'History');
 
-    await waitFor(() => expect(screen.getAllByText(/injure the parathyroid/)).toHaveLength(3), {
-      timeout: PAGING_TIMEOUT_MS,
-    });
+    await waitFor(() => expect(screen.getAllByText(/injure the parathyroid/)).toHaveLength(3));
   });
 
   it('opens the Paywall when a free learner filters', async () => {
     const navigation = await openTab(await launchApp(), 'History');
 
-    await pressControl('button', 'Filter with Pro');
+    await pressWhenEnabled('Filter with Pro');
 
     expect(navigation.getCurrentRoute()?.name).toBe('Paywall');
   });
@@ -127,9 +119,9 @@ describe('History', () => {
     const app = await launchApp({ isPro: true });
     await practiceQuestions(app, 1);
     await openTab(app, 'History');
-    await pressControl('button', 'Result');
+    await pressWhenEnabled('Result');
 
-    await pressControl('radio', 'Wrong');
+    await pressWhenEnabled('Wrong', 'radio');
 
     expect(await screen.findByText('No answers match')).toBeOnTheScreen();
   });
@@ -150,7 +142,7 @@ it("Mocks opens a past mock's Score Report", async () => {
   await completeTest(app, 'mock', WRONG_DRAFT);
   await openTab(app, 'Mocks');
 
-  await pressControl('button', 'Full mock, Jan 10, 0%, Well below');
+  await pressWhenEnabled('Full mock, Jan 10, 0%, Well below');
 
   expect(await screen.findByText('0 of 25')).toBeOnTheScreen();
 });

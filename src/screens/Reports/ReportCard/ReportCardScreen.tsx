@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
+import { Toolbar } from '../../../components/molecules/Toolbar';
 import { Screen } from '../../../components/templates/Screen';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { ReportCardTab } from '../../../navigation/routes/reportRoutes';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
-import { createStyles } from '../../../theme';
-import { SyncBanner } from '../../Sync/SyncBanner';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { HistoryTab } from './components/history/HistoryTab';
 import { LockedTab } from './components/LockedTab';
 import { MasteryTab } from './components/mastery/MasteryTab';
@@ -35,7 +34,6 @@ function TabContent({ tab, isPro }: { tab: ReportCardTab; isPro: boolean }): Rea
 
 export function ReportCardScreen({ navigation, route }: RouteProps<'ReportCard'>): ReactElement {
   const { t } = useTranslation('reports', { keyPrefix: 'card' });
-  const styles = useStyles();
   const exam = useAppSelector(selectActiveExam);
   const isPro = useAppSelector(selectIsPro);
   const [tab, setTab] = useState(route.params?.tab ?? 'mastery');
@@ -54,9 +52,8 @@ export function ReportCardScreen({ navigation, route }: RouteProps<'ReportCard'>
       onBack={navigation.goBack}
       banner={<SyncBanner />}
       isScrollable={false}
-      hasPadding={false}
     >
-      <View style={styles.tabs}>
+      <Toolbar>
         <SegmentedControl
           role="tab"
           label={t('title')}
@@ -64,12 +61,8 @@ export function ReportCardScreen({ navigation, route }: RouteProps<'ReportCard'>
           value={tab}
           onChange={selectTab}
         />
-      </View>
+      </Toolbar>
       <TabContent tab={tab} isPro={isPro} />
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  tabs: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
-}));

@@ -7,6 +7,7 @@ import { answerTestItems, WRONG_DRAFT } from '../../../../test/studyActions';
 import { buildSectionedExam, launchWithTest } from '../../../../test/testRunActions';
 import { synchronize } from '../../../store/sync/thunks';
 import { submitTest } from '../../../store/testRuns/submissionThunks';
+import { startTest } from '../../../store/testRuns/thunks';
 
 const SCALE_ANCHORS = [
   [0, 200],
@@ -43,8 +44,8 @@ describe('a Score Report on the phone that took the mock, offline', () => {
     ['partial credit', buildExam({ hasPartialCredit: true }), 'With partial credit'],
     [
       'the benchmark',
-      buildExam({ benchmarkName: 'College readiness' }),
-      /against: College readiness/,
+      buildExam({ benchmarkName: 'College readiness benchmark' }),
+      /compares your score with the college readiness benchmark/,
     ],
     [
       'a scaled range',
@@ -114,4 +115,14 @@ describe('a Score Report on another phone', () => {
 
     expect(await screen.findByRole('heading', { name: "You're offline" })).toBeOnTheScreen();
   });
+});
+
+it('hides the keys of questions that are in a running test', async () => {
+  const app = await submitMock(buildExam({ publishedItemCount: 25 }));
+  await app.store.dispatch(startTest({ examId: 'pnle', kind: 'mock' }));
+
+  await renderRoute(app, 'ScoreReport', { sessionId: app.sessionId });
+  await screen.findAllByText('The answer appears here once you submit it.');
+
+  expect(screen.queryAllByText(/Calcium gluconate|parathyroid/)).toHaveLength(0);
 });

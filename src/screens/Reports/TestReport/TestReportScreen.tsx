@@ -8,14 +8,17 @@ import { Header } from '../../../components/organisms/Header';
 import { Screen } from '../../../components/templates/Screen';
 import { formatDate } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
-import { getPaperName } from '../../Tests/getPaperName';
-import { QueryFallback } from '../components/QueryFallback';
+import { getPaperName } from '../../shared/examParts';
+import { QueryFallback } from '../../shared/QueryFallback';
+import { ReportSkeleton } from '../components/ReportSkeleton';
 import { ReportBody } from './components/ReportBody';
-import { useTestReport, type TestReport } from './hooks/useTestReport';
+import { type TestReport, useTestReport } from './hooks/useTestReport';
 
 function formatSubtitle({ exam, session }: TestReport): string {
   const parts = [exam.shortName];
-  if (session.kind === 'mock') parts.push(getPaperName(exam, session.sectionCode));
+  if (session.kind === 'mock') {
+    parts.push(getPaperName(exam, session.sectionCode));
+  }
   parts.push(formatDate(session.submittedAt ?? session.startedAt));
   return parts.join(' · ');
 }
@@ -45,17 +48,11 @@ export function TestReportScreen({
   );
 
   return (
-    <Screen
-      header={header}
-      headerVariant="navy"
-      footer={footer}
-      isScrollable={!report}
-      hasPadding={!report}
-    >
+    <Screen header={header} headerVariant="navy" footer={footer} isScrollable={!report}>
       {report ? (
         <ReportBody key={report.session.id} kind={kind} report={report} />
       ) : (
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<ReportSkeleton />} />
       )}
     </Screen>
   );

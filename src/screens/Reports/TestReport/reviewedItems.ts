@@ -1,9 +1,10 @@
-import { gradeAnswer, type Answer } from '../../../../engine/src/index.ts';
+import { type Answer, gradeAnswer } from '../../../../engine/src/index.ts';
 import type { Item, Session } from '../../../services/api/types';
 
 export type ItemFilter = 'all' | 'wrong' | 'flagged' | 'unanswered';
 
-export interface ReviewedItem {
+interface ReviewedItem {
+  id: string;
   /** One-based. */
   position: number;
   item: Item;
@@ -21,6 +22,7 @@ export function groupReviewedItems(
   const all = items.map((item, index) => {
     const answer = answersByItemId.get(item.id) ?? null;
     return {
+      id: item.id,
       position: index + 1,
       item,
       answer,

@@ -1,7 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +15,14 @@ import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { ChipRow } from '../../../components/molecules/ChipRow';
 import { MarkdownText } from '../../../components/organisms/markdown/MarkdownText';
-import { useProGate } from '../../../hooks/useProGate';
+import { useAskTutor } from '../../../hooks/useAskTutor';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
+import { useAppSelector } from '../../../hooks/useStore';
 import type { Item } from '../../../services/api/types';
+import { selectHiddenKeyReason } from '../../../store/practice/selectors';
 import { createStyles, type Tone, useTheme } from '../../../theme';
 import { formatAnswer, formatCorrectAnswer } from '../../../utils/formatAnswer';
+import { HiddenKeyNotice } from '../../shared/HiddenKeyNotice';
 
 interface AnswerCardProps {
   title: string;
@@ -52,24 +54,35 @@ export function AnswerCard({
 }: AnswerCardProps): ReactElement {
   const { t } = useTranslation('reports', { keyPrefix: 'answer' });
   const navigation = useRootNavigation();
-  const runIfPro = useProGate();
+  const askTutorAction = useAskTutor({ item, answer });
+  const isInOpenTest = useAppSelector(state => selectHiddenKeyReason(state, item) === 'inOpenTest');
   const styles = useStyles();
   const answerText =
     answer === null ? t('unanswered') : t('given', { answer: formatAnswer(item, answer) });
 
-  function askTutor(): void {
-    runIfPro('tutor', () => navigation.navigate('TutorChat', { question: { item, answer } }));
+  const titles = (
+    <View accessible style={styles.titles}>
+      <Text role="heading" variant="overline" tone="heading">
+        {title}
+      </Text>
+      <Text variant="caption">{subtitle}</Text>
+    </View>
+  );
+
+  if (isInOpenTest) {
+    return (
+      <Card role="listitem">
+        <Row>{titles}</Row>
+        <MarkdownText variant="body" text={item.stem} />
+        <HiddenKeyNotice reason="inOpenTest" />
+      </Card>
+    );
   }
 
   return (
     <Card role="listitem" style={styles.card}>
       <Row shouldWrap>
-        <View accessible style={styles.titles}>
-          <Text role="heading" variant="overline" tone="heading">
-            {title}
-          </Text>
-          <Text variant="caption">{subtitle}</Text>
-        </View>
+        {titles}
         {isFlagged && <Badge tone="warning" icon={Flag} label={t('flagged')} />}
         {isCorrect ? (
           <Badge tone="success" icon={Check} label={t('correct')} />
@@ -87,7 +100,7 @@ export function AnswerCard({
       <Stack gap="xs">
         <MarkdownText variant="note" tone="muted" text={item.rationale} />
         <ChipRow>
-          <Chip label={t('askTutor')} icon={Sparkles} onPress={askTutor} />
+          <Chip {...askTutorAction} />
           <Chip
             label={t('open')}
             icon={BookOpen}

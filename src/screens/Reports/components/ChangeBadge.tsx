@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../components/atoms/Badge';
-import { convertToPercent } from '../../../components/atoms/convertToPercent';
+import { convertToPercent } from '../../../utils/convertToPercent';
 
 interface ChangeBadgeProps {
   score: number;
@@ -18,7 +18,11 @@ export function ChangeBadge({ score, previousScore, period }: ChangeBadgeProps):
   const { t } = useTranslation('reports', { keyPrefix: 'change' });
   const change = convertToPercent(score) - convertToPercent(previousScore);
   const values = { points: Math.abs(change), period };
-  if (change > 0) return <Badge tone="success" icon={TrendingUp} label={t('up', values)} />;
-  if (change < 0) return <Badge tone="danger" icon={TrendingDown} label={t('down', values)} />;
+  if (change > 0) {
+    return <Badge tone="success" icon={TrendingUp} label={t('up', values)} />;
+  }
+  if (change < 0) {
+    return <Badge tone="danger" icon={TrendingDown} label={t('down', values)} />;
+  }
   return <Badge label={t('none', values)} />;
 }

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { startReview } from '../../../store/practice/queueThunks';
 import { selectReviewQueue } from '../../../store/progress/selectors';
-import { SyncBanner } from '../../Sync/SyncBanner';
+import { SyncBanner } from '../../shared/SyncBanner';
 import { DueList } from './components/DueList';
 import { DueSummaryCard } from './components/DueSummaryCard';
 import { EmptyQueue } from './components/EmptyQueue';
@@ -26,7 +26,7 @@ export function ReviewQueueScreen({ navigation }: RouteProps<'ReviewQueue'>): Re
     <Screen
       {...refreshProps}
       title={t('title')}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       banner={<SyncBanner />}
       footer={
         hasDueCards && (

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '../../../components/atoms/Text';
+import { BrandHero } from '../../../components/molecules/BrandHero';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { useServices } from '../../../hooks/useServices';
 import type { RouteProps } from '../../../navigation/types';
-import { LegalRow } from '../../Legal/LegalRow';
-import { BrandHero } from '../../Paywall/components/BrandHero';
+import { LegalRow } from '../../shared/LegalRow';
 
 const DISCLOSURES = [
   { name: 'written', icon: Bot, tone: 'tutor' },

@@ -4,7 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
@@ -18,12 +18,12 @@ import { ConfirmDialog } from '../../../components/organisms/ConfirmDialog';
 import { useToast } from '../../../components/organisms/toast/useToast';
 import { Screen } from '../../../components/templates/Screen';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
+import { useManageSubscription } from '../../../hooks/useManageSubscription';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectUser } from '../../../store/account/selectors';
 import { deleteAccountAndLocalData } from '../../../store/settings/accountThunks';
 import { useTheme } from '../../../theme';
-import { useManageSubscription } from '../../Paywall/hooks/useManageSubscription';
 import { ExportRow } from '../components/ExportRow';
 
 const ERASED_CATEGORIES = [
@@ -41,7 +41,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
   const { showToast } = useToast();
   const { email } = useAppSelector(selectUser);
   const manageSubscription = useManageSubscription();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const deletion = useMutation({
     mutationFn: () => dispatch(deleteAccountAndLocalData()),
     onSuccess: () => showToast({ tone: 'success', message: t('done') }),
@@ -49,7 +49,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
   });
 
   function confirmDeletion(): void {
-    setIsConfirming(false);
+    setIsDialogOpen(false);
     deletion.mutate();
   }
 
@@ -63,7 +63,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
           icon={Trash}
           label={t('action')}
           isLoading={deletion.isPending}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setIsDialogOpen(true)}
         />
       }
     >
@@ -93,7 +93,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
         <ExportRow />
       </ListGroup>
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={isDialogOpen}
         isDestructive
         icon={Trash}
         title={t('confirmTitle')}
@@ -101,7 +101,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
         confirmLabel={t('confirm')}
         cancelLabel={t('cancel')}
         onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setIsDialogOpen(false)}
       />
     </Screen>
   );

@@ -6,34 +6,33 @@ import { Button } from '../../../components/atoms/Button';
 import { Callout } from '../../../components/molecules/Callout';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListSkeleton } from '../../../components/molecules/ListSkeleton';
-import { ErrorState } from '../../../components/organisms/ErrorState';
-import { OfflineState } from '../../../components/organisms/OfflineState';
 import { StateView } from '../../../components/organisms/StateView';
 import { Screen } from '../../../components/templates/Screen';
+import { useAddPasskey, usePasskeys } from '../../../hooks/usePasskeys';
 import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
-import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsOffline } from '../../../store/sync/selectors';
-import { useAddPasskey, usePasskeys } from '../hooks/usePasskeys';
+import { QueryFallback } from '../../shared/QueryFallback';
 import { PasskeyRow } from './components/PasskeyRow';
 
 export function PasskeysScreen({ navigation }: RouteProps<'Passkeys'>): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'passkeys' });
   const { passkeyClient } = useServices();
   const isOffline = useAppSelector(selectIsOffline);
-  const { data: passkeys, error, refetch } = usePasskeys();
+  const query = usePasskeys();
+  const passkeys = query.data;
   const addPasskey = useAddPasskey();
 
   function renderContent(): ReactElement {
-    if (isOffline) return <OfflineState />;
-    if (!passkeys && error)
-      return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
-    if (!passkeys) return <ListSkeleton rowCount={2} hasIcons />;
-    if (passkeys.length === 0)
+    if (isOffline || !passkeys) {
+      return <QueryFallback query={query} skeleton={<ListSkeleton rowCount={2} />} />;
+    }
+    if (passkeys.length === 0) {
       return (
         <StateView illustration="locked" title={t('emptyTitle')} message={t('emptyMessage')} />
       );
+    }
     return (
       <ListGroup title={t('listTitle')} footnote={t('footnote')}>
         {passkeys.map(passkey => (
@@ -44,8 +43,12 @@ export function PasskeysScreen({ navigation }: RouteProps<'Passkeys'>): ReactEle
   }
 
   function renderFooter(): ReactElement | null {
-    if (isOffline || !passkeys) return null;
-    if (!passkeyClient.isSupported()) return <Callout message={t('unsupported')} />;
+    if (isOffline || !passkeys) {
+      return null;
+    }
+    if (!passkeyClient.isSupported()) {
+      return <Callout message={t('unsupported')} />;
+    }
     return <Button {...addPasskey} icon={FingerprintPattern} />;
   }
 

@@ -39,7 +39,9 @@ export function ProfileScreen({ navigation }: RouteProps<'Profile'>): ReactEleme
     try {
       await dispatch(updateProfile(profile));
       showToast({ tone: 'success', message: t('profile.saved') });
-      if (navigation.isFocused()) leaveScreen();
+      if (navigation.isFocused()) {
+        leaveScreen();
+      }
     } catch (error) {
       handleError(error);
     }

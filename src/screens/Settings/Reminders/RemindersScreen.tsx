@@ -10,7 +10,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
-import { settingsChanged, type ReminderTime } from '../../../store/settings/slice';
+import { type ReminderTime, settingsChanged } from '../../../store/settings/slice';
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { TimePicker } from './components/TimePicker';
 
@@ -23,13 +23,17 @@ export function RemindersScreen({ navigation }: RouteProps<'Reminders'>): ReactE
 
   async function setReminderEnabled(isEnabled: boolean): Promise<void> {
     // The choice is kept after a denial, so the reminder starts once permission is granted.
-    if (isEnabled) await permission.requestPermission().catch(handleError);
+    if (isEnabled) {
+      await permission.requestPermission().catch(handleError);
+    }
     dispatch(settingsChanged({ isReminderEnabled: isEnabled }));
   }
 
   function setReminderTime(time: ReminderTime): void {
     dispatch(settingsChanged({ reminderTime: time }));
-    if (!isReminderEnabled) void setReminderEnabled(true);
+    if (!isReminderEnabled) {
+      void setReminderEnabled(true);
+    }
   }
 
   return (

@@ -9,14 +9,14 @@ import { Callout } from '../../../components/molecules/Callout';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { Screen } from '../../../components/templates/Screen';
+import { useManageSubscription } from '../../../hooks/useManageSubscription';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useStorePurchase } from '../../../hooks/useStorePurchase';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { useTheme } from '../../../theme';
-import { BenefitList } from '../../Paywall/components/BenefitList';
-import { PurchaseNotice } from '../../Paywall/components/PurchaseNotice';
-import { useManageSubscription } from '../../Paywall/hooks/useManageSubscription';
+import { BenefitList } from '../../shared/BenefitList';
+import { PurchaseNotice } from '../../shared/PurchaseNotice';
 import { CurrentPlanCard } from './components/CurrentPlanCard';
 
 export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): ReactElement {
@@ -27,8 +27,9 @@ export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): 
   const { restorePurchases, isRestoring, outcome } = useStorePurchase();
 
   function renderOutcome(): ReactElement | null {
-    if (outcome === 'verified' && isPro)
+    if (outcome === 'verified' && isPro) {
       return <Callout tone="success" message={t('subscription.restored')} />;
+    }
     return outcome && <PurchaseNotice outcome={outcome} />;
   }
 

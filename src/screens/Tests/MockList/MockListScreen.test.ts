@@ -12,14 +12,14 @@ function renderMockList(app: TestApp) {
   return renderRoute(app, 'MockList');
 }
 
-it.each(['Paper One, 30 questions · 45 min', 'Paper Two, 60 questions · 1 h 30 min · Shortened'])(
-  'lists "%s"',
-  async name => {
-    await renderMockList(await launchTestApp({ isPro: true, exams: [buildSectionedExam()] }));
+it.each([
+  'Paper One, Community Health, Mother and Child, Surgery and Fluids, 30 questions · 45 min',
+  'Paper Two, Metabolism, Mental Health, 60 questions · 1 h 30 min · Shortened',
+])('lists "%s"', async name => {
+  await renderMockList(await launchTestApp({ isPro: true, exams: [buildSectionedExam()] }));
 
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
 
 it('shows a free learner the Paywall and creates no session', async () => {
   const app = await launchTestApp();

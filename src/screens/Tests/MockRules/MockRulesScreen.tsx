@@ -14,9 +14,9 @@ import type { Exam } from '../../../services/api/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
 import { selectOpenTestRun } from '../../../store/testRuns/selectors';
+import { getPaperName } from '../../shared/examParts';
 import { StartTestButton } from '../components/StartTestButton';
 import { TestBriefing } from '../components/TestBriefing';
-import { getPaperName } from '../getPaperName';
 import { useStartTest } from '../hooks/useStartTest';
 import { useTestPlan } from '../hooks/useTestPlan';
 
@@ -25,14 +25,18 @@ type RuleName = 'timer' | 'navigate' | 'unanswered' | 'penalty' | 'partialCredit
 function listRuleNames({ wrongAnswerPenalty, hasPartialCredit }: Exam): RuleName[] {
   const names: RuleName[] = ['timer', 'navigate'];
   names.push(wrongAnswerPenalty > 0 ? 'penalty' : 'unanswered');
-  if (hasPartialCredit) names.push('partialCredit');
+  if (hasPartialCredit) {
+    names.push('partialCredit');
+  }
   return names;
 }
 
 function PlanNotes({ plan }: { plan: TestPlan }): ReactElement | null {
   const { t } = useTranslation('tests', { keyPrefix: 'mockRules' });
   const { itemCount, fullItemCount, repeatedCount } = plan;
-  if (itemCount === 0) return null;
+  if (itemCount === 0) {
+    return null;
+  }
   const share = formatPercent(repeatedCount / itemCount);
   return (
     <>

@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { answerTestItems } from '../../../../test/studyActions';
 import { launchWithTest, MINUTE_MS } from '../../../../test/testRunActions';
@@ -16,27 +17,23 @@ async function renderRunner(kind: TestKind, answerCount = 0) {
   return app;
 }
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 describe('the diagnostic runner', () => {
   it('shows no rationale after an answer', async () => {
     await renderRunner('diagnostic');
 
-    await pressControl('radio', /Potassium chloride/);
+    await pressWhenEnabled(/Potassium chloride/, 'radio');
 
     expect(screen.queryByText(/parathyroid/)).not.toBeOnTheScreen();
   });
 
   it('shows the earlier selection on the previous question', async () => {
     await renderRunner('diagnostic');
-    await pressControl('radio', /Levothyroxine/);
-    await pressControl('button', 'Next');
+    await pressWhenEnabled(/Levothyroxine/, 'radio');
+    await pressWhenEnabled('Next');
 
-    await pressControl('button', 'Previous question');
+    await pressWhenEnabled('Previous question');
 
     expect(screen.getByRole('radio', { name: /Levothyroxine/ })).toBeChecked();
   });
@@ -44,17 +41,25 @@ describe('the diagnostic runner', () => {
   it('uploads the drafts when paused', async () => {
     const { account, sessionId } = await renderRunner('diagnostic', 3);
 
-    await pressControl('button', 'Pause');
+    await pressWhenEnabled('Pause');
 
     await waitFor(() => expect(account.sessions[sessionId]?.state).toBe('paused'));
     expect(account.sessions[sessionId]?.answers).toHaveLength(3);
   });
 
+  it('warns of its single attempt when questions are unanswered', async () => {
+    await renderRunner('diagnostic', 59);
+
+    await pressWhenEnabled('Finish');
+
+    expect(await screen.findByText('You can take the diagnostic only once.')).toBeOnTheScreen();
+  });
+
   it('ends on the Diagnostic Result', async () => {
     await renderRunner('diagnostic', 60);
-    await pressControl('button', 'Finish');
+    await pressWhenEnabled('Finish');
 
-    await pressControl('button', 'Submit');
+    await pressWhenEnabled('Submit');
 
     expect(await screen.findByRole('heading', { name: 'Diagnostic result' })).toBeOnTheScreen();
   });
@@ -76,19 +81,19 @@ describe('the mock runner', () => {
 
   it('moves to the question chosen in the navigator', async () => {
     await renderRunner('mock');
-    await pressControl('button', 'All questions');
+    await pressWhenEnabled('All questions');
 
-    await pressControl('button', 'Question 17, unanswered');
+    await pressWhenEnabled('Question 17, unanswered');
 
     expect(await screen.findByText(/17 of 25$/)).toBeOnTheScreen();
   });
 
   it('filters the navigator by flag', async () => {
     await renderRunner('mock', 2);
-    await pressControl('button', 'Flag for review');
-    await pressControl('button', 'All questions');
+    await pressWhenEnabled('Flag for review');
+    await pressWhenEnabled('All questions');
 
-    await pressControl('radio', 'Flagged 1');
+    await pressWhenEnabled('Flagged 1', 'radio');
 
     expect(screen.getByRole('button', { name: /^Question \d+/ })).toHaveAccessibleName(
       'Question 3, unanswered, flagged',
@@ -97,9 +102,9 @@ describe('the mock runner', () => {
 
   it('states the unanswered count before submitting', async () => {
     await renderRunner('mock', 21);
-    await pressControl('button', 'All questions');
+    await pressWhenEnabled('All questions');
 
-    await pressControl('button', 'Submit this paper');
+    await pressWhenEnabled('Submit this paper');
 
     expect(
       await screen.findByText('4 questions are unanswered and will count as wrong.'),

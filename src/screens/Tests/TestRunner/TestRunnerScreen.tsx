@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../../hooks/useStore';
@@ -19,7 +19,9 @@ export function TestRunnerScreen({
   const shouldShowReport = useIsFocused() && run === null;
 
   useEffect(() => {
-    if (shouldShowReport) navigation.replace(REPORT_ROUTE_NAMES[kind], { sessionId });
+    if (shouldShowReport) {
+      navigation.replace(REPORT_ROUTE_NAMES[kind], { sessionId });
+    }
   }, [kind, navigation, sessionId, shouldShowReport]);
 
   return run && <OpenTest kind={kind} run={run} />;

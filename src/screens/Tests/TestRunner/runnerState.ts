@@ -23,11 +23,15 @@ export interface ItemStatus {
 /** Null once the test is over. */
 export function selectRunnerState(state: RootState, sessionId: string): RunnerState | null {
   const run = state.testRuns[sessionId];
-  if (!run || !isTestOpen(run)) return null;
+  if (!run || !isTestOpen(run)) {
+    return null;
+  }
   const { session, items, responsesByItemId, currentItemIndex } = run;
   const exam = state.exams.examsById[session.examId];
   const item = items[currentItemIndex];
-  if (!exam || !item) return null;
+  if (!exam || !item) {
+    return null;
+  }
   const choiceOrder = run.choiceOrdersByItemId[item.id];
   return { session, items, responsesByItemId, currentItemIndex, exam, item, choiceOrder };
 }

@@ -1,12 +1,12 @@
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
 import Timer from 'lucide-react-native/icons/timer';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Icon } from '../../../components/atoms/Icon';
 import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
+import { useAnnouncement } from '../../../components/atoms/useAnnouncement';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { formatMinutes } from '../../../i18n/formatters';
 import { getRemainingMs } from '../../../store/testRuns/thunks';
@@ -46,12 +46,7 @@ export function MockTimer({ sessionId, baseTone = 'onNavy' }: MockTimerProps): R
   const isLow = remainingSeconds < LOW_TIME_MINUTES * secondsInMinute;
   const tone = isLow ? 'danger' : baseTone;
 
-  useEffect(() => {
-    if (!isLow) return;
-    AccessibilityInfo.announceForAccessibility(
-      t('lowTime', { time: formatMinutes(LOW_TIME_MINUTES) }),
-    );
-  }, [isLow, t]);
+  useAnnouncement(isLow ? t('lowTime', { time: formatMinutes(LOW_TIME_MINUTES) }) : null);
 
   return (
     <Row

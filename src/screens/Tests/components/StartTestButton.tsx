@@ -21,7 +21,9 @@ export function StartTestButton({
 }: StartTestButtonProps): ReactElement {
   const { t } = useTranslation('tests', { keyPrefix: 'briefing' });
   const isOffline = useAppSelector(selectIsOffline);
-  if (itemCount === 0) return <Callout tone="warning" message={t('empty')} />;
+  if (itemCount === 0) {
+    return <Callout tone="warning" message={t('empty')} />;
+  }
   return (
     <>
       {isOffline && (

@@ -26,7 +26,9 @@ export function useStartTest(request: TestRequest): TestStarter {
 
   return {
     openTest() {
-      if (!isPending) mutate(undefined, { onSuccess: showSession, onError: handleError });
+      if (!isPending) {
+        mutate(undefined, { onSuccess: showSession, onError: handleError });
+      }
     },
     isStarting: isPending,
   };

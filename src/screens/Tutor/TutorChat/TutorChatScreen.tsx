@@ -10,6 +10,8 @@ import { NewChat } from './components/NewChat';
 export function TutorChatScreen({ route }: RouteProps<'TutorChat'>): ReactElement {
   const isPro = useAppSelector(selectIsPro);
   const { threadId, question = null } = route.params;
-  if (!isPro) return <TutorLockedScreen />;
+  if (!isPro) {
+    return <TutorLockedScreen />;
+  }
   return threadId ? <ExistingChat threadId={threadId} /> : <NewChat question={question} />;
 }

@@ -9,7 +9,9 @@ import { selectIsOffline } from '../../../store/sync/selectors';
 export function OfflineNotice(): ReactElement | null {
   const { t } = useTranslation('tutor', { keyPrefix: 'chat' });
   const isOffline = useAppSelector(selectIsOffline);
-  if (!isOffline) return null;
+  if (!isOffline) {
+    return null;
+  }
   return (
     <Callout
       tone="warning"

@@ -1,7 +1,7 @@
 import {
-  useInfiniteQuery,
   type InfiniteData,
   type QueryClient,
+  useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -40,7 +40,9 @@ export function useTutorExchanges(threadId: string, isEnabled = true): Exchanges
 
   const isAnswered = query.data?.some(({ message }) => message.id === unsentId) ?? false;
   useEffect(() => {
-    if (isAnswered) dispatch(unsentMessageRemoved(threadId));
+    if (isAnswered) {
+      dispatch(unsentMessageRemoved(threadId));
+    }
   }, [dispatch, isAnswered, threadId]);
 
   return query;
@@ -61,5 +63,7 @@ export async function cacheExchange(
     pages: [{ ...newestPage, exchanges: [exchange, ...otherExchanges] }, ...olderPages],
     pageParams: cached?.pageParams ?? [FIRST_PAGE_CURSOR],
   });
-  if (!cached) void queryClient.invalidateQueries({ queryKey });
+  if (!cached) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 import { Text } from '../../../atoms/Text';
 import { formatNumber } from '../formatNumber';
@@ -37,7 +38,7 @@ export function CalculatorDisplay({
       {result !== null && (
         <Text
           role="status"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="display"
           tone={isEvaluated ? 'heading' : 'muted'}
           align="right"

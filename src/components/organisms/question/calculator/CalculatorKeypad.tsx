@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Keypad } from '../../../molecules/Keypad';
 import { createBasicKeys, createScientificKeys } from './calculatorKeys';
 import type { AngleUnit } from './evaluateExpression';

@@ -1,5 +1,6 @@
 import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { Sheet, type SheetVisibilityProps } from '../../Sheet';
 import { CalculatorDisplay } from './CalculatorDisplay';
 import { CalculatorKeypad } from './CalculatorKeypad';

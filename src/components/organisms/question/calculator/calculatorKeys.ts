@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import Delete from 'lucide-react-native/icons/delete';
+
 import type { KeypadKey } from '../../../molecules/Keypad';
 import { createDigitKeys } from '../createDigitKeys';
 import type { AngleUnit } from './evaluateExpression';

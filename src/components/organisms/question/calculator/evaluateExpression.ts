@@ -69,8 +69,12 @@ function buildSource(tokens: ExpressionToken[]): string {
     }
     source += symbol;
     previousSymbol = symbol;
-    if (symbol.endsWith('(')) openCount += 1;
-    if (symbol === ')') openCount -= 1;
+    if (symbol.endsWith('(')) {
+      openCount += 1;
+    }
+    if (symbol === ')') {
+      openCount -= 1;
+    }
   }
   return source + ')'.repeat(Math.max(openCount, 0));
 }

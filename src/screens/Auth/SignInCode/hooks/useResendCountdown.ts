@@ -19,7 +19,9 @@ export function useResendCountdown(): ResendCountdown {
   const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
-    if (!isRunning) return;
+    if (!isRunning) {
+      return;
+    }
     const timer = setInterval(() => {
       const elapsedSeconds = Math.round((clock.now() - startedAt) / millisecondsInSecond);
       setRemainingSeconds(

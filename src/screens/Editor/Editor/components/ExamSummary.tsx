@@ -1,5 +1,5 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/atoms/Card';
@@ -24,7 +24,7 @@ interface ExamSummaryProps {
 
 export function ExamSummary({ overview, examId, onChangeExam }: ExamSummaryProps): ReactElement {
   const { t } = useTranslation('editor');
-  const [isPicking, setIsPicking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const exam = getEditorExam(overview, examId);
   const stats = listStatusOptions().map(({ value: status, label }) => {
     const entry = overview.itemCounts.find(row => row.examId === examId && row.status === status);
@@ -35,7 +35,7 @@ export function ExamSummary({ overview, examId, onChangeExam }: ExamSummaryProps
     <Card>
       <Pressable
         label={t('home.changeExam', { exam: exam.shortName })}
-        onPress={() => setIsPicking(true)}
+        onPress={() => setIsSheetOpen(true)}
       >
         <Row gap="md">
           <ExamIconTile field={exam.field} size="large" />
@@ -49,8 +49,8 @@ export function ExamSummary({ overview, examId, onChangeExam }: ExamSummaryProps
       <Divider />
       <StatRow stats={stats} />
       <OptionSheet
-        isOpen={isPicking}
-        onClose={() => setIsPicking(false)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         label={t('field.exam')}
         options={listExamOptions(overview.exams)}
         value={examId}

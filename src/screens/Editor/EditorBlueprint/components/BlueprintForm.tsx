@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,10 +16,10 @@ import type { EditorBlueprint } from '../../../../services/api/editorApi';
 import type { Exam } from '../../../../services/api/types';
 import { useSaveBlueprint } from '../../hooks/useBlueprint';
 import {
+  type BlueprintValues,
   blueprintValuesSchema,
   convertBlueprintToValues,
   convertValuesToBlueprint,
-  type BlueprintValues,
 } from '../blueprintValues';
 import { BandFields } from './BandFields';
 import { WeightFields } from './WeightFields';
@@ -53,7 +53,9 @@ export function BlueprintForm({ exam, blueprint }: BlueprintFormProps): ReactEle
           leaveScreen();
         },
         onError(error) {
-          if (getErrorCode(error) !== 'conflict') handleError(error);
+          if (getErrorCode(error) !== 'conflict') {
+            handleError(error);
+          }
         },
       },
     );

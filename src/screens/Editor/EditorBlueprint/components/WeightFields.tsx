@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { allocateByBlueprint } from '../../../../../engine/src/index.ts';
@@ -8,7 +8,7 @@ import { Text } from '../../../../components/atoms/Text';
 import { ListGroup } from '../../../../components/molecules/ListGroup';
 import type { EditorBlueprint } from '../../../../services/api/editorApi';
 import type { Exam } from '../../../../services/api/types';
-import { parsePercentInput, type BlueprintValues } from '../blueprintValues';
+import { type BlueprintValues, parsePercentInput } from '../blueprintValues';
 import { PercentRow } from './PercentRow';
 
 interface WeightFieldsProps {

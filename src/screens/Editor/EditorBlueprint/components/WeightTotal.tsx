@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { validateBlueprint } from '../../../../../engine/src/index.ts';
@@ -9,9 +9,9 @@ import { Badge } from '../../../../components/atoms/Badge';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import {
+  type BlueprintValues,
   convertValuesToBlueprint,
   formatPercentInput,
-  type BlueprintValues,
 } from '../blueprintValues';
 
 export function WeightTotal({ control }: { control: Control<BlueprintValues> }): ReactElement {
@@ -26,7 +26,7 @@ export function WeightTotal({ control }: { control: Control<BlueprintValues> }):
     ({ code }) => code === 'weights_must_total_one',
   );
   return (
-    <Row justify="space-between" aria-live="polite" shouldWrap>
+    <Row justify="space-between" aria-live="polite" collapsable={false} shouldWrap>
       <Text variant="noteStrong" tone={isValid ? 'text' : 'danger'}>
         {t(isValid ? 'blueprint.total' : 'blueprintIssue.weights_must_total_one')}
       </Text>

@@ -23,7 +23,9 @@ import { AnswerShareRow } from './AnswerShareRow';
 export function StatisticsTab({ item }: { item: EditorItem }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const query = useItemStatistics(item.id);
-  if (!query.data) return <EditorFallback query={query} />;
+  if (!query.data) {
+    return <EditorFallback query={query} />;
+  }
 
   const { attemptCount, correctShare, calibratedDifficulty, answers, suspectedKey } = query.data;
   if (correctShare === null) {

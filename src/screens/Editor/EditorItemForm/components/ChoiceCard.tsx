@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -55,7 +55,7 @@ export function ChoiceCard({
         </Pressable>
         {canRemove && (
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             tone="muted"
             label={t('removeChoice', { key })}
             onPress={onRemove}

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, type Control } from 'react-hook-form';
+import { type Control, useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_CHOICE_COUNT, MIN_CHOICE_COUNT } from '../../../../../engine/src/index.ts';
@@ -14,7 +14,7 @@ interface ChoiceFieldsProps {
   isMultiple: boolean;
 }
 
-/** Removing a correct choice leaves its key, so the answer never changes without the editor's say. */
+/** Removing a correct choice leaves its key, so the answer never changes implicitly. */
 export function ChoiceFields({ control, isMultiple }: ChoiceFieldsProps): ReactElement {
   const { t } = useTranslation('editor', { keyPrefix: 'form' });
   const { fields: choices, insert, remove } = useFieldArray({ control, name: 'choices' });
@@ -27,9 +27,13 @@ export function ChoiceFields({ control, isMultiple }: ChoiceFieldsProps): ReactE
   const unusedKey = findUnusedChoiceKey(choices);
 
   function toggleKey(key: string): void {
-    if (!isMultiple) setCorrectKeys([key]);
-    else if (presentKeys.includes(key)) setCorrectKeys(presentKeys.filter(other => other !== key));
-    else setCorrectKeys([...presentKeys, key].sort());
+    if (!isMultiple) {
+      setCorrectKeys([key]);
+    } else if (presentKeys.includes(key)) {
+      setCorrectKeys(presentKeys.filter(other => other !== key));
+    } else {
+      setCorrectKeys([...presentKeys, key].sort());
+    }
   }
 
   function addChoice(key: string): void {

@@ -25,7 +25,9 @@ function describeAnswer({
   choices,
   correctKeys,
 }: ItemValues): string {
-  if (type === 'numeric') return `${numericAnswer} ± ${tolerance} ${unit}`;
+  if (type === 'numeric') {
+    return `${numericAnswer} ± ${tolerance} ${unit}`;
+  }
   const keyLine = t('conflict.keys', { keys: correctKeys.join(', ') });
   return [...choices.map(({ key, text }) => `${key}. ${text}`), keyLine].join('\n');
 }
@@ -72,13 +74,13 @@ export function ConflictSheet({ exam, conflict }: ConflictSheetProps): ReactElem
       }
     >
       <Stack>
-        {conflict.changes.map(({ name, isContested }) => (
+        {conflict.changes.map(({ name, hasConflict }) => (
           <Card key={name} padding="compact">
             <Row justify="space-between" shouldWrap>
               <Text variant="overline">{t(`field.${name}`)}</Text>
               <Badge
-                label={t(isContested ? 'conflict.contested' : 'conflict.uncontested')}
-                tone={isContested ? 'warning' : 'success'}
+                label={t(hasConflict ? 'conflict.contested' : 'conflict.uncontested')}
+                tone={hasConflict ? 'warning' : 'success'}
               />
             </Row>
             <Text selectable>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { type Control, Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AUTHORED_DIFFICULTY } from '../../../../../engine/src/index.ts';

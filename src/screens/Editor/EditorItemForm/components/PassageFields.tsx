@@ -1,6 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_PASSAGE_TEXT_LENGTH } from '../../../../../engine/src/index.ts';

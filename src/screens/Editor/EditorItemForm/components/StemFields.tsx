@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { type Control, Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_STEM_LENGTH } from '../../../../../engine/src/index.ts';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -14,18 +14,18 @@ import {
   convertItemToValues,
   convertValuesToContent,
   createEmptyValues,
-  itemValuesSchema,
   type ItemForm,
   type ItemValues,
+  itemValuesSchema,
 } from '../itemValues';
-import { listChangedParts, mergeValues, type ItemPart } from '../mergeValues';
+import { type ItemPart, listChangedParts, mergeValues } from '../mergeValues';
 
 const ID_SUFFIX_LENGTH = 8;
 
 export interface ItemConflict {
   latestValues: ItemValues;
-  /** What the other editor changed. `isContested` marks a part that this editor changed too. */
-  changes: { name: ItemPart['name']; isContested: boolean }[];
+  /** What the other editor changed. `hasConflict` marks a part that this editor changed too. */
+  changes: { name: ItemPart['name']; hasConflict: boolean }[];
   keepOwnChanges(): void;
   discardOwnChanges(): void;
   dismissConflict(): void;
@@ -97,7 +97,7 @@ export function useItemForm(examId: string, initialItem?: EditorItem): ItemFormS
       latestValues,
       changes: listChangedParts(baseValues, latestValues).map(part => ({
         name: part.name,
-        isContested: ownParts.includes(part),
+        hasConflict: ownParts.includes(part),
       })),
       keepOwnChanges() {
         const mergedValues = mergeValues(baseValues, form.getValues(), latestValues);

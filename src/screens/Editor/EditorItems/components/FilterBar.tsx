@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow } from '../../../../components/molecules/ChipRow';
+import { FilterChip } from '../../../../components/organisms/FilterChip';
 import type { ItemFilter } from '../../../../services/api/editorApi';
 import type { Exam } from '../../../../services/api/types';
 import {
@@ -10,7 +11,6 @@ import {
   listStatusOptions,
   listTypeOptions,
 } from '../../itemOptions';
-import { FilterChip } from './FilterChip';
 
 const PROBLEMS = ['reported', 'suspectedKey'] as const;
 
@@ -28,18 +28,21 @@ export function FilterBar({ exams, filter, onChange }: FilterBarProps): ReactEle
     <ChipRow isScrollable>
       <FilterChip
         label={t('field.exam')}
+        unfilteredLabel={t('list.any')}
         options={listExamOptions(exams)}
         value={filter.examId}
         onChange={examId => onChange({ ...filter, examId, domainId: undefined })}
       />
       <FilterChip
         label={t('field.status')}
+        unfilteredLabel={t('list.any')}
         options={listStatusOptions()}
         value={filter.status}
         onChange={status => onChange({ ...filter, status })}
       />
       <FilterChip
         label={t('field.problem')}
+        unfilteredLabel={t('list.any')}
         options={problemOptions}
         value={filter.problem}
         onChange={problem => onChange({ ...filter, problem })}
@@ -47,6 +50,7 @@ export function FilterBar({ exams, filter, onChange }: FilterBarProps): ReactEle
       {exam && (
         <FilterChip
           label={t('field.domainId')}
+          unfilteredLabel={t('list.any')}
           options={listDomainOptions(exam)}
           value={filter.domainId}
           onChange={domainId => onChange({ ...filter, domainId })}
@@ -54,6 +58,7 @@ export function FilterBar({ exams, filter, onChange }: FilterBarProps): ReactEle
       )}
       <FilterChip
         label={t('field.type')}
+        unfilteredLabel={t('list.any')}
         options={listTypeOptions()}
         value={filter.type}
         onChange={type => onChange({ ...filter, type })}

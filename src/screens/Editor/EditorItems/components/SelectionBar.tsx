@@ -18,11 +18,13 @@ export function SelectionBar({ totalCount = 0, selection }: SelectionBarProps): 
   const { t } = useTranslation(['editor', 'common']);
   const { sizes } = useTheme();
   const { selectedIds } = selection;
-  if (totalCount === 0 && !selectedIds) return <View style={{ height: sizes.touchTarget }} />;
+  if (totalCount === 0 && !selectedIds) {
+    return <View style={{ height: sizes.touchTarget }} />;
+  }
 
   return (
     <Row gap="none" justify="space-between" shouldWrap>
-      <Text variant="overline" aria-live="polite">
+      <Text variant="overline" accessibilityLiveRegion="polite">
         {selectedIds
           ? t('list.selectedCount', { count: selectedIds.size })
           : t('questionCount', { count: totalCount })}

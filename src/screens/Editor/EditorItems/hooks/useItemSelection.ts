@@ -36,8 +36,11 @@ export function useItemSelection(filter: ItemFilter): ItemSelection {
     },
     toggleItem(itemId) {
       const ids = new Set(selectedIds);
-      if (ids.has(itemId)) ids.delete(itemId);
-      else ids.add(itemId);
+      if (ids.has(itemId)) {
+        ids.delete(itemId);
+      } else {
+        ids.add(itemId);
+      }
       selectIds(ids);
     },
     selectAllItems: () => idRequest.mutate(filter, { onSuccess: selectIds }),

@@ -14,8 +14,9 @@ export function ImportActions({ flow }: { flow: ImportFlow }): ReactElement {
   const navigation = useRootNavigation();
   const { step } = flow;
 
-  if (step.name === 'checking')
+  if (step.name === 'checking') {
     return <Button label={t('common:cancel')} variant="outline" onPress={flow.resetFlow} />;
+  }
   if (step.name === 'refused' && !isPermanentRefusal(step.error)) {
     return <Button label={t('common:retry')} onPress={() => flow.checkFile(step.file)} />;
   }

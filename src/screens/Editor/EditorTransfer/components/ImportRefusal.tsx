@@ -19,12 +19,15 @@ export function ImportRefusal({ error, maxMegabytes }: ImportRefusalProps): Reac
   const issues = error instanceof ApiError ? error.issues : [];
 
   function describeCause(): string {
-    if (code === 'payload_too_large') return t('tooLarge', { maxMegabytes });
+    if (code === 'payload_too_large') {
+      return t('tooLarge', { maxMegabytes });
+    }
     return code === 'invalid_file' ? error.message : getErrorMessage(error);
   }
 
-  if (issues.length === 0)
+  if (issues.length === 0) {
     return <ErrorState title={t('refusedTitle')} message={describeCause()} isCompact />;
+  }
   return (
     <>
       <Callout tone="danger" title={describeCause()} message={t('fixRows')} />

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/atoms/Badge';
 import { Card } from '../../../../components/atoms/Card';
 import { IconTile } from '../../../../components/atoms/IconTile';
-import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
+import { HeroCard } from '../../../../components/molecules/HeroCard';
 import { ListGroup } from '../../../../components/molecules/ListGroup';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { NumberedList } from '../../../../components/molecules/NumberedList';
 import type { Exam } from '../../../../services/api/types';
-import { DownloadRow } from './DownloadRow';
+import { SpreadsheetRow } from './SpreadsheetRow';
 
 const STEPS = ['fill', 'check', 'publish'] as const;
 
@@ -25,19 +23,11 @@ export function TransferStart({ exam, limitsText }: TransferStartProps): ReactEl
   const { t } = useTranslation('editor', { keyPrefix: 'transfer' });
   return (
     <>
-      <Card variant="navy">
-        <Row gap="md">
-          <IconTile icon={FileUp} tone="lime" size="large" />
-          <Stack gap="xs" isFlexible>
-            <Text role="heading" variant="heading" tone="onNavy">
-              {t('heading')}
-            </Text>
-            <Text variant="caption" tone="onNavyMuted">
-              {limitsText}
-            </Text>
-          </Stack>
-        </Row>
-      </Card>
+      <HeroCard
+        title={t('heading')}
+        message={limitsText}
+        trailing={<IconTile icon={FileUp} tone="lime" size="large" />}
+      />
       <Card>
         <NumberedList
           items={STEPS.map(step => ({
@@ -47,8 +37,8 @@ export function TransferStart({ exam, limitsText }: TransferStartProps): ReactEl
         />
       </Card>
       <ListGroup title={t('downloads', { exam: exam.shortName })}>
-        <DownloadRow kind="template" examId={exam.id} />
-        <DownloadRow kind="export" examId={exam.id} />
+        <SpreadsheetRow kind="template" examId={exam.id} />
+        <SpreadsheetRow kind="export" examId={exam.id} />
       </ListGroup>
       <ListGroup title={t('codes')} footnote={t('codesFootnote', { code: exam.code })}>
         {exam.domains.map(({ id, shortName, code }) => (

@@ -38,12 +38,16 @@ export function useImportFlow(maxFileBytes = Infinity): ImportFlow {
     setPickedFile(file);
     importRequest.reset();
     // A size that Android omits is 0, and the server then enforces the limit.
-    if (file.sizeBytes <= maxFileBytes) previewRequest.mutate({ file, isDryRun: true });
+    if (file.sizeBytes <= maxFileBytes) {
+      previewRequest.mutate({ file, isDryRun: true });
+    }
   }
 
   function importFile(file: PickedFile, preview: ImportResult): void {
     function handleImportError(error: Error): void {
-      if (getErrorCode(error) !== 'conflict') return handleError(error);
+      if (getErrorCode(error) !== 'conflict') {
+        return handleError(error);
+      }
       showToast({ message: t('transfer.stalePreview') });
       checkFile(file);
     }
@@ -62,9 +66,15 @@ export function useImportFlow(maxFileBytes = Infinity): ImportFlow {
         error: new ApiError(413, { code: 'payload_too_large', message }),
       };
     }
-    if (importRequest.data) return { name: 'done', file, result: importRequest.data };
-    if (previewRequest.data) return { name: 'preview', file, result: previewRequest.data };
-    if (previewRequest.error) return { name: 'refused', file, error: previewRequest.error };
+    if (importRequest.data) {
+      return { name: 'done', file, result: importRequest.data };
+    }
+    if (previewRequest.data) {
+      return { name: 'preview', file, result: previewRequest.data };
+    }
+    if (previewRequest.error) {
+      return { name: 'refused', file, error: previewRequest.error };
+    }
     return { name: 'checking', file };
   }
 

@@ -21,7 +21,9 @@ export function ExamStats({ exam, enrolledExam }: ExamStatsProps): ReactElement 
   const unseenCount = enrolledExam ? countUnseenItems(enrolledExam) : exam.publishedItemCount;
 
   function getThresholdLabel(): string {
-    if (exam.benchmarkName !== null) return t('benchmark');
+    if (exam.benchmarkName !== null) {
+      return t('benchmark');
+    }
     return t(exam.thresholdBasis === 'official' ? 'passMark' : 'estimatedPassMark');
   }
 

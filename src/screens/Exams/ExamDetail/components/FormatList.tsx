@@ -20,7 +20,9 @@ export function FormatList({ exam }: { exam: Exam }): ReactElement {
 
   function getCalculatorText(): string {
     const allowedCount = exam.domains.filter(({ calculator }) => calculator !== 'none').length;
-    if (allowedCount === 0) return t('calculatorNone');
+    if (allowedCount === 0) {
+      return t('calculatorNone');
+    }
     return t(allowedCount === exam.domains.length ? 'calculatorAll' : 'calculatorSome');
   }
 

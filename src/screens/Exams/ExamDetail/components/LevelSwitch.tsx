@@ -17,7 +17,9 @@ export function LevelSwitch({ exam, catalog, onChange }: LevelSwitchProps): Reac
   const options = catalog.flatMap(({ id, family }) =>
     family && family.name === familyName ? [{ value: id, label: family.levelName }] : [],
   );
-  if (options.length < 2) return null;
+  if (options.length < 2) {
+    return null;
+  }
   return (
     <SegmentedControl
       label={t('level', { exam: familyName })}

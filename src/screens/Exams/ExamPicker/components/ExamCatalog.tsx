@@ -30,8 +30,11 @@ export function ExamCatalog({ exams, selections, onChange }: ExamCatalogProps): 
 
   function changeSelection(entryName: string, selection: NewEnrollment | null): void {
     const nextSelections = new Map(selections);
-    if (selection) nextSelections.set(entryName, selection);
-    else nextSelections.delete(entryName);
+    if (selection) {
+      nextSelections.set(entryName, selection);
+    } else {
+      nextSelections.delete(entryName);
+    }
     onChange(nextSelections);
   }
 

@@ -26,7 +26,9 @@ export function DownloadRow({ examId }: { examId: string }): ReactElement | null
   const itemIndex = useAppSelector(state => state.itemIndexes[examId]);
   const cachedCount = useAppSelector(state => selectCachedBank(state, examId).length);
   const { startDownload, isDownloading, error } = useExamDownload(examId);
-  if (!itemIndex) return null;
+  if (!itemIndex) {
+    return null;
+  }
 
   const count = itemIndex.items.length;
   const size = formatByteCount(itemIndex.downloadBytes);

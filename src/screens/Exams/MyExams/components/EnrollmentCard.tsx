@@ -1,19 +1,18 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Spinner } from '../../../../components/atoms/Spinner';
 import { ListGroup } from '../../../../components/molecules/ListGroup';
 import { ListRow } from '../../../../components/molecules/ListRow';
-import { useChangeTargetDate } from '../../../../hooks/useEnrollments';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { selectLocalDate } from '../../../../store/clock/selectors';
 import type { EnrolledExam } from '../../../../store/exams/selectors';
 import { activeExamChanged } from '../../../../store/exams/slice';
-import { ExamDateSheet } from '../../components/ExamDateSheet';
+import { useExamDateEditor } from '../../../shared/useExamDateEditor';
 import { formatExamDate } from '../../formatExamDate';
 import { DownloadRow } from './DownloadRow';
 import { EnrollmentHeading } from './EnrollmentHeading';
@@ -27,8 +26,7 @@ export function EnrollmentCard({
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const localDate = useAppSelector(selectLocalDate);
-  const dateChange = useChangeTargetDate();
-  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const { dateSheet, openDateSheet, isSaving } = useExamDateEditor(exam, enrollment);
   const { diagnosticState, diagnosticSessionId } = enrollment;
 
   function openDiagnostic(): void {
@@ -47,9 +45,9 @@ export function EnrollmentCard({
         <ListRow
           leading={<RowIcon icon={Calendar} />}
           title={formatExamDate(enrollment.targetDate, localDate)}
-          action={dateChange.isPending ? <Spinner /> : undefined}
-          isDisabled={dateChange.isPending}
-          onPress={() => setIsDateSheetOpen(true)}
+          action={isSaving ? <Spinner /> : undefined}
+          isDisabled={isSaving}
+          onPress={openDateSheet}
         />
         <ListRow
           leading={<RowIcon icon={ClipboardList} />}
@@ -63,13 +61,7 @@ export function EnrollmentCard({
         />
         <DownloadRow examId={exam.id} />
       </ListGroup>
-      <ExamDateSheet
-        isOpen={isDateSheetOpen}
-        onClose={() => setIsDateSheetOpen(false)}
-        exam={exam}
-        value={enrollment.targetDate}
-        onChange={targetDate => dateChange.mutate({ enrollment, targetDate })}
-      />
+      {dateSheet}
     </>
   );
 }

@@ -11,12 +11,12 @@ import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { ExamIconTile } from '../../../../components/molecules/ExamIconTile';
 import { ConfirmDialog } from '../../../../components/organisms/ConfirmDialog';
-import { useRemoveEnrollment } from '../../../../hooks/useEnrollments';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { type EnrolledExam, selectActiveExam } from '../../../../store/exams/selectors';
 import { activeExamChanged } from '../../../../store/exams/slice';
 import { useTheme } from '../../../../theme';
+import { useRemoveEnrollment } from '../hooks/useRemoveEnrollment';
 
 /** The exam's name, with the controls that switch to it and remove it. */
 export function EnrollmentHeading({

@@ -23,7 +23,9 @@ export function useExamDownload(examId: string): ExamDownload {
   const latestState = useMutationState({ filters: { mutationKey } }).at(-1);
 
   function handlePlanRefusal(error: Error): void {
-    if (getErrorCode(error) === 'pro_required') handleError(error);
+    if (getErrorCode(error) === 'pro_required') {
+      handleError(error);
+    }
   }
 
   return {

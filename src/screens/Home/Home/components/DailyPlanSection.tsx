@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FREE_DAILY_ANSWER_LIMIT } from '../../../../../engine/src/index.ts';
@@ -9,13 +9,12 @@ import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
-import { useChangeTargetDate } from '../../../../hooks/useEnrollments';
 import { useStartPractice } from '../../../../hooks/useStartPractice';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { startAdaptivePractice } from '../../../../store/practice/adaptiveThunks';
 import { selectDailyPlan, selectRemainingAllowance } from '../../../../store/progress/selectors';
-import { ExamDateSheet } from '../../../Exams/components/ExamDateSheet';
+import { useExamDateEditor } from '../../../shared/useExamDateEditor';
 import { useHomeLayout } from '../hooks/useHomeLayout';
 import { DailyCounter } from './DailyCounter';
 import { ExamCountdown } from './ExamCountdown';
@@ -29,8 +28,7 @@ export function DailyPlanSection(): ReactElement {
   const plan = useAppSelector(selectDailyPlan);
   const isCapReached = useAppSelector(state => selectRemainingAllowance(state) === 0);
   const { startPractice, isStarting } = useStartPractice();
-  const dateChange = useChangeTargetDate();
-  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const { dateSheet, openDateSheet, isSaving } = useExamDateEditor(exam, enrollment);
   const { hasLargeText } = useHomeLayout();
   const SummaryLayout = hasLargeText ? Stack : Row;
 
@@ -39,11 +37,7 @@ export function DailyPlanSection(): ReactElement {
       <Card variant="navy">
         <SummaryLayout>
           <Stack gap="xs" isFlexible={!hasLargeText}>
-            <ExamCountdown
-              plan={plan}
-              isSaving={dateChange.isPending}
-              onPress={() => setIsDateSheetOpen(true)}
-            />
+            <ExamCountdown plan={plan} isSaving={isSaving} onPress={openDateSheet} />
             <Greeting />
             <PlanBadges plan={plan} isCapReached={isCapReached} />
           </Stack>
@@ -61,18 +55,8 @@ export function DailyPlanSection(): ReactElement {
           onPress={() => startPractice(startAdaptivePractice())}
         />
       </Card>
-      <PlanNotice
-        plan={plan}
-        targetDate={enrollment.targetDate}
-        onEditDate={() => setIsDateSheetOpen(true)}
-      />
-      <ExamDateSheet
-        isOpen={isDateSheetOpen}
-        onClose={() => setIsDateSheetOpen(false)}
-        exam={exam}
-        value={enrollment.targetDate}
-        onChange={targetDate => dateChange.mutate({ enrollment, targetDate })}
-      />
+      <PlanNotice plan={plan} targetDate={enrollment.targetDate} onEditDate={openDateSheet} />
+      {dateSheet}
     </>
   );
 }

@@ -16,12 +16,16 @@ export function DiagnosticShortcut(): ReactElement | null {
   const navigation = useRootNavigation();
   const { exam, enrollment } = useAppSelector(selectActiveEnrolledExam);
   const run = useAppSelector(state => selectOpenTestRun(state, exam.id, 'diagnostic'));
-  if (enrollment.diagnosticState === 'done') return null;
+  if (enrollment.diagnosticState === 'done') {
+    return null;
+  }
 
   const isStarted = enrollment.diagnosticState === 'inProgress';
 
   function getSubtitle(): string {
-    if (!run) return t(isStarted ? 'continueDiagnosticSubtitle' : 'startDiagnosticSubtitle');
+    if (!run) {
+      return t(isStarted ? 'continueDiagnosticSubtitle' : 'startDiagnosticSubtitle');
+    }
     return t('answered', {
       answeredCount: listTestAnswers(run).length,
       totalCount: run.items.length,
@@ -29,8 +33,11 @@ export function DiagnosticShortcut(): ReactElement | null {
   }
 
   function openDiagnostic(): void {
-    if (run) navigation.navigate('DiagnosticRunner', { sessionId: run.session.id });
-    else navigation.navigate('DiagnosticIntro');
+    if (run) {
+      navigation.navigate('DiagnosticRunner', { sessionId: run.session.id });
+    } else {
+      navigation.navigate('DiagnosticIntro');
+    }
   }
 
   return (

@@ -19,8 +19,12 @@ export function ExamCountdown({ plan, isSaving, onPress }: ExamCountdownProps): 
   const styles = useStyles();
 
   function getLabel(): string {
-    if (isSaving) return t('savingDate');
-    if (plan.hasTargetDatePassed) return t('datePassed');
+    if (isSaving) {
+      return t('savingDate');
+    }
+    if (plan.hasTargetDatePassed) {
+      return t('datePassed');
+    }
     return plan.daysToExam === null ? t('noDate') : t('countdown', { count: plan.daysToExam });
   }
 

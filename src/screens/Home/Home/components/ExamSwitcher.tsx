@@ -25,7 +25,9 @@ import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 
 /** A level's full name is too long for the header, so it keeps only the part that identifies it. */
 function getHeaderName({ family, shortName }: Exam, enrolledExams: EnrolledExam[]): string {
-  if (!family) return shortName;
+  if (!family) {
+    return shortName;
+  }
   const enrolledLevels = enrolledExams.filter(({ exam }) => exam.family?.name === family.name);
   return enrolledLevels.length > 1 ? family.levelName : family.name;
 }

@@ -25,7 +25,9 @@ export function FocusNext(): ReactElement {
   );
 
   function practiceDomain(domainId: string): void {
-    if (isStarting) return;
+    if (isStarting) {
+      return;
+    }
     setSelectedDomainId(domainId);
     startPractice(startDomainPractice(domainId));
   }

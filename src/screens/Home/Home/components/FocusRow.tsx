@@ -31,8 +31,12 @@ export function FocusRow({ readiness, isStarting, onPress }: FocusRowProps): Rea
   const now = useAppSelector(selectNow);
 
   function getSubtitle(): string {
-    if (lastPracticedAt === null) return t('focus.notPracticed');
-    if (band === null) return t('common:notEnoughData');
+    if (lastPracticedAt === null) {
+      return t('focus.notPracticed');
+    }
+    if (band === null) {
+      return t('common:notEnoughData');
+    }
     const idleDayCount = Math.max(0, differenceInCalendarDays(now, lastPracticedAt));
     const changeText = idleDayCount < STALE_DAY_COUNT ? formatWeeklyChange(weeklyChange) : null;
     return changeText ?? t('focus.lastPracticed', { count: idleDayCount });

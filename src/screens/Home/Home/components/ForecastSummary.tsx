@@ -3,16 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { BandResult, ReadinessForecast } from '../../../../../engine/src/index.ts';
 import { Badge } from '../../../../components/atoms/Badge';
-import { convertToPercent } from '../../../../components/atoms/convertToPercent';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { BandBadge } from '../../../../components/molecules/BandBadge';
 import { ScoreGauge } from '../../../../components/molecules/ScoreGauge';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { getBandCaption, getLoweredBandMessage, getPassMarkLabel } from '../../../../i18n/bandText';
+import {
+  getBandCaption,
+  getForecastBandMessage,
+  getPassMarkLabel,
+} from '../../../../i18n/bandText';
 import { formatPercent } from '../../../../i18n/formatters';
 import type { Exam } from '../../../../services/api/types';
+import { convertToPercent } from '../../../../utils/convertToPercent';
 import { formatWeeklyChange } from '../formatWeeklyChange';
 import { selectWeeklyChange } from '../selectors';
 import { SectionMinimumNotice } from './SectionMinimumNotice';
@@ -34,6 +38,7 @@ export function ForecastSummary({
   const chanceText = t(exam.benchmarkName === null ? 'chanceToPass' : 'chanceToReach', {
     chance: formatPercent(forecast.displayedPassProbability),
   });
+  const bandMessage = getForecastBandMessage({ band, loweredReason }, score, exam.bandCuts);
   const bandCaption = getBandCaption(exam);
 
   return (
@@ -57,9 +62,7 @@ export function ForecastSummary({
         <BandBadge band={band} />
         {weeklyChangeText !== null && <Text variant="caption">{weeklyChangeText}</Text>}
       </Row>
-      {loweredReason !== null && (
-        <Text variant="caption">{getLoweredBandMessage(loweredReason)}</Text>
-      )}
+      {bandMessage !== null && <Text variant="caption">{bandMessage}</Text>}
       <SectionMinimumNotice exam={exam} forecast={forecast} />
       <Stack gap="xs">
         <Text variant="footnote">{t('scope')}</Text>

@@ -14,7 +14,9 @@ const EVENING_START_HOUR = 18;
 
 function getDayPeriod(now: Timestamp): 'morning' | 'afternoon' | 'evening' {
   const hour = getHours(now);
-  if (hour < MORNING_START_HOUR || hour >= EVENING_START_HOUR) return 'evening';
+  if (hour < MORNING_START_HOUR || hour >= EVENING_START_HOUR) {
+    return 'evening';
+  }
   return hour < AFTERNOON_START_HOUR ? 'morning' : 'afternoon';
 }
 

@@ -36,7 +36,9 @@ export function MockShortcut(): ReactElement | null {
       </ListGroup>
     );
   }
-  if (!submittedMock) return null;
+  if (!submittedMock) {
+    return null;
+  }
   return (
     <ListGroup>
       <ListRow

@@ -27,7 +27,9 @@ export function PlanBadges({ plan, isCapReached }: PlanBadgesProps): ReactElemen
   const remainingParts = parts.filter(({ count }) => count > 0);
 
   function getCompletionLabel(): string {
-    if (plan.answeredCount >= plan.goal) return t('goalMet');
+    if (plan.answeredCount >= plan.goal) {
+      return t('goalMet');
+    }
     return t(isCapReached ? 'allowanceUsed' : 'nothingPlanned');
   }
 

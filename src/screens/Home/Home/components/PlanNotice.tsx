@@ -33,7 +33,9 @@ export function PlanNotice({ plan, targetDate, onEditDate }: PlanNoticeProps): R
       />
     );
   }
-  if (plan.canCoverUnseenInTime) return null;
+  if (plan.canCoverUnseenInTime) {
+    return null;
+  }
 
   const { unseenCount, requiredDailyCount: requiredCount, goal } = plan;
   const upgradeAction = {

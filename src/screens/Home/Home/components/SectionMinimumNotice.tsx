@@ -5,17 +5,11 @@ import type { ReadinessForecast } from '../../../../../engine/src/index.ts';
 import { Callout } from '../../../../components/molecules/Callout';
 import { formatPercent } from '../../../../i18n/formatters';
 import type { Exam } from '../../../../services/api/types';
+import { getSectionName } from '../../../shared/examParts';
 
 interface SectionMinimumNoticeProps {
   exam: Exam;
   forecast: ReadinessForecast;
-}
-
-/** A section of one domain takes that domain's name, which is what the rest of Home shows. */
-function getSectionName({ domains, sections }: Exam, sectionCode: string): string {
-  const [firstDomain, secondDomain] = domains.filter(domain => domain.sectionCode === sectionCode);
-  if (firstDomain && !secondDomain) return firstDomain.shortName;
-  return sections.find(({ code }) => code === sectionCode)?.name ?? sectionCode;
 }
 
 export function SectionMinimumNotice({
@@ -24,7 +18,9 @@ export function SectionMinimumNotice({
 }: SectionMinimumNoticeProps): ReactElement | null {
   const { t } = useTranslation('home', { keyPrefix: 'forecast' });
   const names = forecast.sectionCodesBelowMinimum.map(code => getSectionName(exam, code));
-  if (exam.sectionMinimum === null || names.length === 0) return null;
+  if (exam.sectionMinimum === null || names.length === 0) {
+    return null;
+  }
 
   const isEverySection = names.length === exam.sections.length;
   return (

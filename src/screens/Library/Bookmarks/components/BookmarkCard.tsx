@@ -5,13 +5,15 @@ import { Badge } from '../../../../components/atoms/Badge';
 import { useAppSelector } from '../../../../hooks/useStore';
 import type { Item } from '../../../../services/api/types';
 import type { RootState } from '../../../../store/types';
-import { QuestionCard } from '../../../Practice/components/QuestionCard';
+import { QuestionCard } from '../../../shared/QuestionCard';
 
 const STATUS_TONES = { unseen: 'info', missed: 'danger', correct: 'success' } as const;
 
 function selectAnswerStatus(state: RootState, item: Item): keyof typeof STATUS_TONES {
   const seenItem = state.progress.byExamId[item.examId]?.seenItems[item.id];
-  if (!seenItem) return 'unseen';
+  if (!seenItem) {
+    return 'unseen';
+  }
   return seenItem.isMissed ? 'missed' : 'correct';
 }
 

@@ -8,7 +8,7 @@ import type { BookmarkedItems } from '../hooks/useBookmarkedItems';
 
 const MAX_SKELETON_ROW_COUNT = 6;
 
-/** Takes the place of the bookmarked items that are not on the phone. */
+/** The download state of the bookmarked items that are not cached. */
 export function DownloadStatus({
   missingCount,
   downloadState,

@@ -31,7 +31,9 @@ export function useBookmarkedItems(): BookmarkedItems {
   } = useMutation({ mutationFn: () => dispatch(cacheItems(itemIds)) });
 
   useEffect(() => {
-    if (shouldDownload) downloadItems();
+    if (shouldDownload) {
+      downloadItems();
+    }
   }, [downloadItems, shouldDownload]);
 
   const onlineState = isIdle || isPending ? 'loading' : 'failed';

@@ -27,15 +27,18 @@ const COUNT_RANGE = { min: MIN_CUSTOM_SET_COUNT, max: MAX_CUSTOM_SET_COUNT };
 /** The set's mode and count. */
 export function FormatCard({ control }: FormPartProps): ReactElement {
   const { t } = useTranslation('library');
-  const requirePro = useProGate();
+  const runIfPro = useProGate();
   const isPro = useAppSelector(selectIsPro);
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: count } = useController({ control, name: 'count' });
 
   function changeCount(newCount: number): void {
     const isProRequired = newCount > count.value && newCount > MAX_FREE_CUSTOM_SET_COUNT;
-    if (isProRequired) requirePro('customSet', () => count.onChange(newCount));
-    else count.onChange(newCount);
+    if (isProRequired) {
+      runIfPro('customSet', () => count.onChange(newCount));
+    } else {
+      count.onChange(newCount);
+    }
   }
 
   return (

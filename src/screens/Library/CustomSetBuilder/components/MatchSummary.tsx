@@ -14,8 +14,12 @@ export function MatchSummary({ control, matchCount }: MatchSummaryProps): ReactE
   const [count, domainIds] = useWatch({ control, name: ['count', 'domainIds'] });
 
   function getMessage(): string {
-    if (domainIds.length === 0) return t('builder.subjectRequired');
-    if (matchCount === 0) return t('builder.noMatches');
+    if (domainIds.length === 0) {
+      return t('builder.subjectRequired');
+    }
+    if (matchCount === 0) {
+      return t('builder.noMatches');
+    }
     const matches = t('sets.matchCount', { count: matchCount });
     return matchCount < count ? t('builder.shortSet', { matches }) : matches;
   }
@@ -25,7 +29,7 @@ export function MatchSummary({ control, matchCount }: MatchSummaryProps): ReactE
       variant="captionStrong"
       tone={matchCount < count ? 'warning' : 'heading'}
       align="center"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
     >
       {getMessage()}
     </Text>

@@ -41,8 +41,12 @@ export function CustomSetCard({ customSet }: { customSet: CustomSet }): ReactEle
   function describeDomains(): string {
     const selectedDomains = domains.filter(domain => domainIds.includes(domain.id));
     const [firstDomain] = selectedDomains;
-    if (selectedDomains.length === domains.length) return t('allSubjects');
-    if (firstDomain && selectedDomains.length === 1) return firstDomain.shortName;
+    if (selectedDomains.length === domains.length) {
+      return t('allSubjects');
+    }
+    if (firstDomain && selectedDomains.length === 1) {
+      return firstDomain.shortName;
+    }
     return t('subjectCount', { count: selectedDomains.length });
   }
 

@@ -11,7 +11,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { formatInterval } from '../../../../i18n/formatters';
 import type { Tone } from '../../../../theme';
-import { DomainBadge } from '../../../Practice/components/DomainBadge';
+import { DomainBadge } from '../../../shared/DomainBadge';
 import type { FlashcardEntry } from '../hooks/useFlashcardEntries';
 
 /** Keeps paragraphs and list entries apart on one line. */
@@ -28,8 +28,12 @@ export function FlashcardPreview({ entry }: { entry: FlashcardEntry }): ReactEle
   const navigation = useRootNavigation();
 
   function getDueBadge(): { label: string; tone: Tone } {
-    if (entry.daysUntilDue === null) return { label: t('new'), tone: 'info' };
-    if (entry.isDue) return { label: t('dueNow'), tone: 'warning' };
+    if (entry.daysUntilDue === null) {
+      return { label: t('new'), tone: 'info' };
+    }
+    if (entry.isDue) {
+      return { label: t('dueNow'), tone: 'warning' };
+    }
     return { label: t('dueIn', { interval: formatInterval(entry.daysUntilDue) }), tone: 'success' };
   }
 

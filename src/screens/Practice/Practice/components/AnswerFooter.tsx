@@ -35,7 +35,9 @@ export function AnswerFooter({
 
   function submitAnswer(): void {
     const outcome = dispatch(checkAnswer());
-    if (outcome) triggerHaptic(outcome.isCorrect ? 'success' : 'error');
+    if (outcome) {
+      triggerHaptic(outcome.isCorrect ? 'success' : 'error');
+    }
   }
 
   return (

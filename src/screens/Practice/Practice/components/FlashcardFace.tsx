@@ -13,7 +13,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import type { FlashcardStep } from '../../../../store/practice/types';
 import { createStyles } from '../../../../theme';
-import { DomainBadge } from '../../components/DomainBadge';
+import { DomainBadge } from '../../../shared/DomainBadge';
 import { FlashcardBackText, FlashcardFrontText } from './FlashcardText';
 
 interface FlashcardFaceProps {

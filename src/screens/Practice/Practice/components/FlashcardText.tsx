@@ -23,14 +23,18 @@ function getAlignment(text: string): 'center' | 'left' {
 }
 
 function getAnswerVariant(answer: string): TextVariant {
-  if (!isHeadline(answer)) return 'reading';
+  if (!isHeadline(answer)) {
+    return 'reading';
+  }
   return answer.length <= MAX_DISPLAY_LENGTH ? 'display' : 'title';
 }
 
 /** On the learner's own card, a short first paragraph is the answer and the rest is its note. */
 function splitBack({ back, note }: FlashcardStep): { answer: string; note: string } {
   const [firstParagraph = '', ...otherParagraphs] = back.split(PARAGRAPH_SEPARATOR);
-  if (note !== null || !isHeadline(firstParagraph)) return { answer: back, note: note ?? '' };
+  if (note !== null || !isHeadline(firstParagraph)) {
+    return { answer: back, note: note ?? '' };
+  }
   return { answer: firstParagraph, note: otherParagraphs.join(PARAGRAPH_SEPARATOR) };
 }
 

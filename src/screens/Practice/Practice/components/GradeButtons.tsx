@@ -11,7 +11,7 @@ import { selectLocalDate, selectNow } from '../../../../store/clock/selectors';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { gradeFlashcard } from '../../../../store/practice/answerThunks';
 import { createStyles, MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
-import { GRADE_TONES } from '../../components/gradeTones';
+import { GRADE_TONES } from '../../gradeTones';
 
 export function GradeButtons({ cardId }: { cardId: string }): ReactElement[] {
   const { t } = useTranslation('practice');

@@ -1,8 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { MS_PER_DAY } from '../../../../../engine/src/index.ts';
 import { Button } from '../../../../components/atoms/Button';
@@ -10,6 +9,7 @@ import { FadeInView } from '../../../../components/atoms/FadeInView';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
+import { useAnnouncement } from '../../../../components/atoms/useAnnouncement';
 import { Footer } from '../../../../components/organisms/Footer';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { formatInterval } from '../../../../i18n/formatters';
@@ -36,9 +36,7 @@ export function VerdictFooter({ item, outcome }: VerdictFooterProps): ReactEleme
   const verdict = t(isCorrect ? 'verdict.correct' : 'verdict.wrong');
   const nextReviewText = interval === null ? '' : t('verdict.nextReview', { interval });
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict}. ${nextReviewText}`.trim());
-  }, [nextReviewText, verdict]);
+  useAnnouncement(`${verdict}. ${nextReviewText}`.trim());
 
   return (
     <Footer tone={tone}>

@@ -30,7 +30,9 @@ export function useQuestionScroll(stepId: string): QuestionScroll {
   const handleRationaleLayout = useCallback(
     (offsetY: number) => {
       // Later offsets come from expanding an explanation, which must not move the view.
-      if (hasScrolledToRationaleRef.current) return;
+      if (hasScrolledToRationaleRef.current) {
+        return;
+      }
       hasScrolledToRationaleRef.current = true;
       const y = Math.max(0, offsetY + VISIBLE_RATIONALE_HEIGHT_DP - viewportHeightRef.current);
       scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });

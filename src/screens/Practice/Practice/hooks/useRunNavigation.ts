@@ -28,9 +28,14 @@ export function useRunNavigation(): void {
 
   useFocusEffect(
     useCallback(() => {
-      if (!hasEnded) return;
-      if (hasResults) navigation.replace('SessionSummary');
-      else navigation.goBack();
+      if (!hasEnded) {
+        return;
+      }
+      if (hasResults) {
+        navigation.replace('SessionSummary');
+      } else {
+        navigation.goBack();
+      }
     }, [hasEnded, hasResults, navigation]),
   );
 }

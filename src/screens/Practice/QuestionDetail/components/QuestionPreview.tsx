@@ -1,17 +1,18 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Row } from '../../../../components/atoms/Row';
-import { Callout } from '../../../../components/molecules/Callout';
+import { ChipRow } from '../../../../components/molecules/ChipRow';
 import { ListGroup } from '../../../../components/molecules/ListGroup';
 import { MarkdownText } from '../../../../components/organisms/markdown/MarkdownText';
 import { PassageCard } from '../../../../components/organisms/question/PassageCard';
 import type { Item } from '../../../../services/api/types';
 import type { HiddenKeyReason } from '../../../../store/practice/selectors';
 import { useTheme } from '../../../../theme';
-import { DomainBadge } from '../../components/DomainBadge';
+import { DomainBadge } from '../../../shared/DomainBadge';
+import { HiddenKeyNotice } from '../../../shared/HiddenKeyNotice';
+import { ReportProblemChip } from '../../components/ReportProblemChip';
 
 interface QuestionPreviewProps {
   item: Item;
@@ -24,7 +25,7 @@ export function QuestionPreview({ item, reason }: QuestionPreviewProps): ReactEl
   const { spacing } = useTheme();
   return (
     <>
-      <Callout icon={EyeOff} title={t(`${reason}.title`)} message={t(`${reason}.message`)} />
+      <HiddenKeyNotice reason={reason} />
       <Row>
         <DomainBadge domainId={item.domainId} />
       </Row>
@@ -39,6 +40,9 @@ export function QuestionPreview({ item, reason }: QuestionPreviewProps): ReactEl
           ))}
         </ListGroup>
       )}
+      <ChipRow>
+        <ReportProblemChip item={item} />
+      </ChipRow>
     </>
   );
 }

@@ -14,7 +14,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { isCertain } from '../../../../store/practice/runResults';
 import type { AnsweredStep } from '../../../../store/practice/types';
 import { formatAnswer, formatCorrectAnswer } from '../../../../utils/formatAnswer';
-import { QuestionCard } from '../../components/QuestionCard';
+import { QuestionCard } from '../../../shared/QuestionCard';
 
 function AnswerLine({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactElement {
   const tone = isCorrect ? 'success' : 'danger';

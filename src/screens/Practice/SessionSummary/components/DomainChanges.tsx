@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/atoms/Card';
-import { convertToPercent } from '../../../../components/atoms/convertToPercent';
 import { DomainScoreRow } from '../../../../components/molecules/DomainScoreRow';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { selectDomainsById } from '../../../../store/exams/selectors';
 import type { PracticeRun } from '../../../../store/practice/types';
 import { selectReadiness } from '../../../../store/progress/selectors';
+import { convertToPercent } from '../../../../utils/convertToPercent';
 
 function computeDeltaPoints(initialScore: number | null, score: number | null): number | undefined {
-  if (initialScore === null || score === null) return undefined;
+  if (initialScore === null || score === null) {
+    return undefined;
+  }
   return convertToPercent(score) - convertToPercent(initialScore);
 }
 

@@ -8,7 +8,7 @@ import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { createStyles, MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
-import { GRADE_TONES } from '../../components/gradeTones';
+import { GRADE_TONES } from '../../gradeTones';
 
 export function GradeCounts({ grades }: { grades: Grade[] }): ReactElement {
   const { t } = useTranslation('practice');

@@ -12,7 +12,9 @@ const MAX_EXPECTED_MISTAKE_SHARE = 0.5;
 
 function getMessageKey(run: PracticeRun): 'flashcards' | 'noMistakes' | 'adaptive' | 'mistakes' {
   const mistakeShare = listMistakes(run).length / countResults(run);
-  if (mistakeShare === 0) return run.grades.length > 0 ? 'flashcards' : 'noMistakes';
+  if (mistakeShare === 0) {
+    return run.grades.length > 0 ? 'flashcards' : 'noMistakes';
+  }
   return run.kind === 'adaptive' && mistakeShare <= MAX_EXPECTED_MISTAKE_SHARE
     ? 'adaptive'
     : 'mistakes';

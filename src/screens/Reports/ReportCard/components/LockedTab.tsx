@@ -12,8 +12,8 @@ import { Card } from '../../../../components/atoms/Card';
 import { ListGroup } from '../../../../components/molecules/ListGroup';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { StateView } from '../../../../components/organisms/StateView';
+import { TabScrollView } from '../../../../components/templates/TabScrollView';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
-import { TabScrollView } from './TabScrollView';
 
 const FEATURES_BY_TAB = {
   trends: [

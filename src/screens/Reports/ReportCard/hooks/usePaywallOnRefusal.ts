@@ -15,10 +15,14 @@ export function usePaywallOnRefusal({
   // A refusal that was cached before a renewal does not count.
   const isRefused = isFetchedAfterMount && getErrorCode(error) === 'pro_required';
   const openPaywall = useEffectEvent(() => {
-    if (navigation.isFocused()) handleError(error);
+    if (navigation.isFocused()) {
+      handleError(error);
+    }
   });
 
   useEffect(() => {
-    if (isRefused) openPaywall();
+    if (isRefused) {
+      openPaywall();
+    }
   }, [isRefused]);
 }

@@ -39,7 +39,9 @@ export function ExamScore({ result }: { result: SessionResult }): ReactElement |
       />
     );
   }
-  if (!adjustedScore) return null;
+  if (!adjustedScore) {
+    return null;
+  }
   const { rule, score } = adjustedScore;
   const points = Number(adjustedScore.points.toFixed(2));
   return (

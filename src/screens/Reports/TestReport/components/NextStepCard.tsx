@@ -11,8 +11,8 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveExam, selectHasEnrollment } from '../../../../store/exams/selectors';
 import type { TestKind } from '../../../../store/testRuns/types';
 import { getBandTone } from '../../../../theme';
+import { getDomainName } from '../../../shared/examParts';
 import { PracticeDomainButton } from '../../components/PracticeDomainButton';
-import { getDomainName } from '../../examParts';
 import type { TestReport } from '../hooks/useTestReport';
 
 export function NextStepCard({
@@ -26,7 +26,9 @@ export function NextStepCard({
     state => selectHasEnrollment(state) && selectActiveExam(state).id === exam.id,
   );
   const [weakestDomain] = [...result.domains].sort((first, second) => first.score - second.score);
-  if (!weakestDomain || weakestDomain.score === 1) return null;
+  if (!weakestDomain || weakestDomain.score === 1) {
+    return null;
+  }
 
   const { domainId, score, band, correctCount, itemCount } = weakestDomain;
   const name = getDomainName(exam, domainId);

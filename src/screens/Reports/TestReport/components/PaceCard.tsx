@@ -13,7 +13,9 @@ import type { TestReport } from '../hooks/useTestReport';
 export function PaceCard({ session, result }: TestReport): ReactElement | null {
   const { t } = useTranslation('reports', { keyPrefix: 'report.pace' });
   const { startedAt, endsAt, submittedAt } = session;
-  if (endsAt === null || submittedAt === null) return null;
+  if (endsAt === null || submittedAt === null) {
+    return null;
+  }
 
   const limitMs = Date.parse(endsAt) - Date.parse(startedAt);
   const usedMs = Date.parse(submittedAt) - Date.parse(startedAt);

@@ -1,16 +1,16 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Stack } from '../../../../components/atoms/Stack';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
+import { CardList } from '../../../../components/organisms/CardList';
 import { StateView } from '../../../../components/organisms/StateView';
 import type { TestKind } from '../../../../store/testRuns/types';
 import { createStyles } from '../../../../theme';
+import { getDomainName } from '../../../shared/examParts';
 import { AnswerCard } from '../../components/AnswerCard';
-import { CardList } from '../../components/CardList';
-import { getDomainName } from '../../examParts';
 import type { TestReport } from '../hooks/useTestReport';
 import { groupReviewedItems, type ItemFilter } from '../reviewedItems';
 import { NextStepCard } from './NextStepCard';
@@ -60,8 +60,8 @@ export function ReportBody({ kind, report }: { kind: TestKind; report: TestRepor
   return (
     <CardList
       data={rowsByFilter[filter]}
-      keyExtractor={({ item }) => item.id}
-      renderItem={({ item: { position, ...row } }) => (
+      hasTopPadding={false}
+      renderItem={({ item: { id, position, ...row } }) => (
         <AnswerCard
           {...row}
           title={t('question', { position })}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DomainScoreRow } from '../../../../components/molecules/DomainScoreRow';
+import { getDomainName, getSectionName, hasOneDomainPerSection } from '../../../shared/examParts';
 import { ScoreRowsCard } from '../../components/ScoreRowsCard';
-import { getDomainName, getSectionName, hasOneDomainPerSection } from '../../examParts';
 import type { TestReport } from '../hooks/useTestReport';
 
 export function ScoreBreakdown({ exam, result }: TestReport): ReactElement {

@@ -28,7 +28,9 @@ export function useTestReport(sessionId: string): {
   });
 
   const detail = isOnDevice ? run : query.data;
-  if (!detail) return { report: null, query };
+  if (!detail) {
+    return { report: null, query };
+  }
   const { session, items } = detail;
   const { result } = session;
   const exam = examsById[session.examId];

@@ -28,8 +28,12 @@ export function DueSummaryCard({ queue }: { queue: ReviewQueueEntry[] }): ReactE
   const minutes = questionCount * minutesPerQuestion + flashcardCount * MINUTES_PER_FLASHCARD;
 
   const contents: string[] = [];
-  if (questionCount > 0) contents.push(t('questions', { count: questionCount }));
-  if (flashcardCount > 0) contents.push(t('flashcards', { count: flashcardCount }));
+  if (questionCount > 0) {
+    contents.push(t('questions', { count: questionCount }));
+  }
+  if (flashcardCount > 0) {
+    contents.push(t('flashcards', { count: flashcardCount }));
+  }
 
   return (
     <Card>

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/atoms/Card';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { StateView } from '../../../../components/organisms/StateView';
-import { useStartPractice } from '../../../../hooks/useStartPractice';
+import { useStartPracticeAction } from '../../../../hooks/useStartPracticeAction';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { formatDate } from '../../../../i18n/formatters';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { selectUnseenCachedIds } from '../../../../store/itemCache/selectors';
-import { startAdaptivePractice } from '../../../../store/practice/adaptiveThunks';
 import { selectIsServerReachable } from '../../../../store/sync/selectors';
 import { selectUpcomingReviewDays, type UpcomingReviewDay } from '../selectors';
 import { UpcomingReviewsChart } from './UpcomingReviewsChart';
@@ -20,13 +19,17 @@ export function EmptyQueue(): ReactElement {
   const upcomingDays = useAppSelector(selectUpcomingReviewDays);
   const unseenCachedCount = useAppSelector(state => selectUnseenCachedIds(state, exam.id).length);
   const isServerReachable = useAppSelector(selectIsServerReachable);
-  const { startPractice, isStarting } = useStartPractice();
+  const practiceAction = useStartPracticeAction(t('empty.action'));
   const nextReviewDay = upcomingDays.find(({ dueCount }) => dueCount > 0);
 
   function formatDay(day: UpcomingReviewDay): string {
     const [today, tomorrow] = upcomingDays;
-    if (day === today) return t('empty.laterToday');
-    if (day === tomorrow) return t('empty.tomorrow');
+    if (day === today) {
+      return t('empty.laterToday');
+    }
+    if (day === tomorrow) {
+      return t('empty.tomorrow');
+    }
     return t('empty.onWeekday', { weekday: formatDate(day.endsAt, 'EEEE') });
   }
 
@@ -48,11 +51,7 @@ export function EmptyQueue(): ReactElement {
         illustration="caughtUp"
         title={t('empty.title')}
         message={sentences.join(' ')}
-        action={{
-          label: t('empty.action'),
-          isLoading: isStarting,
-          onPress: () => startPractice(startAdaptivePractice()),
-        }}
+        action={practiceAction}
       />
       {nextReviewDay && (
         <Card>

@@ -1,25 +1,25 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../../components/atoms/IconButton';
+import { Spinner } from '../../../../components/atoms/Spinner';
 import { ListRow } from '../../../../components/molecules/ListRow';
 import { ConfirmDialog } from '../../../../components/organisms/ConfirmDialog';
-import { Spinner } from '../../../../components/atoms/Spinner';
+import { useRemovePasskey } from '../../../../hooks/usePasskeys';
 import { formatDate } from '../../../../i18n/formatters';
 import type { Passkey } from '../../../../services/api/passkeysApi';
-import { useRemovePasskey } from '../../hooks/usePasskeys';
 
 export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'passkeys' });
   const removal = useRemovePasskey();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { id, name, createdAt, lastUsedAt } = passkey;
   const usageText = lastUsedAt ? t('usedOn', { date: formatDate(lastUsedAt, 'PP') }) : t('unused');
 
   function removePasskey(): void {
-    setIsConfirming(false);
+    setIsDialogOpen(false);
     removal.mutate(id);
   }
 
@@ -38,20 +38,20 @@ export function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElement {
               icon={Trash}
               tone="danger"
               label={t('removeLabel', { name })}
-              onPress={() => setIsConfirming(true)}
+              onPress={() => setIsDialogOpen(true)}
             />
           )
         }
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={isDialogOpen}
         isDestructive
         icon={KeyRound}
         title={t('removeTitle')}
         message={t('removeMessage', { name })}
         confirmLabel={t('remove')}
         onConfirm={removePasskey}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setIsDialogOpen(false)}
       />
     </>
   );

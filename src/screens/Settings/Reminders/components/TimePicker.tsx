@@ -34,7 +34,7 @@ export function TimePicker({ time, onChange }: TimePickerProps): ReactElement {
   return (
     <Stack style={{ paddingVertical: spacing.md }}>
       <Row justify="space-between" shouldWrap>
-        <Text variant="display" aria-live="polite">
+        <Text variant="display" accessibilityLiveRegion="polite">
           {formatReminderTime(time)}
         </Text>
         <View style={{ minWidth: PERIOD_CONTROL_WIDTH_DP }}>

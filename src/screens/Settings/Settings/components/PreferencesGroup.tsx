@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Vibrate from 'lucide-react-native/icons/vibrate';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '../../../../components/molecules/ListGroup';
@@ -25,8 +25,12 @@ export function PreferencesGroup(): ReactElement {
   const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
 
   function describeReminder(): string {
-    if (!settings.isReminderEnabled) return t('reminders.off');
-    if (permission.isMissing) return t('reminders.blocked');
+    if (!settings.isReminderEnabled) {
+      return t('reminders.off');
+    }
+    if (permission.isMissing) {
+      return t('reminders.blocked');
+    }
     return t('reminders.daily', { time: formatReminderTime(settings.reminderTime) });
   }
 

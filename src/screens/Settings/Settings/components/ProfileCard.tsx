@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Avatar } from '../../../../components/atoms/Avatar';
 import { Card } from '../../../../components/atoms/Card';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Pressable } from '../../../../components/atoms/Pressable';
@@ -10,25 +10,18 @@ import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { useAppSelector } from '../../../../hooks/useStore';
-import { createStyles } from '../../../../theme';
 import { selectUser } from '../../../../store/account/selectors';
 
 export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'profile' });
-  const styles = useStyles();
   const { displayName, email } = useAppSelector(selectUser);
   const name = displayName || t('addName');
-  const [initial] = (displayName || email).toUpperCase();
 
   return (
     <Pressable label={t('edit', { name, email })} onPress={onPress}>
       <Card variant="navy">
         <Row gap="md">
-          <View style={styles.avatar}>
-            <Text variant="title" tone="lime" allowFontScaling={false}>
-              {initial}
-            </Text>
-          </View>
+          <Avatar name={displayName || email} />
           <Stack gap="none" isFlexible>
             <Text variant="heading" tone="onNavy" numberOfLines={2}>
               {name}
@@ -43,14 +36,3 @@ export function ProfileCard({ onPress }: { onPress: () => void }): ReactElement 
     </Pressable>
   );
 }
-
-const useStyles = createStyles(({ brand, radii, sizes }) => ({
-  avatar: {
-    width: sizes.control,
-    height: sizes.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: brand.brightLime,
-  },
-}));

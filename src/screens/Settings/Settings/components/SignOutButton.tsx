@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/atoms/Button';
@@ -17,7 +17,7 @@ export function SignOutButton(): ReactElement {
   const dispatch = useAppDispatch();
   const handleError = useErrorHandler();
   const pendingAnswerCount = useAppSelector(selectPendingAnswerCount);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasPendingAnswers = pendingAnswerCount > 0;
 
   return (
@@ -26,18 +26,18 @@ export function SignOutButton(): ReactElement {
         variant="outline"
         icon={LogOut}
         label={t('action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogOpen(true)}
         style={{ marginTop: spacing.md }}
       />
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={isDialogOpen}
         isDestructive={hasPendingAnswers}
         icon={hasPendingAnswers ? CloudOff : LogOut}
         title={hasPendingAnswers ? t('unsyncedTitle', { count: pendingAnswerCount }) : t('title')}
         message={t(hasPendingAnswers ? 'unsyncedMessage' : 'message')}
         confirmLabel={t(hasPendingAnswers ? 'unsyncedAction' : 'confirm')}
         onConfirm={() => void dispatch(signOut()).catch(handleError)}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={() => setIsDialogOpen(false)}
       />
     </>
   );

@@ -5,15 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { FREE_DAILY_ANSWER_LIMIT } from '../../../../../engine/src/index.ts';
 import { Button } from '../../../../components/atoms/Button';
-import { Card } from '../../../../components/atoms/Card';
 import { IconTile } from '../../../../components/atoms/IconTile';
-import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
+import { HeroCard } from '../../../../components/molecules/HeroCard';
+import { useProStatusText } from '../../../../hooks/useProStatusText';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { formatDate } from '../../../../i18n/formatters';
-import { useProStatusText } from '../../../Paywall/hooks/useProStatusText';
 
 export function CurrentPlanCard({ isPro }: { isPro: boolean }): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'subscription' });
@@ -25,25 +22,20 @@ export function CurrentPlanCard({ isPro }: { isPro: boolean }): ReactElement {
     : t('freeDetail', { dailyLimit: FREE_DAILY_ANSWER_LIMIT });
 
   return (
-    <Card variant="navy">
-      <Row>
-        <Stack gap="none" isFlexible>
-          <Text variant="overline" tone="onNavyAccent">
-            {t('currentPlan')}
-          </Text>
-          <Text role="heading" variant="display" tone="onNavy">
-            {t(isPro ? 'pro' : 'free')}
-          </Text>
-        </Stack>
+    <HeroCard
+      overline={t('currentPlan')}
+      title={t(isPro ? 'pro' : 'free')}
+      message={isPro ? proStatusText : freeStatusText}
+      trailing={
         <IconTile icon={isPro ? Crown : Sprout} tone={isPro ? 'lime' : 'onNavy'} size="large" />
-      </Row>
-      <Text tone="onNavyMuted">{isPro ? proStatusText : freeStatusText}</Text>
+      }
+    >
       {!isPro && (
         <Button
           label={t('seePlans')}
           onPress={() => navigation.navigate('Paywall', { reason: 'upgrade' })}
         />
       )}
-    </Card>
+    </HeroCard>
   );
 }

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/atoms/Button';
-import { Card } from '../../../../components/atoms/Card';
-import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
+import { HeroCard } from '../../../../components/molecules/HeroCard';
 import { MasteryRing } from '../../../../components/molecules/MasteryRing';
 import { formatMinutes, formatPercent } from '../../../../i18n/formatters';
 import { TestPlanBadges } from '../../components/TestPlanBadges';
@@ -20,30 +17,25 @@ interface FullMockCardProps {
 export function FullMockCard({ lastScore, onPress }: FullMockCardProps): ReactElement {
   const { t } = useTranslation('tests');
   const plan = useTestPlan('mock');
+  const scoreRing = lastScore !== undefined && (
+    <MasteryRing
+      label={t('mockList.lastScoreLabel')}
+      value={lastScore}
+      text={formatPercent(lastScore)}
+      caption={t('mockList.lastScoreCaption')}
+      size="medium"
+      tone="onNavy"
+    />
+  );
+
   return (
-    <Card variant="navy">
-      <Row gap="md">
-        <Stack gap="xs" isFlexible>
-          <Text role="heading" variant="title" tone="onNavy">
-            {t('mock.fullName')}
-          </Text>
-          <Text variant="note" tone="onNavyMuted">
-            {t('mockList.fullDescription')}
-          </Text>
-        </Stack>
-        {lastScore !== undefined && (
-          <MasteryRing
-            label={t('mockList.lastScoreLabel')}
-            value={lastScore}
-            text={formatPercent(lastScore)}
-            caption={t('mockList.lastScoreCaption')}
-            size="medium"
-            tone="onNavy"
-          />
-        )}
-      </Row>
+    <HeroCard
+      title={t('mock.fullName')}
+      message={t('mockList.fullDescription')}
+      trailing={scoreRing}
+    >
       <TestPlanBadges plan={plan} timeLabel={formatMinutes(plan.minutes)} />
       <Button label={t('mockList.openFull')} trailingIcon={ArrowRight} onPress={onPress} />
-    </Card>
+    </HeroCard>
   );
 }

@@ -10,8 +10,8 @@ import { Header } from '../../../../components/organisms/Header';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { testFlagToggled } from '../../../../store/testRuns/slice';
 import { MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
+import { getPaperName } from '../../../shared/examParts';
 import { MockTimer } from '../../components/MockTimer';
-import { getPaperName } from '../../getPaperName';
 import type { RunnerState } from '../runnerState';
 
 /** In a narrower window "Question 100 of 100" does not fit beside the timer. */

@@ -8,6 +8,9 @@ import { Text } from '../../../../components/atoms/Text';
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 import type { ItemStatus } from '../runnerState';
 
+/** The touch target plus the padding and border around it. */
+export const CELL_HEIGHT_DP = 56;
+
 interface NavigatorCellProps extends ItemStatus {
   isCurrent: boolean;
   width: number;
@@ -59,12 +62,18 @@ export function NavigatorCell({
   );
 }
 
-const useStyles = createStyles(({ brand, colors, radii, sizes, tones }) => ({
-  target: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.card },
+const useStyles = createStyles(({ brand, colors, radii, tones }) => ({
+  target: {
+    height: CELL_HEIGHT_DP,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radii.card,
+  },
   current: { borderColor: brand.lime },
   pressed: { opacity: 0.7 },
   cell: {
-    minHeight: sizes.touchTarget,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.tile,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -11,7 +11,7 @@ import type { TestKind } from '../../../../store/testRuns/types';
 import { useTheme } from '../../../../theme';
 import { MockTimer } from '../../components/MockTimer';
 import type { ItemStatus } from '../runnerState';
-import { NavigatorCell } from './NavigatorCell';
+import { CELL_HEIGHT_DP, NavigatorCell } from './NavigatorCell';
 
 type Filter = 'all' | 'unanswered' | 'flagged';
 
@@ -20,6 +20,8 @@ const FILTERS_BY_KIND: Record<TestKind, Filter[]> = {
   mock: ['all', 'unanswered', 'flagged'],
 };
 const MIN_CELL_WIDTH_DP = 56;
+/** The rows that stay visible above the current item when the sheet opens. */
+const LEADING_ROW_COUNT = 2;
 
 interface NavigatorSheetProps {
   kind: TestKind;
@@ -45,7 +47,9 @@ export function NavigatorSheet({
   const { width } = useWindowDimensions();
   const [filter, setFilter] = useState<Filter>('all');
   const gridWidth = Math.min(width, sizes.maxContentWidth) - 2 * (spacing.gutter - spacing.xs);
-  const cellWidth = Math.floor(gridWidth / Math.floor(gridWidth / MIN_CELL_WIDTH_DP));
+  const columnCount = Math.floor(gridWidth / MIN_CELL_WIDTH_DP);
+  const cellWidth = Math.floor(gridWidth / columnCount);
+  const topRowIndex = Math.max(0, Math.floor(currentItemIndex / columnCount) - LEADING_ROW_COUNT);
   const statusesByFilter = {
     all: statuses,
     unanswered: statuses.filter(status => !status.isAnswered),
@@ -61,6 +65,7 @@ export function NavigatorSheet({
       isOpen
       onClose={onClose}
       title={t('navigator.title')}
+      initialScrollOffset={filter === 'all' ? topRowIndex * CELL_HEIGHT_DP : 0}
       pinnedContent={
         <ChipGroup
           label={t('navigator.filter')}

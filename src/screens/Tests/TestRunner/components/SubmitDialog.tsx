@@ -5,16 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Callout } from '../../../../components/molecules/Callout';
 import { ConfirmDialog } from '../../../../components/organisms/ConfirmDialog';
+import type { TestKind } from '../../../../store/testRuns/types';
 import type { ItemStatus } from '../runnerState';
 
 interface SubmitDialogProps {
   isOpen: boolean;
+  kind: TestKind;
   statuses: ItemStatus[];
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function SubmitDialog({ statuses, ...dialogProps }: SubmitDialogProps): ReactElement {
+export function SubmitDialog({ kind, statuses, ...dialogProps }: SubmitDialogProps): ReactElement {
   const { t } = useTranslation('tests', { keyPrefix: 'submitDialog' });
   const unansweredCount = statuses.filter(status => !status.isAnswered).length;
   const flaggedCount = statuses.filter(status => status.isFlagged).length;
@@ -27,6 +29,9 @@ export function SubmitDialog({ statuses, ...dialogProps }: SubmitDialogProps): R
       confirmLabel={t('confirm')}
       cancelLabel={t('cancel')}
     >
+      {kind === 'diagnostic' && unansweredCount > 0 && (
+        <Callout tone="warning" title={t('onceTitle')} message={t('onceMessage')} />
+      )}
       {flaggedCount > 0 && (
         <Callout tone="warning" icon={Flag} message={t('flagged', { count: flaggedCount })} />
       )}

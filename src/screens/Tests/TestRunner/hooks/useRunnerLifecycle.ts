@@ -13,7 +13,7 @@ import {
 import type { TestKind } from '../../../../store/testRuns/types';
 import type { RunnerState } from '../runnerState';
 
-/** Exchanges drafts when the runner opens and closes, and keeps time away out of `msTaken`. */
+/** Exchanges drafts when the runner is shown or hidden, and excludes hidden time from `msTaken`. */
 export function useRunnerLifecycle(kind: TestKind, run: RunnerState): void {
   const { t } = useTranslation('tests');
   const dispatch = useAppDispatch();
@@ -32,11 +32,19 @@ export function useRunnerLifecycle(kind: TestKind, run: RunnerState): void {
   useEffect(() => navigation.addListener('beforeRemove', () => handleExit()), [navigation]);
 
   useEffect(() => {
-    restartItemTimer();
-    dispatch(requestServerDrafts(sessionId));
+    function resumeTest(): void {
+      restartItemTimer();
+      dispatch(requestServerDrafts(sessionId));
+    }
+
+    resumeTest();
     const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') restartItemTimer();
-      if (appState === 'background') dispatch(saveTestDrafts(sessionId));
+      if (appState === 'active') {
+        resumeTest();
+      }
+      if (appState === 'background') {
+        dispatch(saveTestDrafts(sessionId));
+      }
     });
     return () => subscription.remove();
   }, [dispatch, sessionId]);

@@ -11,13 +11,13 @@ import type { ThreadContext } from '../../../../store/tutor/slice';
 import { useTutorQuota } from '../../hooks/useTutorQuota';
 import { useChat } from '../hooks/useChat';
 import { useReplyLanguage } from '../hooks/useReplyLanguage';
-import { useSuggestions, type Suggestion } from '../hooks/useSuggestions';
+import { type Suggestion, useSuggestions } from '../hooks/useSuggestions';
+import { ChatEmptyState } from './ChatEmptyState';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './Composer';
 import { ConsentScreen } from './ConsentScreen';
 import { ExchangeList } from './ExchangeList';
 import { LimitNotice } from './LimitNotice';
-import { Welcome } from './Welcome';
 
 interface ChatProps {
   context: ThreadContext;
@@ -37,7 +37,9 @@ export function Chat({ context, threadLanguage }: ChatProps): ReactElement {
     chat.sendMessage(message, intent);
 
   const header = <ChatHeader quota={quota} replyLanguage={replyLanguage} />;
-  if (!hasConsent) return <ConsentScreen header={header} overlay={discardDialog} />;
+  if (!hasConsent) {
+    return <ConsentScreen header={header} overlay={discardDialog} />;
+  }
 
   const isAtLimit = quota?.remainingCount === 0;
   const isAwaitingFollowUp =
@@ -60,8 +62,8 @@ export function Chat({ context, threadLanguage }: ChatProps): ReactElement {
       <Composer chat={chat} hasQuestion={context.question !== null} />
     </>
   );
-  const welcome = (
-    <Welcome
+  const emptyState = (
+    <ChatEmptyState
       context={context}
       suggestions={suggestions}
       isDisabled={isAtLimit}
@@ -70,14 +72,8 @@ export function Chat({ context, threadLanguage }: ChatProps): ReactElement {
   );
 
   return (
-    <Screen
-      header={header}
-      footer={footer}
-      overlay={discardDialog}
-      isScrollable={false}
-      hasPadding={false}
-    >
-      <ExchangeList context={context} chat={chat} emptyState={welcome} />
+    <Screen header={header} footer={footer} overlay={discardDialog} isScrollable={false}>
+      <ExchangeList context={context} chat={chat} emptyState={emptyState} />
     </Screen>
   );
 }

@@ -11,8 +11,8 @@ import type { ReplyLanguage } from '../hooks/useReplyLanguage';
 
 const LANGUAGES: TutorLanguage[] = ['en', 'taglish'];
 // Window widths, in dp at font scale 1.
-const MIN_FULL_SUBTITLE_WIDTH = 375;
-const MIN_INLINE_TOGGLE_WIDTH = 290;
+const MIN_FULL_SUBTITLE_WIDTH_DP = 375;
+const MIN_INLINE_TOGGLE_WIDTH_DP = 290;
 
 interface ChatHeaderProps {
   quota: TutorQuota | undefined;
@@ -25,8 +25,8 @@ export function ChatHeader({ quota, replyLanguage }: ChatHeaderProps): ReactElem
   const navigation = useRootNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { language, isTaglishEligible, changeLanguage } = replyLanguage;
-  const isToggleInline = width / fontScale >= MIN_INLINE_TOGGLE_WIDTH;
-  const isSubtitleShort = isTaglishEligible && width / fontScale < MIN_FULL_SUBTITLE_WIDTH;
+  const isToggleInline = width / fontScale >= MIN_INLINE_TOGGLE_WIDTH_DP;
+  const isSubtitleShort = isTaglishEligible && width / fontScale < MIN_FULL_SUBTITLE_WIDTH_DP;
   const subtitleKey = isSubtitleShort ? 'messagesLeftShort' : 'messagesLeft';
 
   const toggle = isTaglishEligible && (

@@ -13,8 +13,8 @@ import { useAutoScroll } from '../hooks/useAutoScroll';
 import type { ChatState } from '../hooks/useChat';
 import { useIsTallWindow } from '../hooks/useIsTallWindow';
 import { PendingExchangeView } from './PendingExchangeView';
-import { QuestionCard } from './QuestionCard';
 import { StoredExchangeView } from './StoredExchangeView';
+import { ThreadQuestion } from './ThreadQuestion';
 
 interface ExchangeListProps {
   context: ThreadContext;
@@ -44,7 +44,7 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
     void query.fetchNextPage();
   }
 
-  const questionCard = context.question && <QuestionCard question={context.question} />;
+  const questionCard = context.question && <ThreadQuestion question={context.question} />;
   const header = (
     <>
       {!isQuestionPinned && questionCard}

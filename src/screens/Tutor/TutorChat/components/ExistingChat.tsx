@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../../components/templates/Screen';
@@ -8,7 +8,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { getTutorThread } from '../../../../services/api/tutorApi';
 import { selectUnsentMessage } from '../../../../store/tutor/selectors';
-import { LoadFailure } from '../../components/LoadFailure';
+import { TutorFallback } from '../../components/TutorFallback';
 import { getThreadQueryKey } from '../../hooks/tutorQueries';
 import { useTutorExchanges } from '../../hooks/useTutorExchanges';
 import { Chat } from './Chat';
@@ -35,21 +35,20 @@ export function ExistingChat({ threadId }: { threadId: string }): ReactElement {
     [detail, threadId],
   );
 
-  if (localContext) return <Chat context={localContext} />;
+  if (localContext) {
+    return <Chat context={localContext} />;
+  }
   if (storedContext && exchangesQuery.data) {
     return <Chat context={storedContext} threadLanguage={detail?.thread.language} />;
   }
-  const failedQuery = [threadQuery, exchangesQuery].find(query => query.isError);
+  const combinedQuery = {
+    error: threadQuery.error ?? exchangesQuery.error,
+    isFetching: threadQuery.isFetching || exchangesQuery.isFetching,
+    refetch: () => Promise.all([threadQuery.refetch(), exchangesQuery.refetch()]),
+  };
   return (
     <Screen title={t('title')} titleAlign="left" onBack={navigation.goBack}>
-      {failedQuery ? (
-        <LoadFailure
-          error={failedQuery.error}
-          onRetry={() => void Promise.all([threadQuery.refetch(), exchangesQuery.refetch()])}
-        />
-      ) : (
-        <ChatSkeleton />
-      )}
+      <TutorFallback query={combinedQuery} skeleton={<ChatSkeleton />} />
     </Screen>
   );
 }

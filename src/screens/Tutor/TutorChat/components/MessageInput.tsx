@@ -5,7 +5,7 @@ import { Text } from '../../../../components/atoms/Text';
 import { TextInput } from '../../../../components/atoms/TextInput';
 import { createStyles } from '../../../../theme';
 
-const MAX_HEIGHT = 114;
+const MAX_HEIGHT_DP = 114;
 
 interface MessageInputProps {
   label: string;
@@ -35,7 +35,7 @@ export function MessageInput(inputProps: MessageInputProps): ReactElement {
 const useStyles = createStyles(({ colors, radii, sizes, spacing, typography }) => ({
   capsule: {
     flex: 1,
-    maxHeight: MAX_HEIGHT,
+    maxHeight: MAX_HEIGHT_DP,
     borderRadius: radii.sheet,
     backgroundColor: colors.fill,
     overflow: 'hidden',

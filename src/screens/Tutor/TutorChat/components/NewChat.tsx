@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 
 import { useAppSelector } from '../../../../hooks/useStore';

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Layers from 'lucide-react-native/icons/layers';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,7 @@ import type { ThreadContext } from '../../../../store/tutor/slice';
 import { createStyles } from '../../../../theme';
 import { formatCorrectAnswer } from '../../../../utils/formatAnswer';
 import { LearnerBubble } from './LearnerBubble';
-import { ReportSheet } from './ReportSheet';
+import { ReplyReportSheet } from './ReplyReportSheet';
 import { TutorBubble } from './TutorBubble';
 
 interface StoredExchangeViewProps {
@@ -70,7 +70,7 @@ export const StoredExchangeView = memo(function StoredExchangeView({
           />
         </View>
       </TutorBubble>
-      <ReportSheet
+      <ReplyReportSheet
         replyId={reply.id}
         isOpen={isReportOpen}
         onClose={() => setIsReportOpen(false)}

@@ -10,7 +10,7 @@ import { createStyles } from '../../../../theme';
 import { TypingIndicator } from './TypingIndicator';
 
 /** In dp at font scale 1. A narrower window needs the avatar's width for the text. */
-const MIN_AVATAR_WINDOW_WIDTH = 340;
+const MIN_AVATAR_WINDOW_WIDTH_DP = 340;
 
 interface TutorBubbleProps {
   /** Markdown. While it is empty, the bubble shows that the tutor is thinking. */
@@ -21,7 +21,7 @@ interface TutorBubbleProps {
 export function TutorBubble({ text, children }: TutorBubbleProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+  const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH_DP;
   const hasText = text !== '';
   return (
     <Row align="flex-start">

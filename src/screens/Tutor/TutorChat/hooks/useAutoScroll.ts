@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { FlatList, LayoutChangeEvent } from 'react-native';
 
 import { useLayoutSize } from '../../../../components/atoms/useLayoutSize';
@@ -24,7 +24,9 @@ export function useAutoScroll<Row>(lastExchangeId: string | undefined): AutoScro
 
   const offset = Math.max(0, contentHeight - Math.max(listHeight, exchangeHeight));
   useEffect(() => {
-    if (lastExchangeId && !isPaused) listRef.current?.scrollToOffset({ offset, animated: false });
+    if (lastExchangeId && !isPaused) {
+      listRef.current?.scrollToOffset({ offset, animated: false });
+    }
   }, [isPaused, lastExchangeId, offset]);
 
   return {

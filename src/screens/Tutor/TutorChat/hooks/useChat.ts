@@ -7,13 +7,13 @@ import type { TutorExchange, TutorIntent, TutorLanguage } from '../../../../serv
 import { selectIsOffline } from '../../../../store/sync/selectors';
 import { selectUnsentMessage } from '../../../../store/tutor/selectors';
 import {
-  unsentMessageRemoved,
-  unsentMessageSaved,
   type ThreadContext,
   type UnsentMessage,
+  unsentMessageRemoved,
+  unsentMessageSaved,
 } from '../../../../store/tutor/slice';
 import { formatIsoTime } from '../../../../utils/localDate';
-import { useTutorExchanges, type ExchangesQuery } from '../../hooks/useTutorExchanges';
+import { type ExchangesQuery, useTutorExchanges } from '../../hooks/useTutorExchanges';
 import { useTutorQuota } from '../../hooks/useTutorQuota';
 import { useReplyStream } from './useReplyStream';
 
@@ -59,8 +59,12 @@ export function useChat(context: ThreadContext, language: TutorLanguage): ChatSt
   }
 
   function getFailureReason(): FailureReason {
-    if (isOffline) return 'offline';
-    if (quota?.remainingCount === 0) return 'limitReached';
+    if (isOffline) {
+      return 'offline';
+    }
+    if (quota?.remainingCount === 0) {
+      return 'limitReached';
+    }
     return stream.errorCode === 'test_in_progress' ? 'testInProgress' : 'unavailable';
   }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import type { TutorLanguage } from '../../../../services/api/tutorApi';
 import { selectUnsentMessage } from '../../../../store/tutor/selectors';
-import { tutorLanguageChanged, type ThreadContext } from '../../../../store/tutor/slice';
+import { type ThreadContext, tutorLanguageChanged } from '../../../../store/tutor/slice';
 
 export interface ReplyLanguage {
   language: TutorLanguage;

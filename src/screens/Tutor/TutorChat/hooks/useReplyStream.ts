@@ -6,7 +6,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { useErrorHandler } from '../../../../hooks/useErrorHandler';
 import { useServices } from '../../../../hooks/useServices';
 import { useAppDispatch } from '../../../../hooks/useStore';
-import { getErrorCode } from '../../../../services/api/apiError';
+import { ApiError, getErrorCode } from '../../../../services/api/apiError';
 import { sendTutorMessage } from '../../../../services/api/tutorApi';
 import type { Schemas } from '../../../../services/api/types';
 import { refreshUser } from '../../../../store/account/thunks';
@@ -56,8 +56,12 @@ export function useReplyStream(): ReplyStream {
     },
     async onError(error) {
       const code = getErrorCode(error);
-      if (code === 'pro_required' || code === null) handleError(error);
-      if (code === 'tutor_consent_required') await dispatch(refreshUser()).catch(handleError);
+      if (code === 'pro_required' || !(error instanceof ApiError)) {
+        handleError(error);
+      }
+      if (code === 'tutor_consent_required') {
+        await dispatch(refreshUser()).catch(handleError);
+      }
       if (code === 'tutor_limit_reached') {
         await queryClient.invalidateQueries({ queryKey: QUOTA_QUERY_KEY });
       }

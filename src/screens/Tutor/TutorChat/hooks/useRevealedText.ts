@@ -17,7 +17,9 @@ export function useRevealedText(streamedText: string): string {
   const hiddenLength = streamedText.length - revealedLength;
 
   useEffect(() => {
-    if (hiddenLength <= 0) return undefined;
+    if (hiddenLength <= 0) {
+      return undefined;
+    }
     const stepLength = Math.ceil(hiddenLength * REVEAL_SHARE);
     const timer = setTimeout(
       () => setRevealedLength(length => length + stepLength),

@@ -42,7 +42,9 @@ function selectSuggestedSubject(state: RootState, examId: string): string | unde
 }
 
 function listSuggestionKeys({ question }: ThreadContext, subject?: string): SuggestionKey[] {
-  if (!question) return subject ? ['studyPlan', 'weakSubject', 'strategy'] : ['strategy'];
+  if (!question) {
+    return subject ? ['studyPlan', 'weakSubject', 'strategy'] : ['strategy'];
+  }
   const isWrong = question.answer !== null && !gradeAnswer(question.item, question.answer);
   return isWrong ? ['whyWrong', 'whyRight', 'firstPrinciples'] : ['whyRight', 'firstPrinciples'];
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +39,7 @@ export function DeleteThreadDialog({ threadId, onClose }: DeleteThreadDialogProp
     <ConfirmDialog
       isOpen
       isDestructive
-      icon={Trash2}
+      icon={Trash}
       title={t('threads.deleteTitle')}
       message={t('threads.deleteMessage')}
       confirmLabel={t('common:delete')}

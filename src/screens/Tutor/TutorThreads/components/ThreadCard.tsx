@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,7 +45,7 @@ export function ThreadCard({ thread, onOpen, onDelete }: ThreadCardProps): React
   const status = hasUnsentMessage ? t('threads.noReply') : time;
 
   return (
-    <Card padding="none" style={styles.card}>
+    <Card padding="none">
       <Pressable label={`${title}, ${status}`} onPress={onOpen} style={styles.body}>
         <IconTile icon={thread.itemId ? FileText : MessageCircle} tone="tutor" />
         <Stack gap="xs" isFlexible>
@@ -70,7 +70,7 @@ export function ThreadCard({ thread, onOpen, onDelete }: ThreadCardProps): React
       </Pressable>
       <View style={styles.deleteButton}>
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           label={t('threads.deleteLabel', { title })}
           tone="muted"
           onPress={onDelete}
@@ -81,7 +81,6 @@ export function ThreadCard({ thread, onOpen, onDelete }: ThreadCardProps): React
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { marginTop: spacing.sm },
   body: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   details: { marginTop: spacing.xs, marginRight: spacing.xxl },
   deleteButton: { position: 'absolute', right: 0, bottom: 0 },

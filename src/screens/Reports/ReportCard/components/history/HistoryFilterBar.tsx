@@ -1,14 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SessionKind } from '../../../../../../engine/src/index.ts';
 import { ChipRow } from '../../../../../components/molecules/ChipRow';
 import { DatePickerSheet } from '../../../../../components/organisms/DatePickerSheet';
+import { FilterChip } from '../../../../../components/organisms/FilterChip';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import { formatDate } from '../../../../../i18n/formatters';
 import { selectLocalDate } from '../../../../../store/clock/selectors';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
-import { FilterChip } from './FilterChip';
 import type { HistoryFilters, Period } from './historyFilters';
 
 const RESULTS = ['correct', 'wrong'] as const;
@@ -27,8 +27,11 @@ export function HistoryFilterBar({ filters, onChange }: HistoryFilterBarProps): 
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
 
   function selectPeriod(period: Period | 'day' | undefined): void {
-    if (period === 'day') setIsDatePickerOpen(true);
-    else onChange({ ...filters, period, day: undefined });
+    if (period === 'day') {
+      setIsDatePickerOpen(true);
+    } else {
+      onChange({ ...filters, period, day: undefined });
+    }
   }
 
   return (

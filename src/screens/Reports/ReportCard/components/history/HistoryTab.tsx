@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,12 +7,12 @@ import { Chip } from '../../../../../components/atoms/Chip';
 import { ChipRow } from '../../../../../components/molecules/ChipRow';
 import { StateView } from '../../../../../components/organisms/StateView';
 import { useRootNavigation } from '../../../../../hooks/useRootNavigation';
+import { useStartPracticeAction } from '../../../../../hooks/useStartPracticeAction';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import { selectIsPro } from '../../../../../store/account/selectors';
 import { selectLocalDate } from '../../../../../store/clock/selectors';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
 import { createStyles } from '../../../../../theme';
-import { useStartPracticeAction } from '../../hooks/useStartPracticeAction';
 import { HistoryFilterBar } from './HistoryFilterBar';
 import { buildHistoryQuery, hasFilter, type HistoryFilters } from './historyFilters';
 import { HistoryList } from './HistoryList';

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import { shiftLocalDate, type LocalDate } from '../../../../../../engine/src/index.ts';
+import { type LocalDate, shiftLocalDate } from '../../../../../../engine/src/index.ts';
 import type { HistoryQuery } from '../../../../../services/api/reportsApi';
 
 export type Period = 'today' | 'week' | 'month';
@@ -35,7 +35,9 @@ export function buildHistoryQuery(
       endTime: getStartTime(shiftLocalDate(day, 1)),
     };
   }
-  if (!period) return query;
+  if (!period) {
+    return query;
+  }
   const firstDate = shiftLocalDate(today, 1 - DAY_COUNTS_BY_PERIOD[period]);
   return { ...query, startTime: getStartTime(firstDate) };
 }

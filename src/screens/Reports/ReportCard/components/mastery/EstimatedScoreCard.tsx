@@ -10,6 +10,7 @@ import { ScoreGauge } from '../../../../../components/molecules/ScoreGauge';
 import { SectionHeader } from '../../../../../components/molecules/SectionHeader';
 import { StateView } from '../../../../../components/organisms/StateView';
 import { useRootNavigation } from '../../../../../hooks/useRootNavigation';
+import { useStartPracticeAction } from '../../../../../hooks/useStartPracticeAction';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import {
   getBandCaption,
@@ -18,7 +19,6 @@ import {
 } from '../../../../../i18n/bandText';
 import { selectActiveEnrolledExam } from '../../../../../store/exams/selectors';
 import { selectReadiness } from '../../../../../store/progress/selectors';
-import { useStartPracticeAction } from '../../hooks/useStartPracticeAction';
 import { ScoreFigure } from '../ScoreFigure';
 
 export function EstimatedScoreCard(): ReactElement {

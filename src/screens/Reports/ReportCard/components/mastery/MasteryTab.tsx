@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { DomainReadiness } from '../../../../../../engine/src/index.ts';
 import { DomainScoreRow } from '../../../../../components/molecules/DomainScoreRow';
+import { TabScrollView } from '../../../../../components/templates/TabScrollView';
 import { usePullToSync } from '../../../../../hooks/usePullToSync';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import { formatDate, formatPercent } from '../../../../../i18n/formatters';
 import { selectActiveEnrolledExam } from '../../../../../store/exams/selectors';
 import { selectReadiness } from '../../../../../store/progress/selectors';
+import { getDomainName, hasOneDomainPerSection } from '../../../../shared/examParts';
 import { PracticeDomainButton } from '../../../components/PracticeDomainButton';
 import { ScoreRowsCard } from '../../../components/ScoreRowsCard';
-import { getDomainName, hasOneDomainPerSection } from '../../../examParts';
-import { TabScrollView } from '../TabScrollView';
 import { EstimatedScoreCard } from './EstimatedScoreCard';
 import { StudyTotalsCard } from './StudyTotalsCard';
 
@@ -25,7 +25,9 @@ export function MasteryTab(): ReactElement {
 
   function formatCaption(domain: DomainReadiness): string {
     const { attemptCount, lastPracticedAt, loweredReason, forecastScore } = domain;
-    if (lastPracticedAt === null) return t('mastery.notPracticed');
+    if (lastPracticedAt === null) {
+      return t('mastery.notPracticed');
+    }
     const answers = t('answerCount', { count: attemptCount });
     if (loweredReason !== null && forecastScore !== null) {
       return t('mastery.lowered', { score: formatPercent(forecastScore) });

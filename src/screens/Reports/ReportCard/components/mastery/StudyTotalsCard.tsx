@@ -10,7 +10,9 @@ export function StudyTotalsCard({ days }: { days: StudyDay[] }): ReactElement | 
   const { t } = useTranslation('reports', { keyPrefix: 'mastery' });
   const attemptCount = days.reduce((sum, day) => sum + day.attemptCount, 0);
   const correctCount = days.reduce((sum, day) => sum + day.correctCount, 0);
-  if (attemptCount === 0) return null;
+  if (attemptCount === 0) {
+    return null;
+  }
   return (
     <Card>
       <StatRow

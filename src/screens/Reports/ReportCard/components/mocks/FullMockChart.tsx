@@ -18,7 +18,9 @@ export function FullMockChart({ mocks }: { mocks: MockSummary[] }): ReactElement
   const { t } = useTranslation('reports');
   const fullMocks = mocks.filter(mock => mock.sectionCode === null);
   const [latestMock, previousMock] = fullMocks;
-  if (!latestMock || !previousMock) return null;
+  if (!latestMock || !previousMock) {
+    return null;
+  }
 
   const bars = fullMocks
     .slice(0, MAX_BAR_COUNT)

@@ -15,7 +15,7 @@ import { formatDate, formatPercent } from '../../../../../i18n/formatters';
 import type { MockSummary } from '../../../../../services/api/reportsApi';
 import type { Exam } from '../../../../../services/api/types';
 import { getBandTone } from '../../../../../theme';
-import { getPaperName } from '../../../../Tests/getPaperName';
+import { getPaperName } from '../../../../shared/examParts';
 
 export function MockRow({ exam, mock }: { exam: Exam; mock: MockSummary }): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
@@ -23,8 +23,12 @@ export function MockRow({ exam, mock }: { exam: Exam; mock: MockSummary }): Reac
   const { id: sessionId, score, band, scaledScore } = mock;
   const name = getPaperName(exam, mock.sectionCode);
   const details = [formatDate(mock.startedAt)];
-  if (scaledScore) details.push(t('mocks.scaled', { range: t('range', scaledScore) }));
-  if (mock.isShortened) details.push(t('mocks.shortened'));
+  if (scaledScore) {
+    details.push(t('mocks.scaled', { range: t('range', scaledScore) }));
+  }
+  if (mock.isShortened) {
+    details.push(t('mocks.shortened'));
+  }
   const bandLabel = t(band ? `common:band.${band}` : 'common:notEnoughData');
 
   return (

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack } from '../../../../../components/atoms/Stack';
 import { SectionHeader } from '../../../../../components/molecules/SectionHeader';
+import { CardList } from '../../../../../components/organisms/CardList';
 import { StateView } from '../../../../../components/organisms/StateView';
+import { TabScrollView } from '../../../../../components/templates/TabScrollView';
+import { usePullToRefetch } from '../../../../../hooks/usePullToRefetch';
 import { useMockHistory } from '../../../../../hooks/useReports';
 import { useRootNavigation } from '../../../../../hooks/useRootNavigation';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
 import { useTheme } from '../../../../../theme';
-import { CardList } from '../../../components/CardList';
-import { QueryFallback } from '../../../components/QueryFallback';
+import { QueryFallback } from '../../../../shared/QueryFallback';
+import { ReportSkeleton } from '../../../components/ReportSkeleton';
 import { usePaywallOnRefusal } from '../../hooks/usePaywallOnRefusal';
-import { usePullToRefetch } from '../../hooks/usePullToRefetch';
-import { TabScrollView } from '../TabScrollView';
 import { FullMockChart } from './FullMockChart';
 import { MockRow } from './MockRow';
 
@@ -23,7 +24,7 @@ export function MocksTab(): ReactElement {
   const { spacing } = useTheme();
   const exam = useAppSelector(selectActiveExam);
   const query = useMockHistory(exam.id);
-  const { isRefreshing, onRefresh } = usePullToRefetch(query.refetch);
+  const refreshProps = usePullToRefetch(query.refetch);
   usePaywallOnRefusal(query);
   const mocks = query.data;
   const takeMockAction = {
@@ -42,15 +43,16 @@ export function MocksTab(): ReactElement {
             action={takeMockAction}
           />
         ) : (
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<ReportSkeleton />} />
         )}
       </TabScrollView>
     );
   }
   return (
     <CardList
+      {...refreshProps}
       data={mocks}
-      keyExtractor={mock => mock.id}
+      hasTopPadding={false}
       renderItem={({ item: mock }) => <MockRow exam={exam} mock={mock} />}
       ListHeaderComponent={
         <Stack gap="lg" style={{ paddingBottom: spacing.md }}>
@@ -58,8 +60,6 @@ export function MocksTab(): ReactElement {
           <SectionHeader title={t('reports')} link={takeMockAction} />
         </Stack>
       }
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
     />
   );
 }

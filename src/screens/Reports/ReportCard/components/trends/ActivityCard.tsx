@@ -13,7 +13,7 @@ import { formatDate } from '../../../../../i18n/formatters';
 import type { Trends } from '../../../../../services/api/reportsApi';
 import { selectLocalDate } from '../../../../../store/clock/selectors';
 import { createStyles } from '../../../../../theme';
-import { buildActivityWeeks, type ActivityDay } from './buildActivityWeeks';
+import { type ActivityDay, buildActivityWeeks } from './buildActivityWeeks';
 
 const WEEK_COUNT = 13;
 /** Indexed by `ActivityDay.level`. Level 0 has the track's color. */

@@ -5,7 +5,7 @@ import type { Confidence } from '../../../../../../engine/src/index.ts';
 import { Card } from '../../../../../components/atoms/Card';
 import { Callout } from '../../../../../components/molecules/Callout';
 import { SectionHeader } from '../../../../../components/molecules/SectionHeader';
-import { BarChart, type Bar } from '../../../../../components/organisms/charts/BarChart';
+import { type Bar, BarChart } from '../../../../../components/organisms/charts/BarChart';
 import { formatPercent } from '../../../../../i18n/formatters';
 import type { Trends } from '../../../../../services/api/reportsApi';
 
@@ -16,7 +16,9 @@ export function ConfidenceCard({ counts }: { counts: Trends['confidence'] }): Re
   const certainCounts = counts.find(({ confidence }) => confidence === 'high');
   const bars = CONFIDENCE_LEVELS.flatMap((level): Bar[] => {
     const levelCounts = counts.find(({ confidence }) => confidence === level);
-    if (!levelCounts) return [];
+    if (!levelCounts) {
+      return [];
+    }
     const value = levelCounts.correctCount / levelCounts.attemptCount;
     return [
       { label: t(`confidence.${level}`), value, valueLabel: formatPercent(value), tone: 'neutral' },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,8 +14,8 @@ import { useAppSelector } from '../../../../../hooks/useStore';
 import { selectLocalDate, selectNow } from '../../../../../store/clock/selectors';
 import { selectActiveEnrolledExam } from '../../../../../store/exams/selectors';
 import { selectReadiness } from '../../../../../store/progress/selectors';
+import { getDomainName } from '../../../../shared/examParts';
 import { PracticeDomainButton } from '../../../components/PracticeDomainButton';
-import { getDomainName } from '../../../examParts';
 
 const HORIZON_DAY_COUNTS = [7, 14, 30];
 const DEFAULT_HORIZON_DAY_COUNT = 14;
@@ -23,7 +23,9 @@ const DEFAULT_HORIZON_DAY_COUNT = 14;
 /** `examDayCount` is infinite without a future exam date. */
 function listHorizons(examDayCount: number): number[] {
   const dayCounts = HORIZON_DAY_COUNTS.filter(dayCount => dayCount < examDayCount);
-  if (examDayCount === Infinity) return dayCounts;
+  if (examDayCount === Infinity) {
+    return dayCounts;
+  }
   return [...dayCounts.slice(0, 2), examDayCount];
 }
 
@@ -48,7 +50,9 @@ export function DecayCard(): ReactElement | null {
     })
     .sort((first, second) => first.score - second.score);
   const [weakestRow] = rows;
-  if (!weakestRow) return null;
+  if (!weakestRow) {
+    return null;
+  }
 
   const options = listHorizons(examDayCount).map(count => ({
     value: String(count),

@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { shiftLocalDate } from '../../../../../../engine/src/index.ts';
 import { Card } from '../../../../../components/atoms/Card';
-import { convertToPercent } from '../../../../../components/atoms/convertToPercent';
 import { Callout } from '../../../../../components/molecules/Callout';
 import { ChipGroup } from '../../../../../components/molecules/ChipGroup';
 import { SectionHeader } from '../../../../../components/molecules/SectionHeader';
@@ -14,6 +13,7 @@ import { formatDate, formatPercent } from '../../../../../i18n/formatters';
 import type { Trends } from '../../../../../services/api/reportsApi';
 import { selectLocalDate } from '../../../../../store/clock/selectors';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
+import { convertToPercent } from '../../../../../utils/convertToPercent';
 import { ChangeBadge } from '../../../components/ChangeBadge';
 import { ScoreFigure } from '../ScoreFigure';
 import { buildScoreSeries, listDayTicks, listScoreTicks } from './scoreSeries';

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StateView } from '../../../../../components/organisms/StateView';
+import { TabScrollView } from '../../../../../components/templates/TabScrollView';
+import { usePullToRefetch } from '../../../../../hooks/usePullToRefetch';
 import { useTrends } from '../../../../../hooks/useReports';
+import { useStartPracticeAction } from '../../../../../hooks/useStartPracticeAction';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import type { Trends } from '../../../../../services/api/reportsApi';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
-import { QueryFallback } from '../../../components/QueryFallback';
+import { QueryFallback } from '../../../../shared/QueryFallback';
+import { ReportSkeleton } from '../../../components/ReportSkeleton';
 import { usePaywallOnRefusal } from '../../hooks/usePaywallOnRefusal';
-import { usePullToRefetch } from '../../hooks/usePullToRefetch';
-import { useStartPracticeAction } from '../../hooks/useStartPracticeAction';
-import { TabScrollView } from '../TabScrollView';
 import { ActivityCard } from './ActivityCard';
 import { ConfidenceCard } from './ConfidenceCard';
 import { DecayCard } from './DecayCard';
@@ -46,7 +47,11 @@ export function TrendsTab(): ReactElement {
   usePaywallOnRefusal(query);
   return (
     <TabScrollView {...refreshProps}>
-      {query.data ? <TrendCards {...query.data} /> : <QueryFallback query={query} />}
+      {query.data ? (
+        <TrendCards {...query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton={<ReportSkeleton />} />
+      )}
     </TabScrollView>
   );
 }

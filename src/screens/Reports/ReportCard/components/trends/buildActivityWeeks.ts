@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 
-import { shiftLocalDate, type LocalDate } from '../../../../../../engine/src/index.ts';
+import { type LocalDate, shiftLocalDate } from '../../../../../../engine/src/index.ts';
 import type { Trends } from '../../../../../services/api/reportsApi';
 import { splitIntoChunks } from '../../../../../utils/splitIntoChunks';
 

@@ -3,7 +3,7 @@ import type { Trends } from '../../../../../services/api/reportsApi';
 
 const TENTHS_PER_UNIT = 10;
 
-export interface SeriesPoint {
+interface SeriesPoint {
   /** Days from today; negative in the past. */
   x: number;
   /** A score from 0 to 1. */

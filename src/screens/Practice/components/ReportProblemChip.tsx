@@ -1,0 +1,40 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../../components/atoms/Chip';
+import { ReportSheet } from '../../../components/organisms/ReportSheet';
+import { useToast } from '../../../components/organisms/toast/useToast';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import type { Item } from '../../../services/api/types';
+import { reportItem } from '../../../store/practice/reportThunks';
+import { selectIsServerReachable } from '../../../store/sync/selectors';
+
+const REASONS = ['wrongKey', 'unclear', 'typo', 'outdated', 'other'] as const;
+
+export function ReportProblemChip({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation('practice');
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+  const isServerReachable = useAppSelector(selectIsServerReachable);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function sendReport(reason: (typeof REASONS)[number], comment: string): void {
+    dispatch(reportItem(item, { reason, comment }));
+    showToast({ message: t(isServerReachable ? 'report.sent' : 'report.queued') });
+  }
+
+  return (
+    <>
+      <Chip icon={Flag} label={t('actions.report')} onPress={() => setIsSheetOpen(true)} />
+      <ReportSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('actions.report')}
+        reasonLabel={t('report.reasonLabel')}
+        reasons={REASONS.map(value => ({ value, label: t(`report.reason.${value}`) }))}
+        onSubmit={sendReport}
+      />
+    </>
+  );
+}
