@@ -4,7 +4,7 @@ import { launchTestApp } from '../../test/launchTestApp';
 import { renderRoute } from '../../test/renderApp';
 import { enrollmentRemoved } from '../store/exams/slice';
 
-it.each(['Bookmarks', 'ReportCard', 'ReviewQueue'] as const)(
+it.each(['Bookmarks', 'DiagnosticIntro', 'ReportCard', 'ReviewQueue'] as const)(
   'leaves %s when the last enrollment is removed',
   async routeName => {
     const app = await launchTestApp();

@@ -1,12 +1,10 @@
 import { TestReportScreen } from '../../screens/Reports/TestReport/TestReportScreen';
-import { DiagnosticIntroScreen } from '../../screens/Tests/DiagnosticIntro/DiagnosticIntroScreen';
 import { MockListScreen } from '../../screens/Tests/MockList/MockListScreen';
 import { MockRulesScreen } from '../../screens/Tests/MockRules/MockRulesScreen';
 import { TestRunnerScreen } from '../../screens/Tests/TestRunner/TestRunnerScreen';
 import { RootStack } from '../RootStack';
 
 export type TestParamList = {
-  DiagnosticIntro: undefined;
   DiagnosticRunner: { sessionId: string };
   DiagnosticResult: { sessionId: string };
   MockList: undefined;
@@ -17,7 +15,6 @@ export type TestParamList = {
 
 export const testRoutes = (
   <>
-    <RootStack.Screen name="DiagnosticIntro" component={DiagnosticIntroScreen} />
     <RootStack.Screen
       name="DiagnosticRunner"
       component={TestRunnerScreen}

@@ -11,7 +11,7 @@ async function renderForm() {
   const storedItem = buildEditorItem(buildItem());
   const { app } = await launchEditorApp({ items: [storedItem] });
   await renderRoute(app, 'EditorItemForm', { examId: 'pnle', item: { ...storedItem } });
-  await screen.findByText('Edit question');
+  await screen.findByLabelText('Question');
   return { app, storedItem };
 }
 

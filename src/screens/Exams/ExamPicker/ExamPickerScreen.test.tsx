@@ -71,6 +71,15 @@ it('opens the diagnostic of the first chosen exam', async () => {
   expect(selectActiveExam(app.store.getState()).id).toBe('sat');
 });
 
+it('opens the diagnostic after the first enrollment', async () => {
+  const navigation = await renderRoute(await launchWithCatalog(), 'Main');
+  await pressWhenEnabled('PNLE', 'checkbox');
+
+  await pressWhenEnabled('Save 1 exam');
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('DiagnosticIntro'));
+});
+
 it('does not offer an exam that is already added', async () => {
   await renderRoute(await launchWithCatalog(['pnle']), 'ExamPicker');
 

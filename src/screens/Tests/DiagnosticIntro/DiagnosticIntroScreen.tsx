@@ -1,12 +1,13 @@
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
+import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatMinutes } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
-import { selectActiveEnrolledExam } from '../../../store/exams/selectors';
+import { selectActiveEnrolledExam, selectHasEnrollment } from '../../../store/exams/selectors';
 import { selectOpenTestRun } from '../../../store/testRuns/selectors';
 import { StartTestButton } from '../components/StartTestButton';
 import { TestBriefing } from '../components/TestBriefing';
@@ -16,8 +17,9 @@ import { useTestPlan } from '../hooks/useTestPlan';
 const RULE_NAMES = ['honest', 'pause', 'feedback'] as const;
 const LABEL_KEYS = { notStarted: 'start', inProgress: 'resume', done: 'showResult' } as const;
 
-export function DiagnosticIntroScreen({ navigation }: RouteProps<'DiagnosticIntro'>): ReactElement {
+function DiagnosticBriefing(): ReactElement {
   const { t } = useTranslation('tests', { keyPrefix: 'diagnostic' });
+  const navigation = useRootNavigation();
   const { exam, enrollment } = useAppSelector(selectActiveEnrolledExam);
   const hasOpenRun = useAppSelector(
     state => selectOpenTestRun(state, exam.id, 'diagnostic') !== undefined,
@@ -54,4 +56,18 @@ export function DiagnosticIntroScreen({ navigation }: RouteProps<'DiagnosticIntr
       }
     />
   );
+}
+
+export function DiagnosticIntroScreen({
+  navigation,
+}: RouteProps<'DiagnosticIntro'>): ReactElement | null {
+  const hasEnrollment = useAppSelector(selectHasEnrollment);
+
+  useEffect(() => {
+    if (!hasEnrollment) {
+      navigation.popTo('Main');
+    }
+  }, [hasEnrollment, navigation]);
+
+  return hasEnrollment ? <DiagnosticBriefing /> : null;
 }
