@@ -12,11 +12,14 @@ export interface AttemptContext {
   exams: PartialProgressRow[];
 }
 
+// `limit` forces a lookup by id instead of a scan of the learner's sessions.
 const GET_ATTEMPT_CONTEXT: Statement = {
   name: 'get_attempt_context',
   text: `
     with own_sessions as (
-      select id, exam_id as "examId", kind from sessions where id = any($5) and user_id = $1
+      select id, exam_id as "examId", kind
+      from unnest($5::uuid[]) as key, lateral (select * from sessions where id = key limit 1) as session
+      where user_id = $1
     )
     select
       array(select id from attempts where user_id = $1 and id = any($4)) as "attemptIds",

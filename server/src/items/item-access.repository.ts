@@ -37,7 +37,7 @@ const FIND_SELECTION_STATE: Statement = {
       exam_progress.summary,
       (
         select coalesce(json_agg(json_build_array(item_id, state)), '[]')
-        from seen_items where user_id = $1 and exam_id = $3
+        from seen_items where user_id = $1 and exam_id = $3 and version > 0
       ) as "seenItems",
       (${PRACTICE_COUNT_SQL}) as "practiceCount"
     from exam_progress join exams on exams.id = exam_progress.exam_id

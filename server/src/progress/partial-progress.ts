@@ -43,12 +43,13 @@ export function toPartialProgress({
  * user id as $1, the item or flashcard ids as $2 and the local dates as $3.
  */
 export function buildPartialProgressSql(examIdsSql: string): string {
-  // `filter` instead of `where` keeps the planner on the primary key; the index on
-  // (user_id, exam_id) would scan the learner's whole history.
+  // `limit` forces one lookup per key. With `= any`, the planner can scan the learner's whole history.
   const selectEntries = (table: string, keyColumn: string, keys: string): string => `(
-    select coalesce(
-      json_agg(json_build_array(${keyColumn}, state)) filter (where exam_id = progress.exam_id), '[]')
-    from ${table} where user_id = $1 and ${keyColumn} = any(${keys}))`;
+    select coalesce(json_agg(json_build_array(key, state)), '[]')
+    from unnest(${keys}) as key, lateral (
+      select state from ${table}
+      where user_id = $1 and ${keyColumn} = key and exam_id = progress.exam_id limit 1
+    ) as entry)`;
 
   return `(
     select coalesce(json_agg(json_build_object(

@@ -7,7 +7,7 @@ function formatIsoTime(column: string): string {
 function selectChangedEntries(table: string, keyColumn: string): string {
   return `(
     select coalesce(json_object_agg(${keyColumn}, state), '{}') from ${table}
-    where user_id = $1 and exam_id = exam_progress.exam_id
+    where user_id = $1 and exam_id = exam_progress.exam_id and version > 0
       and version > case when exam_progress.reset_version > $2 then 0 else $2 end)`;
 }
 

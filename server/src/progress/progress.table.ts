@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, integer, json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import type {
   ProgressSummary,
@@ -11,6 +12,12 @@ import type { EventPosition } from './study-events.ts';
 
 // These tables hold the engine's `ExamProgress`, one row per entry, so that an upload and a sync
 // touch only the entries that change. `version` is the user's progress version at the last write.
+
+/**
+ * Holds for every row. Only a query that repeats it can use a version index, so the planner cannot
+ * prefer that index to the primary key for a lookup.
+ */
+const VERSION_INDEX_CONDITION = sql`version > 0`;
 
 export const examProgress = pgTable(
   'exam_progress',
@@ -40,7 +47,7 @@ export const seenItems = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.itemId] }),
-    index().on(table.userId, table.examId, table.version),
+    index().on(table.userId, table.examId, table.version).where(VERSION_INDEX_CONDITION),
   ],
 );
 
@@ -56,7 +63,7 @@ export const reviewCards = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.cardId] }),
-    index().on(table.userId, table.examId, table.version),
+    index().on(table.userId, table.examId, table.version).where(VERSION_INDEX_CONDITION),
   ],
 );
 
@@ -71,6 +78,6 @@ export const studyDays = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.localDate, table.examId] }),
-    index().on(table.userId, table.examId, table.version),
+    index().on(table.userId, table.examId, table.version).where(VERSION_INDEX_CONDITION),
   ],
 );
