@@ -1,6 +1,5 @@
 import '../../i18n';
 
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
@@ -9,10 +8,11 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { DatePickerSheet } from './DatePickerSheet';
 import { SelectField } from './SelectField';
 import { Sheet } from './Sheet';
+import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './toast/ToastProvider';
 import { useToast } from './toast/useToast';
 
-const RENDER_OPTIONS = { wrapper: BottomSheetModalProvider };
+const RENDER_OPTIONS = { wrapper: SheetProvider };
 
 function buildSheet(props) {
   return (
