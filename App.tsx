@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppProviders, type AppProps } from './src/navigation/AppProviders';
+import { type AppProps, AppProviders } from './src/navigation/AppProviders';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
 export function App({ services, store }: AppProps): ReactElement {

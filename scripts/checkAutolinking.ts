@@ -9,7 +9,9 @@ interface AutolinkingConfig {
 }
 
 function isNativeLibrary(packageName: string): boolean {
-  if (packageName === 'react-native') return false;
+  if (packageName === 'react-native') {
+    return false;
+  }
   return readdirSync(`node_modules/${packageName}`).some(name => name.endsWith('.podspec'));
 }
 

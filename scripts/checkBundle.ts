@@ -9,8 +9,12 @@ const NON_PRODUCTION_PATH_PATTERN = /^(dev|e2e|server|test|engine[\\/](test|tool
 
 function getHermesCompilerPath(): string {
   const directory = 'node_modules/hermes-compiler/hermesc';
-  if (process.platform === 'darwin') return `${directory}/osx-bin/hermesc`;
-  if (process.platform === 'win32') return `${directory}/win64-bin/hermesc.exe`;
+  if (process.platform === 'darwin') {
+    return `${directory}/osx-bin/hermesc`;
+  }
+  if (process.platform === 'win32') {
+    return `${directory}/win64-bin/hermesc.exe`;
+  }
   return `${directory}/linux64-bin/hermesc`;
 }
 

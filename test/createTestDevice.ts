@@ -4,7 +4,7 @@ import { createApiClient } from '../src/services/api/apiClient';
 import { createQueryClient } from '../src/services/api/queryClient';
 import type { User } from '../src/services/api/types';
 import { loadStoredState } from '../src/store/auth/thunks';
-import { createStore, type AppStore } from '../src/store/createStore';
+import { type AppStore, createStore } from '../src/store/createStore';
 import { handleConnectionChange } from '../src/store/sync/deviceThunks';
 import { synchronize } from '../src/store/sync/thunks';
 import type { InMemoryServer } from './api/createInMemoryApi';
@@ -19,7 +19,9 @@ export type NetworkMode = 'online' | 'offline' | 'unresponsive' | 'captivePortal
 const runningStores = new Set<AppStore>();
 
 afterEach(async () => {
-  for (const store of runningStores) await store.dispatch(terminateApp());
+  for (const store of runningStores) {
+    await store.dispatch(terminateApp());
+  }
   runningStores.clear();
 });
 
@@ -38,9 +40,15 @@ export function createTestDevice(api: InMemoryServer, user: User | null) {
   function createServices() {
     const apiClient = createApiClient('');
     new MockAdapter(apiClient.http).onAny().reply(async config => {
-      if (networkMode === 'online') return api.handleRequest(config);
-      if (networkMode === 'captivePortal') return [200, '<html>Buy more data</html>'];
-      if (networkMode === 'responsesLost') await api.handleRequest(config);
+      if (networkMode === 'online') {
+        return api.handleRequest(config);
+      }
+      if (networkMode === 'captivePortal') {
+        return [200, '<html>Buy more data</html>'];
+      }
+      if (networkMode === 'responsesLost') {
+        await api.handleRequest(config);
+      }
       throw new Error('Network Error');
     });
     const queryClient = createQueryClient();

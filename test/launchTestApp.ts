@@ -36,8 +36,9 @@ export async function launchTestApp(options: TestAppOptions = {}) {
   const api = createInMemoryApi({ clock, exams, items });
 
   const account = insertAccount(api, buildUser(options.user));
-  if (isPro)
+  if (isPro) {
     account.entitlement = { pro: true, expiresAt: '2028-01-10T00:00:00.000Z', source: 'appStore' };
+  }
   for (const examId of options.enrolledExamIds ?? exams.map(({ id }) => id)) {
     insertEnrollment(api, account, { examId, targetDate });
   }

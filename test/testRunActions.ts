@@ -19,7 +19,9 @@ export async function launchWithTest(kind: TestKind, options: TestAppOptions = {
 
 export function getTestRun({ store }: Pick<TestApp, 'store'>, sessionId: string) {
   const run = store.getState().testRuns[sessionId];
-  if (!run) throw new Error(`The store has no test run ${sessionId}`);
+  if (!run) {
+    throw new Error(`The store has no test run ${sessionId}`);
+  }
   return run;
 }
 

@@ -46,7 +46,9 @@ export function createForecastState(domainIds: string[], priorMean: number): For
 /** Returns the domain's index. A domain added after enrollment is appended, uncorrelated. */
 export function ensureDomainIndex(state: ForecastState, domainId: string): number {
   if (!state.domainIds.includes(domainId)) {
-    for (const row of state.covariance) row.push(0);
+    for (const row of state.covariance) {
+      row.push(0);
+    }
     state.covariance.push([
       ...state.means.map(() => 0),
       SHARED_PRIOR_VARIANCE + DOMAIN_PRIOR_VARIANCE,

@@ -1,7 +1,7 @@
 import { scanCandidates } from './candidateScan.ts';
 import { EPSILON } from './math.ts';
 import { createDuePredicate } from './reviewQueue.ts';
-import { selectFromScan, type ItemSelection, type SelectionInput } from './selection.ts';
+import { type ItemSelection, selectFromScan, type SelectionInput } from './selection.ts';
 import type { LocalDate, StudyDay } from './types.ts';
 
 export const REVIEW_SHARE = 0.3;

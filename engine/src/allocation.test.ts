@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { allocateByBlueprint } from './index.ts';
 import { computeSum } from './math.ts';
 

@@ -44,9 +44,17 @@ export function applyLikelyPassingRule(
   passProbability: number | null,
   hasSectionBelowMinimum: boolean,
 ): BandResult {
-  if (result.band !== 'likelyPassing') return result;
-  if (hasSectionBelowMinimum) return { band: 'nearPassing', loweredReason: 'sectionBelowMinimum' };
-  if (passProbability === null) return { band: 'nearPassing', loweredReason: 'noForecast' };
-  if (passProbability >= MIN_LIKELY_PASS_PROBABILITY) return result;
+  if (result.band !== 'likelyPassing') {
+    return result;
+  }
+  if (hasSectionBelowMinimum) {
+    return { band: 'nearPassing', loweredReason: 'sectionBelowMinimum' };
+  }
+  if (passProbability === null) {
+    return { band: 'nearPassing', loweredReason: 'noForecast' };
+  }
+  if (passProbability >= MIN_LIKELY_PASS_PROBABILITY) {
+    return result;
+  }
   return { band: 'nearPassing', loweredReason: 'lowPassProbability' };
 }

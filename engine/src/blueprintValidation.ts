@@ -23,7 +23,9 @@ function isProperFraction(value: number): boolean {
 function validateWeights(weights: number[]): BlueprintIssue[] {
   const issues: BlueprintIssue[] = [];
   weights.forEach((weight, index) => {
-    if (isProperFraction(weight) || weight === 1) return;
+    if (isProperFraction(weight) || weight === 1) {
+      return;
+    }
     issues.push({ path: ['domains', index, 'blueprintWeight'], code: 'out_of_range' });
   });
   if (Math.abs(computeSum(weights) - 1) > WEIGHT_SUM_TOLERANCE) {
@@ -33,13 +35,17 @@ function validateWeights(weights: number[]): BlueprintIssue[] {
 }
 
 function validateBandCuts(bandCuts: readonly number[]): BlueprintIssue[] {
-  if (bandCuts.length !== BAND_CUT_COUNT)
+  if (bandCuts.length !== BAND_CUT_COUNT) {
     return [{ path: ['bandCuts'], code: 'three_cuts_required' }];
+  }
   const issues: BlueprintIssue[] = [];
   bandCuts.forEach((cut, index) => {
     const path = ['bandCuts', index];
-    if (!isProperFraction(cut)) issues.push({ path, code: 'out_of_range' });
-    else if (cut <= (bandCuts[index - 1] ?? 0)) issues.push({ path, code: 'cuts_must_ascend' });
+    if (!isProperFraction(cut)) {
+      issues.push({ path, code: 'out_of_range' });
+    } else if (cut <= (bandCuts[index - 1] ?? 0)) {
+      issues.push({ path, code: 'cuts_must_ascend' });
+    }
   });
   return issues;
 }

@@ -17,7 +17,9 @@ export function calibrateDifficulty(
   authoredDifficulty: number,
   responses: readonly CalibrationResponse[],
 ): number | null {
-  if (responses.length < MIN_CALIBRATION_RESPONSE_COUNT) return null;
+  if (responses.length < MIN_CALIBRATION_RESPONSE_COUNT) {
+    return null;
+  }
   // The log posterior is concave, so bisection on its derivative always converges.
   let lowerBound = -MAX_DIFFICULTY;
   let upperBound = MAX_DIFFICULTY;
@@ -27,8 +29,11 @@ export function calibrateDifficulty(
     for (const { ability, isCorrect } of responses) {
       derivative += computeCorrectProbability(ability, difficulty) - Number(isCorrect);
     }
-    if (derivative > 0) lowerBound = difficulty;
-    else upperBound = difficulty;
+    if (derivative > 0) {
+      lowerBound = difficulty;
+    } else {
+      upperBound = difficulty;
+    }
   }
   return (lowerBound + upperBound) / 2;
 }

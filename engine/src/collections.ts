@@ -13,8 +13,11 @@ export function groupByKey<T, Key>(list: readonly T[], getKey: (element: T) => K
   for (const element of list) {
     const key = getKey(element);
     const group = groups.get(key);
-    if (group) group.push(element);
-    else groups.set(key, [element]);
+    if (group) {
+      group.push(element);
+    } else {
+      groups.set(key, [element]);
+    }
   }
   return groups;
 }

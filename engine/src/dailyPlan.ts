@@ -41,7 +41,9 @@ function computeRequiredDailyCount(
   newAnswerCount: number,
   daysToExam: number,
 ): number {
-  if (unseenCount === 0) return 0;
+  if (unseenCount === 0) {
+    return 0;
+  }
   // Today's new answers are added back, so that the goal stays constant through the day.
   const dailyNewCount = Math.ceil((unseenCount + newAnswerCount) / Math.max(1, daysToExam));
   return Math.ceil(dailyNewCount / (1 - REVIEW_SHARE) - EPSILON);
@@ -95,6 +97,8 @@ export function computeStreak(activeDates: readonly LocalDate[], localDate: Loca
   const dates = new Set(activeDates);
   const endDate = dates.has(localDate) ? localDate : shiftLocalDate(localDate, -1);
   let dayCount = 0;
-  while (dates.has(shiftLocalDate(endDate, -dayCount))) dayCount += 1;
+  while (dates.has(shiftLocalDate(endDate, -dayCount))) {
+    dayCount += 1;
+  }
   return dayCount;
 }

@@ -32,8 +32,14 @@ export interface FlashcardCandidate {
 
 /** Whether the stem can be answered without choices or a passage. A doubtful item is left out. */
 export function isFlashcardEligible({ type, stem, passageId }: FlashcardCandidate): boolean {
-  if (passageId !== null || type === 'multi') return false;
-  if (type === 'numeric') return true;
-  if (CHOICE_REFERENCE_PATTERNS.some(pattern => pattern.test(stem))) return false;
+  if (passageId !== null || type === 'multi') {
+    return false;
+  }
+  if (type === 'numeric') {
+    return true;
+  }
+  if (CHOICE_REFERENCE_PATTERNS.some(pattern => pattern.test(stem))) {
+    return false;
+  }
   return !WHICH_QUESTION_PATTERN.test(stem) || NAMED_ANSWER_PATTERN.test(stem);
 }

@@ -48,7 +48,9 @@ function computeLogPosterior(reviews: readonly ReviewObservation[], stabilityDay
 
 /** Returns the most probable base stability in days, given `reviews` in chronological order. */
 export function fitBaseStability(reviews: readonly ReviewObservation[]): number {
-  if (reviews.length < MIN_FIT_REVIEW_COUNT) return DEFAULT_BASE_STABILITY_DAYS;
+  if (reviews.length < MIN_FIT_REVIEW_COUNT) {
+    return DEFAULT_BASE_STABILITY_DAYS;
+  }
   const latestReviews = reviews.slice(-MAX_FIT_REVIEW_COUNT);
   const logPosteriors = CANDIDATE_STABILITY_DAYS.map(stabilityDays =>
     computeLogPosterior(latestReviews, stabilityDays),

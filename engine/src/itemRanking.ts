@@ -43,7 +43,9 @@ export function listItemsSeenBefore(
   const entries = [];
   for (const item of items) {
     const lastSeenAt = seenItems[item.id]?.lastSeenAt;
-    if (lastSeenAt !== undefined && lastSeenAt <= cutoff) entries.push({ item, lastSeenAt });
+    if (lastSeenAt !== undefined && lastSeenAt <= cutoff) {
+      entries.push({ item, lastSeenAt });
+    }
   }
   return entries
     .sort((first, second) => first.lastSeenAt - second.lastSeenAt)
@@ -72,7 +74,9 @@ function drawMinimumIndex(values: number[], random: RandomSource): number {
       minimum = value;
       tiedIndexes = [];
     }
-    if (value === minimum) tiedIndexes.push(index);
+    if (value === minimum) {
+      tiedIndexes.push(index);
+    }
   }
   return getElement(tiedIndexes, Math.floor(random() * tiedIndexes.length));
 }

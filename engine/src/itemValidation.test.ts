@@ -1,5 +1,5 @@
 import { buildList } from '../test/builders.ts';
-import { validateItemContent, type ItemContent } from './index.ts';
+import { type ItemContent, validateItemContent } from './index.ts';
 
 const firstChoice = { key: 'A', text: 'Four' };
 const singleItem: ItemContent = {

@@ -47,10 +47,12 @@ function validateRequiredText(
 }
 
 function validateChoices({ choices }: ItemContent): ItemIssue[] {
-  if (choices.length < limits.MIN_CHOICE_COUNT)
+  if (choices.length < limits.MIN_CHOICE_COUNT) {
     return [{ path: ['choices'], code: 'too_few_choices' }];
-  if (choices.length > limits.MAX_CHOICE_COUNT)
+  }
+  if (choices.length > limits.MAX_CHOICE_COUNT) {
     return [{ path: ['choices'], code: 'too_many_choices' }];
+  }
   return choices.flatMap(({ key, text, explanation }, index) => {
     const path = ['choices', index];
     const issues = [
@@ -72,11 +74,15 @@ function validateChoices({ choices }: ItemContent): ItemIssue[] {
 function validateCorrectKeys({ type, choices, correctKeys }: ItemContent): ItemIssue[] {
   const path = ['correctKeys'];
   const choiceKeys = new Set(choices.map(choice => choice.key));
-  if (correctKeys.some(key => !choiceKeys.has(key)))
+  if (correctKeys.some(key => !choiceKeys.has(key))) {
     return [{ path, code: 'key_not_among_choices' }];
-  if (new Set(correctKeys).size < correctKeys.length) return [{ path, code: 'duplicate_key' }];
-  if (type === 'single' && correctKeys.length !== 1)
+  }
+  if (new Set(correctKeys).size < correctKeys.length) {
+    return [{ path, code: 'duplicate_key' }];
+  }
+  if (type === 'single' && correctKeys.length !== 1) {
     return [{ path, code: 'exactly_one_key_required' }];
+  }
   return correctKeys.length === 0 ? [{ path, code: 'key_required' }] : [];
 }
 
@@ -87,9 +93,15 @@ function validateNumericKey({
   tolerance,
 }: ItemContent): ItemIssue[] {
   const issues: ItemIssue[] = [];
-  if (choices.length > 0) issues.push({ path: ['choices'], code: 'choices_not_allowed' });
-  if (correctKeys.length > 0) issues.push({ path: ['correctKeys'], code: 'choices_not_allowed' });
-  if (!Number.isFinite(numericAnswer)) issues.push({ path: ['numericAnswer'], code: 'required' });
+  if (choices.length > 0) {
+    issues.push({ path: ['choices'], code: 'choices_not_allowed' });
+  }
+  if (correctKeys.length > 0) {
+    issues.push({ path: ['correctKeys'], code: 'choices_not_allowed' });
+  }
+  if (!Number.isFinite(numericAnswer)) {
+    issues.push({ path: ['numericAnswer'], code: 'required' });
+  }
   if (tolerance === null || !Number.isFinite(tolerance)) {
     issues.push({ path: ['tolerance'], code: 'required' });
   } else if (tolerance < 0) {
@@ -106,8 +118,11 @@ export function validateItemContent(item: ItemContent): ItemIssue[] {
     ...validateLength(['topic'], item.topic, limits.MAX_TOPIC_LENGTH),
     ...validateLength(['unit'], item.unit, limits.MAX_UNIT_LENGTH),
   ];
-  if (item.type === 'numeric') issues.push(...validateNumericKey(item));
-  else issues.push(...validateChoices(item), ...validateCorrectKeys(item));
+  if (item.type === 'numeric') {
+    issues.push(...validateNumericKey(item));
+  } else {
+    issues.push(...validateChoices(item), ...validateCorrectKeys(item));
+  }
 
   if (item.passage) {
     issues.push(
@@ -120,6 +135,8 @@ export function validateItemContent(item: ItemContent): ItemIssue[] {
     );
   }
   const isDifficultyInRange = Math.abs(item.difficulty ?? 0) <= limits.MAX_DIFFICULTY;
-  if (!isDifficultyInRange) issues.push({ path: ['difficulty'], code: 'out_of_range' });
+  if (!isDifficultyInRange) {
+    issues.push({ path: ['difficulty'], code: 'out_of_range' });
+  }
   return issues;
 }

@@ -7,14 +7,18 @@ import { computeNormalCdf, computeNormalDensity, EPSILON } from './math.ts';
  * again, and recurse. It is exact for one component.
  */
 export function computeOrthantProbability(means: number[], covariance: number[][]): number {
-  if (means.length === 0) return 1;
+  if (means.length === 0) {
+    return 1;
+  }
   const deviations = covariance.map((row, index) =>
     Math.sqrt(Math.max(getElement(row, index), EPSILON)),
   );
   const zScores = means.map((mean, index) => mean / getElement(deviations, index));
   const zScore = Math.min(...zScores);
   const probability = computeNormalCdf(zScore);
-  if (probability < EPSILON) return probability;
+  if (probability < EPSILON) {
+    return probability;
+  }
 
   const pivotIndex = zScores.indexOf(zScore);
   const loadings = getElement(covariance, pivotIndex).map(

@@ -1,4 +1,4 @@
-import { getScoringDifficulties, type BankDomain } from './bank.ts';
+import { type BankDomain, getScoringDifficulties } from './bank.ts';
 import { computeMean } from './math.ts';
 import { computeRetrievability, getAnswerGrade, updateStability } from './stability.ts';
 import { computeElapsedDays } from './time.ts';
@@ -33,7 +33,9 @@ function getCurrentDay(
   mastery: DomainMastery | undefined,
   localDate: LocalDate,
 ): DomainMastery['currentDay'] {
-  if (mastery?.currentDay.localDate === localDate) return mastery.currentDay;
+  if (mastery?.currentDay.localDate === localDate) {
+    return mastery.currentDay;
+  }
   const initialStabilityDays = mastery?.stabilityDays ?? INITIAL_DOMAIN_STABILITY_DAYS;
   return { localDate, initialStabilityDays, attemptCount: 0, correctCount: 0 };
 }
@@ -70,7 +72,9 @@ export function computeDisplayedMastery(
   itemDifficulties: number[],
   now: Timestamp,
 ): number | null {
-  if (!mastery) return null;
+  if (!mastery) {
+    return null;
+  }
   const elapsedDays = computeElapsedDays(mastery.lastPracticedAt, now);
   const retrievability = computeRetrievability(elapsedDays, mastery.stabilityDays);
   return computeUndecayedMastery(mastery.theta, itemDifficulties) * retrievability;

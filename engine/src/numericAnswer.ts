@@ -4,8 +4,12 @@ const RELATIVE_ROUNDING_ERROR = 4 * Number.EPSILON;
 
 /** Returns NaN unless `text` is a decimal number. */
 function parseDecimal(text: string): number {
-  if (THOUSANDS_PATTERN.test(text)) return Number(text.replace(/,/g, ''));
-  if (DECIMAL_PATTERN.test(text)) return Number(text.replace(',', '.'));
+  if (THOUSANDS_PATTERN.test(text)) {
+    return Number(text.replace(/,/g, ''));
+  }
+  if (DECIMAL_PATTERN.test(text)) {
+    return Number(text.replace(',', '.'));
+  }
   return NaN;
 }
 
@@ -15,7 +19,9 @@ function parseDecimal(text: string): number {
  */
 export function parseNumericAnswer(text: string): number | null {
   const parts = text.replace(/−/g, '-').split('/');
-  if (parts.length > 2) return null;
+  if (parts.length > 2) {
+    return null;
+  }
   const [numerator = '', denominator = '1'] = parts;
   const value = parseDecimal(numerator.trim()) / parseDecimal(denominator.trim());
   return Number.isFinite(value) ? value : null;

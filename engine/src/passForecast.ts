@@ -14,8 +14,8 @@ import {
   computeAbilityCovariance,
   computeSamplingCovariance,
   computeSectionMargin,
-  listSections,
   type DomainEstimate,
+  listSections,
   type Subtest,
 } from './subtests.ts';
 import type { ForecastState } from './types.ts';
@@ -108,6 +108,8 @@ export function computePassForecast(
     domainIds,
     computePriorMean(input.domains, input.passThreshold),
   );
-  for (const attempt of input.firstAttempts) applyFirstAttempt(state, attempt);
+  for (const attempt of input.firstAttempts) {
+    applyFirstAttempt(state, attempt);
+  }
   return computeForecastFromState(state, input);
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import {
   buildBank,
   buildBlueprint,
@@ -14,10 +15,10 @@ import {
   computeDailyPlan,
   computeReadiness,
   computeScoreTrend,
+  type ExamProgress,
   getReviewCard,
   isRefitDue,
   replayStudyEvents,
-  type ExamProgress,
   type StudyEvent,
 } from './index.ts';
 
@@ -79,7 +80,9 @@ function applyToPartialState(stored: ExamProgress, event: StudyEvent): ExamProgr
 }
 
 function listNonFiniteNumbers(value: unknown): number[] {
-  if (typeof value === 'number') return Number.isFinite(value) ? [] : [value];
+  if (typeof value === 'number') {
+    return Number.isFinite(value) ? [] : [value];
+  }
   return typeof value === 'object' && value
     ? Object.values(value).flatMap(listNonFiniteNumbers)
     : [];

@@ -101,7 +101,9 @@ function applyAttempt(
   const ability = getElement(forecast.means, ensureDomainIndex(forecast, domainId));
 
   masteryByDomainId[domainId] = updateDomainMastery(masteryByDomainId[domainId], attempt);
-  if (isFirstAttempt) applyFirstAttempt(forecast, attempt);
+  if (isFirstAttempt) {
+    applyFirstAttempt(forecast, attempt);
+  }
   progress.seenItems[itemId] = { lastSeenAt: occurredAt, isMissed: !isCorrect };
   if (hasCard || !isCorrect || attempt.confidence === 'low') {
     const grade = getAnswerGrade(isCorrect);
@@ -169,6 +171,8 @@ export function replayStudyEvents(
   events: readonly StudyEvent[],
 ): ExamProgress {
   const progress = createEmptyProgress(summary.forecast.domainIds, summary.forecast.priorMean);
-  for (const event of events) applyStudyEvent(progress, event);
+  for (const event of events) {
+    applyStudyEvent(progress, event);
+  }
   return progress;
 }

@@ -7,7 +7,7 @@ import {
   buildProgress,
   getClock,
 } from '../test/builders.ts';
-import { computeReadiness, getBand, type Blueprint, type StudyEvent } from './index.ts';
+import { type Blueprint, computeReadiness, getBand, type StudyEvent } from './index.ts';
 
 const blueprint = buildBlueprint([0.8, 0.2]);
 const bank = buildBank(blueprint, 40);

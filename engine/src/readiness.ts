@@ -1,12 +1,12 @@
 import {
   applyLikelyPassingRule,
+  type BandResult,
   getLowerBand,
   isBelowMinimum,
   MIN_BAND_ATTEMPT_COUNT,
   NO_BAND,
-  type BandResult,
 } from './bands.ts';
-import { listBankDomains, type BankDomain } from './bank.ts';
+import { type BankDomain, listBankDomains } from './bank.ts';
 import { computeDisplayedMastery, listWeakDomainIds } from './mastery.ts';
 import { clampValue, computeDotProduct } from './math.ts';
 import { computeForecastFromState, type PassForecast } from './passForecast.ts';
@@ -55,7 +55,9 @@ function computeReadinessForecast(
   const counts = domains.map(
     ({ id }) => state.firstAttemptCounts[state.domainIds.indexOf(id)] ?? 0,
   );
-  if (counts.some(count => count < MIN_BAND_ATTEMPT_COUNT)) return null;
+  if (counts.some(count => count < MIN_BAND_ATTEMPT_COUNT)) {
+    return null;
+  }
 
   const { passThreshold, sectionMinimum, mockItemCount: examItemCount } = blueprint;
   const forecast = computeForecastFromState(state, {
@@ -101,7 +103,9 @@ function getOverallBand(
   forecast: ReadinessForecast | null,
   bandCuts: number[],
 ): BandResult {
-  if (estimatedScore === null || forecast === null) return NO_BAND;
+  if (estimatedScore === null || forecast === null) {
+    return NO_BAND;
+  }
   return applyLikelyPassingRule(
     getLowerBand(estimatedScore, forecast.score, bandCuts),
     forecast.passProbability,

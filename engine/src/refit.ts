@@ -11,7 +11,9 @@ function listReviewsBefore(days: ExamProgress['days'], localDate: LocalDate): Re
   let reviews: ReviewObservation[] = [];
   for (const date of earlierDates.sort().reverse()) {
     reviews = (days[date]?.reviews ?? []).concat(reviews);
-    if (reviews.length >= MAX_FIT_REVIEW_COUNT) break;
+    if (reviews.length >= MAX_FIT_REVIEW_COUNT) {
+      break;
+    }
   }
   // Plain copies: the fit reads each review 41 times, which is slow through a proxy such as a draft.
   return reviews.slice(-MAX_FIT_REVIEW_COUNT).map(({ relativeElapsed, guessRate, isCorrect }) => ({
@@ -27,9 +29,13 @@ export function refitBaseStability(
   days: ExamProgress['days'],
   localDate: LocalDate,
 ): void {
-  if (!isRefitDue(summary, localDate)) return;
+  if (!isRefitDue(summary, localDate)) {
+    return;
+  }
   const reviews = listReviewsBefore(days, localDate);
-  if (reviews.length < MIN_FIT_REVIEW_COUNT) return;
+  if (reviews.length < MIN_FIT_REVIEW_COUNT) {
+    return;
+  }
   summary.baseStabilityDays = fitBaseStability(reviews);
   summary.fittedReviewCount = reviews.length;
 }

@@ -24,7 +24,9 @@ export interface CardReviewInput {
 /** Returns the card under the learner's current base stability, or null if there is none. */
 export function getReviewCard(progress: CardProgress, cardId: string): ReviewCard | null {
   const storedCard = progress.cards[cardId];
-  if (!storedCard) return null;
+  if (!storedCard) {
+    return null;
+  }
   const { source, lapses, lastReviewedAt } = storedCard;
   const scaleFactor = progress.summary.baseStabilityDays / storedCard.baseStabilityDays;
   const stabilityDays = clampStability(storedCard.stabilityDays * scaleFactor);
@@ -39,8 +41,12 @@ function isEarlyRepeat(card: ReviewCard, { progress, now, localDate }: CardRevie
 
 function computeNextStability(input: CardReviewInput, grade: Grade): number {
   const card = getReviewCard(input.progress, input.cardId);
-  if (!card) return updateStability(input.progress.summary.baseStabilityDays, grade);
-  if (grade !== 'again' && isEarlyRepeat(card, input)) return card.stabilityDays;
+  if (!card) {
+    return updateStability(input.progress.summary.baseStabilityDays, grade);
+  }
+  if (grade !== 'again' && isEarlyRepeat(card, input)) {
+    return card.stabilityDays;
+  }
   return updateStability(card.stabilityDays, grade);
 }
 
@@ -68,7 +74,9 @@ export function buildReviewObservation(
   guessRate: number,
 ): ReviewObservation | null {
   const card = getReviewCard(input.progress, input.cardId);
-  if (!card || isEarlyRepeat(card, input)) return null;
+  if (!card || isEarlyRepeat(card, input)) {
+    return null;
+  }
   const elapsedDays = computeElapsedDays(card.lastReviewedAt, input.now);
   return {
     relativeElapsed: (elapsedDays * input.progress.summary.baseStabilityDays) / card.stabilityDays,

@@ -1,5 +1,5 @@
 import { groupByKey } from './collections.ts';
-import { getReviewCard, type CardProgress } from './reviewCards.ts';
+import { type CardProgress, getReviewCard } from './reviewCards.ts';
 import { computeRetrievability } from './stability.ts';
 import { computeElapsedDays, countDaysBetween, MS_PER_DAY, shiftLocalDate } from './time.ts';
 import type { CardSource, ItemSummary, LocalDate, ReviewCard, Timestamp } from './types.ts';
@@ -49,7 +49,9 @@ function listScheduledEntries({
   const entries: ReviewQueueEntry[] = [];
   for (const item of bank) {
     const card = getReviewCard(progress, item.id);
-    if (card) entries.push(buildEntry(card, item.domainId, now));
+    if (card) {
+      entries.push(buildEntry(card, item.domainId, now));
+    }
   }
   for (const { id, domainId, createdAt } of flashcards) {
     const card = getReviewCard(progress, id);
@@ -71,9 +73,13 @@ export function createDuePredicate({
   targetDate,
 }: Omit<ReviewQueueInput, 'bank' | 'flashcards'>): DuePredicate {
   const isDue: DuePredicate = card => card.dueAt <= now;
-  if (targetDate === null) return isDue;
+  if (targetDate === null) {
+    return isDue;
+  }
   const daysToExam = countDaysBetween(localDate, targetDate);
-  if (daysToExam < 0 || daysToExam > FINAL_REVIEW_DAYS) return isDue;
+  if (daysToExam < 0 || daysToExam > FINAL_REVIEW_DAYS) {
+    return isDue;
+  }
 
   const examAt = now + daysToExam * MS_PER_DAY;
   const startDate = shiftLocalDate(targetDate, -FINAL_REVIEW_DAYS);

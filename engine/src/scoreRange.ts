@@ -29,7 +29,9 @@ function roundRange(range: ScoreRange, aggregation: ScaleAggregation): ScoreRang
 
 /** The share correct with its Wilson interval, which keeps a width at 0% and 100%. */
 export function computeShareRange(correctCount: number, itemCount: number): ScoreRange {
-  if (itemCount === 0) return { score: 0, lowerBound: 0, upperBound: 1 };
+  if (itemCount === 0) {
+    return { score: 0, lowerBound: 0, upperBound: 1 };
+  }
   const score = correctCount / itemCount;
   const zSquared = INTERVAL_Z_SCORE ** 2;
   const center = (correctCount + zSquared / 2) / (itemCount + zSquared);
@@ -49,7 +51,9 @@ function interpolateAnchors(share: number, scaleAnchors: number[][]): number {
     score: getElement(pair, 1),
   }));
   let lower = getElement(anchors, 0);
-  if (share <= lower.share) return lower.score;
+  if (share <= lower.share) {
+    return lower.score;
+  }
   for (const upper of anchors) {
     if (share <= upper.share) {
       const fraction = (share - lower.share) / (upper.share - lower.share);

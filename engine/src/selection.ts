@@ -1,5 +1,5 @@
 import { groupByDomainId, listBankDomains } from './bank.ts';
-import { scanCandidates, type CandidateScan } from './candidateScan.ts';
+import { type CandidateScan, scanCandidates } from './candidateScan.ts';
 import { getElement } from './collections.ts';
 import { getTheta, selectNearestItems, WEAK_DOMAIN_SHARE } from './itemRanking.ts';
 import { listWeakDomainIds } from './mastery.ts';
@@ -47,7 +47,9 @@ function drawDomainId(domains: BlueprintDomain[], random: RandomSource): string 
   let remainingWeight = random() * computeSum(domains.map(domain => domain.blueprintWeight));
   for (const domain of domains) {
     remainingWeight -= domain.blueprintWeight;
-    if (remainingWeight < 0) return domain.id;
+    if (remainingWeight < 0) {
+      return domain.id;
+    }
   }
   return getElement(domains, domains.length - 1).id;
 }
@@ -55,7 +57,9 @@ function drawDomainId(domains: BlueprintDomain[], random: RandomSource): string 
 function selectDomain(input: SelectionInput, availableDomains: BlueprintDomain[]): DomainSelection {
   const { blueprint, bank, progress, now, random } = input;
   const focusDomain = availableDomains.find(domain => domain.id === input.focusDomainId);
-  if (focusDomain) return { domainId: focusDomain.id, reason: 'focusDomain' };
+  if (focusDomain) {
+    return { domainId: focusDomain.id, reason: 'focusDomain' };
+  }
 
   const weakDomainIds = listWeakDomainIds(listBankDomains(blueprint, bank), progress.summary, now);
   const weakDomains = availableDomains.filter(domain => weakDomainIds.includes(domain.id));
@@ -63,8 +67,9 @@ function selectDomain(input: SelectionInput, availableDomains: BlueprintDomain[]
   const isWeakDraw = random() < WEAK_DOMAIN_SHARE;
   const isWeak = otherDomains.length === 0 || (isWeakDraw && weakDomains.length > 0);
   const domainId = drawDomainId(isWeak ? weakDomains : otherDomains, random);
-  if (!progress.summary.masteryByDomainId[domainId])
+  if (!progress.summary.masteryByDomainId[domainId]) {
     return { domainId, reason: 'unpracticedDomain' };
+  }
   return { domainId, reason: isWeak ? 'weakDomain' : 'interleaved' };
 }
 
@@ -81,9 +86,15 @@ function selectUnseenItem(input: SelectionInput, unseenItems: ItemSummary[]): It
 
 export function selectFromScan(input: SelectionInput, scan: CandidateScan): ItemSelection | null {
   const { unseenItems, oldestDueItemId, leastRecentItemId } = scan;
-  if (unseenItems.length > 0) return selectUnseenItem(input, unseenItems);
-  if (oldestDueItemId !== null) return { itemId: oldestDueItemId, reason: 'dueReview' };
-  if (leastRecentItemId !== null) return { itemId: leastRecentItemId, reason: 'leastRecentlySeen' };
+  if (unseenItems.length > 0) {
+    return selectUnseenItem(input, unseenItems);
+  }
+  if (oldestDueItemId !== null) {
+    return { itemId: oldestDueItemId, reason: 'dueReview' };
+  }
+  if (leastRecentItemId !== null) {
+    return { itemId: leastRecentItemId, reason: 'leastRecentlySeen' };
+  }
   return null;
 }
 

@@ -28,7 +28,9 @@ export function listSections(domains: DomainEstimate[]): (Subtest & { code: stri
   const weightedDomains = domains.filter(domain => domain.weight > 0);
   const sections = [];
   for (const [code, sectionDomains] of groupByKey(weightedDomains, domain => domain.sectionCode)) {
-    if (code !== null) sections.push({ code, ...buildSubtest(sectionDomains) });
+    if (code !== null) {
+      sections.push({ code, ...buildSubtest(sectionDomains) });
+    }
   }
   return sections;
 }
@@ -55,7 +57,9 @@ export function computeSamplingCovariance(
   second: Subtest,
   examItemCount: number,
 ): number {
-  if (!first.domains.some(domain => second.domains.includes(domain))) return 0;
+  if (!first.domains.some(domain => second.domains.includes(domain))) {
+    return 0;
+  }
   const inner = first.weight < second.weight ? first : second;
   const outerItemCount = examItemCount * Math.max(first.weight, second.weight);
   return (inner.score * (1 - inner.score)) / outerItemCount;

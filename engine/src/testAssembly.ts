@@ -25,7 +25,9 @@ function takeItems(items: ItemSummary[], quotas: Quotas): ItemSummary[] {
   const takenItems = [];
   for (const item of items) {
     const quota = quotas.get(item.domainId) ?? 0;
-    if (quota === 0) continue;
+    if (quota === 0) {
+      continue;
+    }
     quotas.set(item.domainId, quota - 1);
     takenItems.push(item);
   }

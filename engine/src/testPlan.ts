@@ -49,7 +49,9 @@ function getTestFormat({ blueprint, kind, sectionCode }: TestPlanInput): TestFor
       minimumPerDomain: MIN_BAND_ATTEMPT_COUNT,
     };
   }
-  if (!sectionCode) return mockFormat;
+  if (!sectionCode) {
+    return mockFormat;
+  }
 
   const section = blueprint.sections.find(candidate => candidate.code === sectionCode);
   if (!section) {
@@ -69,7 +71,9 @@ function getTestFormat({ blueprint, kind, sectionCode }: TestPlanInput): TestFor
 function allocateAvailableItems(format: TestFormat, availableCounts: number[]): number[] {
   const fullWeights = format.domains.map(domain => domain.blueprintWeight);
   const weights = fullWeights.map((weight, index) => (availableCounts[index] ? weight : 0));
-  if (computeSum(weights) === 0) return weights;
+  if (computeSum(weights) === 0) {
+    return weights;
+  }
 
   const maximumCount = Math.round(
     (format.itemCount * computeSum(weights)) / computeSum(fullWeights),
@@ -77,7 +81,9 @@ function allocateAvailableItems(format: TestFormat, availableCounts: number[]): 
   const minimumPerDomain = Math.min(format.minimumPerDomain, ...availableCounts);
   for (let itemCount = maximumCount; itemCount > 0; itemCount -= 1) {
     const counts = allocateByBlueprint(weights, itemCount, minimumPerDomain);
-    if (counts.every((count, index) => count <= (availableCounts[index] ?? 0))) return counts;
+    if (counts.every((count, index) => count <= (availableCounts[index] ?? 0))) {
+      return counts;
+    }
   }
   return weights.map(() => 0);
 }

@@ -1,5 +1,5 @@
 import { buildAnswerKey, buildBank, buildBlueprint, buildList } from '../test/builders.ts';
-import { scoreTest, type Blueprint } from './index.ts';
+import { type Blueprint, scoreTest } from './index.ts';
 import type { TestScoringInput } from './testScoring.ts';
 
 const blueprint = buildBlueprint([0.5, 0.5]);

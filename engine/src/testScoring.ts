@@ -57,7 +57,9 @@ function scoreDomains(blueprint: Blueprint, gradedItems: GradedItem[]): TestDoma
   for (const { id: domainId } of blueprint.domains) {
     const items = gradedItems.filter(item => item.domainId === domainId);
     const itemCount = items.length;
-    if (itemCount === 0) continue;
+    if (itemCount === 0) {
+      continue;
+    }
     const correctCount = countOutcome(items, 'correct');
     const score = correctCount / itemCount;
     const band = itemCount >= MIN_BAND_ATTEMPT_COUNT ? getBand(score, blueprint.bandCuts) : null;
@@ -74,7 +76,9 @@ function scoreSections(blueprint: Blueprint, gradedItems: GradedItem[]): TestSec
   const results = [];
   for (const { code, scaleAnchors } of blueprint.sections) {
     const items = gradedItems.filter(item => sectionCodeByDomainId.get(item.domainId) === code);
-    if (items.length === 0) continue;
+    if (items.length === 0) {
+      continue;
+    }
     const correctCount = countOutcome(items, 'correct');
     const range = computeShareRange(correctCount, items.length);
     results.push({
@@ -96,7 +100,9 @@ function computeAdjustedScore(
   { hasPartialCredit, wrongAnswerPenalty }: Blueprint,
   items: GradedItem[],
 ): AdjustedScore | null {
-  if (items.length === 0 || (!hasPartialCredit && wrongAnswerPenalty === 0)) return null;
+  if (items.length === 0 || (!hasPartialCredit && wrongAnswerPenalty === 0)) {
+    return null;
+  }
   const credit = hasPartialCredit
     ? computeSum(items.map(item => item.partialCredit))
     : countOutcome(items, 'correct');
@@ -114,7 +120,9 @@ function computeScaledTotal(
 ): ScoreRange | null {
   const ranges = sections.flatMap(section => section.scaledScore ?? []);
   const hasEverySection = ranges.length > 0 && ranges.length === blueprint.sections.length;
-  if (!blueprint.scaleAggregation || !hasEverySection) return null;
+  if (!blueprint.scaleAggregation || !hasEverySection) {
+    return null;
+  }
   return combineScaledRanges(ranges, blueprint.scaleAggregation);
 }
 

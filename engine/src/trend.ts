@@ -1,4 +1,4 @@
-import { listBankDomains, type BankDomain } from './bank.ts';
+import { type BankDomain, listBankDomains } from './bank.ts';
 import { computeUndecayedMastery } from './mastery.ts';
 import { computeMean } from './math.ts';
 import { listCorrectProbabilities } from './passForecast.ts';
@@ -38,7 +38,9 @@ function computeDayScores(
   let forecastScore = 0;
   for (const { id, blueprintWeight, itemDifficulties } of domains) {
     const theta = day.thetaByDomainId[id];
-    if (theta === undefined) continue;
+    if (theta === undefined) {
+      continue;
+    }
     const mastery = computeUndecayedMastery(theta, itemDifficulties);
     const ability = day.forecastMeans[domainIds.indexOf(id)] ?? priorMean;
     masteryByDomainId[id] = mastery;
@@ -84,7 +86,9 @@ export function computeWeeklyChange(
   const baselineDate = shiftLocalDate(input.localDate, -DAYS_PER_WEEK);
   const first = days.filter(entry => entry.localDate <= baselineDate).pop() ?? days[0];
   const last = days[days.length - 1];
-  if (!first || !last || days.length < 2) return null;
+  if (!first || !last || days.length < 2) {
+    return null;
+  }
 
   const domains = listBankDomains(input.blueprint, input.bank);
   const baseline = computeDayScores(domains, input.progress.summary, first.day);

@@ -45,7 +45,9 @@ function computeDrawProbability(
   blueprint: Blueprint,
   weakDomainIds: string[],
 ): number {
-  if (domain.blueprintWeight === 0) return EPSILON;
+  if (domain.blueprintWeight === 0) {
+    return EPSILON;
+  }
   const isWeak = weakDomainIds.includes(domain.id);
   const group = blueprint.domains.filter(other => weakDomainIds.includes(other.id) === isWeak);
   const groupShare = isWeak ? WEAK_DOMAIN_SHARE : 1 - WEAK_DOMAIN_SHARE;
@@ -86,7 +88,9 @@ function allocateSlots({
   }));
   for (let slotIndex = 0; slotIndex < count; slotIndex += 1) {
     const supply = findLowestSupply(supplies);
-    if (!supply) break;
+    if (!supply) {
+      break;
+    }
     supply.slotCount += 1;
   }
   return supplies;

@@ -1,20 +1,18 @@
 import {
+  type AnswerKey,
   applyStudyEvent,
+  type AttemptEvent,
   AUTHORED_DIFFICULTY,
+  type Blueprint,
   createExamProgress,
+  type ExamProgress,
+  type FlashcardGradeEvent,
+  type ItemSummary,
+  type LocalDate,
   MS_PER_DAY,
   shiftLocalDate,
-} from '../src/index.ts';
-import type {
-  AnswerKey,
-  AttemptEvent,
-  Blueprint,
-  ExamProgress,
-  FlashcardGradeEvent,
-  ItemSummary,
-  LocalDate,
-  StudyEvent,
-  Timestamp,
+  type StudyEvent,
+  type Timestamp,
 } from '../src/index.ts';
 
 const START_DATE = '2027-01-01';
@@ -146,6 +144,8 @@ export function buildProgress(
   blueprint: Blueprint = FIVE_DOMAIN_BLUEPRINT,
 ): ExamProgress {
   const progress = createExamProgress(blueprint, []);
-  for (const event of events) applyStudyEvent(progress, event);
+  for (const event of events) {
+    applyStudyEvent(progress, event);
+  }
   return progress;
 }

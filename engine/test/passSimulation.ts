@@ -1,6 +1,6 @@
 import { applyFirstAttempt, computePriorMean, createForecastState } from '../src/abilityFilter.ts';
 import { getElement } from '../src/collections.ts';
-import { createSeededRandom, type computePassForecast } from '../src/index.ts';
+import { type computePassForecast, createSeededRandom } from '../src/index.ts';
 import { computeDotProduct, computeMean } from '../src/math.ts';
 import { listCorrectProbabilities } from '../src/passForecast.ts';
 import { buildList } from './builders.ts';
@@ -28,7 +28,9 @@ export function simulatePassRate(input: Parameters<typeof computePassForecast>[0
   const random = createSeededRandom('pass simulation');
   const domainIds = domains.map(domain => domain.id);
   const state = createForecastState(domainIds, computePriorMean(domains, passThreshold));
-  for (const attempt of input.firstAttempts) applyFirstAttempt(state, attempt);
+  for (const attempt of input.firstAttempts) {
+    applyFirstAttempt(state, attempt);
+  }
   const factor = computeCholeskyFactor(state.covariance);
 
   const outcomes = buildList(EXAM_COUNT, () => {

@@ -1,6 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
+
 import { parseExamResponses } from './evaluation/examResponses.ts';
-import { evaluateForecast, type Accuracy } from './evaluation/forecastEvaluation.ts';
+import { type Accuracy, evaluateForecast } from './evaluation/forecastEvaluation.ts';
 import { evaluateRecall } from './evaluation/recallEvaluation.ts';
 import { isReviewLog, parseReviewLog } from './evaluation/reviewLog.ts';
 import { InputError, parseTable, type Table } from './evaluation/table.ts';
@@ -9,9 +10,13 @@ import { roundNumber, toPercent } from './format.ts';
 const USAGE = 'usage: npm run evaluate:engine -- <file.csv> [pass mark between 0 and 1]';
 
 function parsePassMark(text: string | undefined): number | null {
-  if (text === undefined) return null;
+  if (text === undefined) {
+    return null;
+  }
   const passMark = Number(text);
-  if (passMark > 0 && passMark < 1) return passMark;
+  if (passMark > 0 && passMark < 1) {
+    return passMark;
+  }
   throw new InputError(`the pass mark must be between 0 and 1, received ${text}`);
 }
 
@@ -54,19 +59,26 @@ function printRecallEvaluation(table: Table): void {
 }
 
 function evaluateFile(filePath: string | undefined, passMark: number | null): void {
-  if (filePath === undefined) throw new InputError(USAGE);
+  if (filePath === undefined) {
+    throw new InputError(USAGE);
+  }
   if (!statSync(filePath, { throwIfNoEntry: false })?.isFile()) {
     throw new InputError(`${filePath} is not a file`);
   }
   const table = parseTable(readFileSync(filePath));
-  if (isReviewLog(table)) printRecallEvaluation(table);
-  else printForecastEvaluation(table, passMark);
+  if (isReviewLog(table)) {
+    printRecallEvaluation(table);
+  } else {
+    printForecastEvaluation(table, passMark);
+  }
 }
 
 try {
   evaluateFile(process.argv[2], parsePassMark(process.argv[3]));
 } catch (error) {
-  if (!(error instanceof InputError)) throw error;
+  if (!(error instanceof InputError)) {
+    throw error;
+  }
   console.error(error.message);
   process.exitCode = 1;
 }

@@ -5,9 +5,9 @@ import { toPercent } from './format.ts';
 import { simulateFreshExam } from './simulation/freshExam.ts';
 import {
   createSimulation,
+  type Policy,
   simulateStudyPeriod,
   STUDY_DAY_COUNT,
-  type Policy,
   type StudyOutcome,
 } from './simulation/studyPeriod.ts';
 

@@ -49,8 +49,11 @@ function omitUserSlices(state: Partial<RootState>): Partial<RootState> {
 }
 
 export function rootReducer(state: Partial<RootState> = {}, action: UnknownAction): RootState {
-  if (storedStateLoaded.match(action))
+  if (storedStateLoaded.match(action)) {
     return combinedReducer({ ...state, ...action.payload }, action);
-  if (userStateCleared.match(action)) return combinedReducer(omitUserSlices(state), action);
+  }
+  if (userStateCleared.match(action)) {
+    return combinedReducer(omitUserSlices(state), action);
+  }
   return combinedReducer(state, action);
 }

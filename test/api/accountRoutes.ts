@@ -4,7 +4,7 @@ import { buildUser } from '../builders';
 import { getToken, insertAccount, refuseRequest } from './rows';
 import type { InMemoryApi } from './types';
 
-export const SIGN_IN_CODE = '123456';
+const SIGN_IN_CODE = '123456';
 
 export function addAccountRoutes(api: InMemoryApi): void {
   api.addRoute('post', '/auth/code', () => undefined);
@@ -13,7 +13,9 @@ export function addAccountRoutes(api: InMemoryApi): void {
     'post',
     '/auth/verify',
     ({ body: { email, code } }): SignInResult => {
-      if (code !== SIGN_IN_CODE) refuseRequest(400, 'invalid_code');
+      if (code !== SIGN_IN_CODE) {
+        refuseRequest(400, 'invalid_code');
+      }
       const { user } =
         Object.values(api.accounts).find(account => account.user.email === email) ??
         insertAccount(

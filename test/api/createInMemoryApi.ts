@@ -48,12 +48,16 @@ export function createInMemoryApi(
       const requestLine = `${config.method} ${config.url}`;
       api.requestLog.push(requestLine);
       const route = routes.find(({ pattern }) => pattern.test(requestLine));
-      if (!route) throw new Error(`The in-memory API has no route for ${requestLine}`);
+      if (!route) {
+        throw new Error(`The in-memory API has no route for ${requestLine}`);
+      }
       try {
         const body = await route.handleRequest(config, route.pattern.exec(requestLine)?.[1] ?? '');
         return body === undefined ? [204] : [200, body];
       } catch (error) {
-        if (!(error instanceof ApiError) || error.status === null) throw error;
+        if (!(error instanceof ApiError) || error.status === null) {
+          throw error;
+        }
         return [error.status, { code: error.code, message: error.message, issues: error.issues }];
       }
     },

@@ -62,7 +62,9 @@ function addItemRoutes(api: InMemoryApi, { items }: EditorRows): void {
   });
   api.addRoute<Schemas['UpdateItemRequest']>('put', '/items/{id}', ({ id, body }) => {
     const item = findItem(id);
-    if (item.revision !== body.expectedRevision) refuseRequest(409, 'conflict');
+    if (item.revision !== body.expectedRevision) {
+      refuseRequest(409, 'conflict');
+    }
     return Object.assign(item, {
       content: body.content,
       status: body.status,
@@ -70,7 +72,9 @@ function addItemRoutes(api: InMemoryApi, { items }: EditorRows): void {
     });
   });
   api.addRoute<Schemas['UpdateItemStatusRequest']>('patch', '/items', ({ body }) => {
-    for (const id of body.ids) findItem(id).status = body.status;
+    for (const id of body.ids) {
+      findItem(id).status = body.status;
+    }
     return { changedCount: body.ids.length };
   });
 }
@@ -85,7 +89,9 @@ export function addEditorRoutes(
   addExamRoutes(api);
 
   api.addRoute('get', '/editor/overview', ({ account }): EditorOverview => {
-    if (!account.user.isEditor) refuseRequest(403, 'editor_required');
+    if (!account.user.isEditor) {
+      refuseRequest(403, 'editor_required');
+    }
     return {
       exams: api.exams,
       itemCounts: api.exams.map(exam => ({
@@ -106,7 +112,9 @@ export function addEditorRoutes(
     return { ...exam, domains, version: String(exam.passThreshold) };
   });
   api.addRoute<Schemas['SaveBlueprintRequest']>('put', '/exams/{id}/blueprint', ({ id, body }) => {
-    if (body.version !== String(findExam(api, id).passThreshold)) refuseRequest(409, 'conflict');
+    if (body.version !== String(findExam(api, id).passThreshold)) {
+      refuseRequest(409, 'conflict');
+    }
     rows.savedBlueprints.push(body);
     return body;
   });

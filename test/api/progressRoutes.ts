@@ -11,7 +11,9 @@ import type { Account, InMemoryApi } from './types';
 
 function storeEvent(account: Account, event: Account['events'][number]): Schemas['UploadResult'] {
   const isDuplicate = account.events.some(({ id }) => id === event.id);
-  if (!isDuplicate) account.events.push(event);
+  if (!isDuplicate) {
+    account.events.push(event);
+  }
   return { id: event.id, status: isDuplicate ? 'duplicate' : 'stored', reason: null };
 }
 
@@ -22,8 +24,12 @@ function storeAttempt(
 ): Schemas['UploadResult'] {
   const session = account.sessions[attempt.sessionId];
   const item = api.items.find(({ id }) => id === attempt.itemId);
-  if (!session) return { id: attempt.id, status: 'rejected', reason: 'unknown_session' };
-  if (!item) return { id: attempt.id, status: 'rejected', reason: 'unknown_item' };
+  if (!session) {
+    return { id: attempt.id, status: 'rejected', reason: 'unknown_session' };
+  }
+  if (!item) {
+    return { id: attempt.id, status: 'rejected', reason: 'unknown_item' };
+  }
   return storeEvent(account, {
     ...buildAttemptEvent(item, attempt, session.kind),
     examId: item.examId,

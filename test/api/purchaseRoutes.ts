@@ -12,7 +12,9 @@ export function addPurchaseRoutes(api: InMemoryApi): void {
     '/purchases',
     ({ account, body }): Entitlement => {
       const { accountId, isExpired }: FakeReceipt = JSON.parse(body.receipt);
-      if (accountId !== account.user.id) refuseRequest(409, 'purchase_of_another_account');
+      if (accountId !== account.user.id) {
+        refuseRequest(409, 'purchase_of_another_account');
+      }
       const expiresAt = isExpired ? formatIsoTime(api.clock.now()) : PERIOD_END;
       account.entitlement = { pro: !isExpired, expiresAt, source: body.store };
       return account.entitlement;

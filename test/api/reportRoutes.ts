@@ -1,8 +1,8 @@
 import {
-  computeScoreTrend,
-  isProActive,
   type AttemptEvent,
+  computeScoreTrend,
   type Confidence,
+  isProActive,
 } from '../../engine/src/index.ts';
 import type {
   HistoryEntry,
@@ -52,12 +52,16 @@ function countByConfidence(attempts: AttemptEvent[]): Trends['confidence'] {
 
 export function addReportRoutes(api: InMemoryApi, { pageSize = 25 } = {}): void {
   function assertPro(account: Account): void {
-    if (!isProActive(account.entitlement, api.clock.now())) refuseRequest(403, 'pro_required');
+    if (!isProActive(account.entitlement, api.clock.now())) {
+      refuseRequest(403, 'pro_required');
+    }
   }
 
   api.addRoute('get', '/reports/history', ({ account, query }): HistoryPage => {
     const { examId, cursor = '0', domainId, result, sessionKind, startTime, endTime } = query;
-    if (domainId ?? result ?? sessionKind ?? startTime ?? endTime) assertPro(account);
+    if (domainId ?? result ?? sessionKind ?? startTime ?? endTime) {
+      assertPro(account);
+    }
     const entries = listAttempts(account, examId)
       .map(attempt => buildHistoryEntry(api, attempt))
       .filter(entry => !domainId || entry.item.domainId === domainId)
@@ -95,7 +99,9 @@ export function addReportRoutes(api: InMemoryApi, { pageSize = 25 } = {}): void 
     const mocks = Object.values(account.sessions)
       .filter(({ examId, kind }) => examId === query.examId && kind === 'mock')
       .flatMap(({ id, startedAt, sectionCode, isShortened, result }): MockSummary[] => {
-        if (!result) return [];
+        if (!result) {
+          return [];
+        }
         const { score, band, scaledScore } = result;
         return [{ id, startedAt, sectionCode, isShortened, score, band, scaledScore }];
       });

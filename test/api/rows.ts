@@ -1,9 +1,9 @@
 import {
   createExamProgress,
-  isFlashcardEligible,
-  replayStudyEvents,
   type ExamProgress,
+  isFlashcardEligible,
   type ItemSummary,
+  replayStudyEvents,
 } from '../../engine/src/index.ts';
 import { ApiError } from '../../src/services/api/apiError';
 import type { Enrollment, Exam, Schemas, User } from '../../src/services/api/types';

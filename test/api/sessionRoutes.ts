@@ -50,7 +50,9 @@ function buildSession(
     result: null,
     previousScore: null,
   };
-  if (kind !== 'diagnostic' && kind !== 'mock') return session;
+  if (kind !== 'diagnostic' && kind !== 'mock') {
+    return session;
+  }
 
   const { itemIds, isShortened, minutes } = assembleTest({
     blueprint: findExam(api, examId),
@@ -69,7 +71,9 @@ function scoreSession(api: InMemoryApi, account: Account, session: Session): voi
   const items = listSessionItems(api, session);
   for (const answer of answers) {
     const item = items.find(({ id }) => id === answer.itemId);
-    if (item) account.events.push({ ...buildAttemptEvent(item, answer, session.kind), examId });
+    if (item) {
+      account.events.push({ ...buildAttemptEvent(item, answer, session.kind), examId });
+    }
   }
   const blueprint = findExam(api, examId);
   const { estimatedScore, forecast } = computeReadiness({
@@ -85,15 +89,18 @@ function scoreSession(api: InMemoryApi, account: Account, session: Session): voi
 
 function updateDiagnosticState(account: Account, session: Session): void {
   const enrollment = account.enrollments.find(({ examId }) => examId === session.examId);
-  if (!enrollment || session.kind !== 'diagnostic') return;
+  if (!enrollment || session.kind !== 'diagnostic') {
+    return;
+  }
   enrollment.diagnosticSessionId = session.id;
   enrollment.diagnosticState = session.state === 'submitted' ? 'done' : 'inProgress';
 }
 
 export function addSessionRoutes(api: InMemoryApi): void {
   api.addRoute<Schemas['CreateSessionRequest']>('post', '/sessions', ({ account, body }) => {
-    if (body.kind === 'mock' && !isProActive(account.entitlement, api.clock.now()))
+    if (body.kind === 'mock' && !isProActive(account.entitlement, api.clock.now())) {
       refuseRequest(403, 'pro_required');
+    }
     const openTest = Object.values(account.sessions).find(
       ({ examId, itemIds, kind, state }) =>
         examId === body.examId && kind === body.kind && itemIds.length > 0 && state !== 'submitted',
@@ -112,13 +119,16 @@ export function addSessionRoutes(api: InMemoryApi): void {
     '/sessions/{id}',
     ({ account, body, id }) => {
       const session = account.sessions[id] ?? refuseRequest(404, 'not_found');
-      if (session.state === 'submitted') return session;
+      if (session.state === 'submitted') {
+        return session;
+      }
       const drafts = mergeTestAnswers(session.answers, body.answers ?? []);
       const answers =
         body.state === 'submitted' ? drafts.filter(draft => !isAnswerCleared(draft)) : drafts;
       Object.assign(session, body, { answers });
-      if (body.state === 'submitted' && session.itemIds.length > 0)
+      if (body.state === 'submitted' && session.itemIds.length > 0) {
         scoreSession(api, account, session);
+      }
       updateDiagnosticState(account, session);
       return session;
     },

@@ -14,8 +14,12 @@ import { createMockDeviceServices } from '../createMockDeviceServices';
 import { terminateApp } from '../terminateApp';
 
 function buildAnswer({ choices, correctKeys, numericAnswer }: Item, isCorrect: boolean) {
-  if (isCorrect) return numericAnswer ?? correctKeys;
-  if (numericAnswer !== null) return numericAnswer + 1_000;
+  if (isCorrect) {
+    return numericAnswer ?? correctKeys;
+  }
+  if (numericAnswer !== null) {
+    return numericAnswer + 1_000;
+  }
   return choices
     .map(({ key }) => key)
     .filter(key => !correctKeys.includes(key))
@@ -58,8 +62,9 @@ export async function createNetworkedDevice(
       const { dispatch, getState } = device.store;
       const startResult = await dispatch(startAdaptivePractice());
       const step = getState().practice.run?.step;
-      if (step?.type !== 'question')
+      if (step?.type !== 'question') {
         throw new Error(`Expected a question, received ${startResult}`);
+      }
       dispatch(draftChanged(createAnswerDraft(buildAnswer(step.item, isCorrect))));
       dispatch(checkAnswer());
       dispatch(advancePractice());

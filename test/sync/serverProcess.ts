@@ -1,4 +1,4 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -39,7 +39,9 @@ export function startServer() {
 }
 
 export async function killServer() {
-  if (serverProcess.kill('SIGKILL')) await once(serverProcess, 'exit');
+  if (serverProcess.kill('SIGKILL')) {
+    await once(serverProcess, 'exit');
+  }
 }
 
 export async function createLearner(options: { isPro?: boolean; historyDayCount?: number }) {

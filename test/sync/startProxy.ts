@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, request as sendRequest, type IncomingMessage } from 'node:http';
+import { createServer, type IncomingMessage, request as sendRequest } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -34,14 +34,22 @@ export async function startProxy() {
   async function exchangeRequest(request: IncomingMessage) {
     const fault = network.selectFault();
     const requestBody = await buffer(request);
-    if (fault === 'dropRequest') throw new Error(fault);
-    if (fault === 'deliverAfterTimeout') request.socket.destroy();
-    if (fault === 'deliverAfterTimeout' || fault === 'delayRequest') await delay(FAULT_DELAY_MS);
+    if (fault === 'dropRequest') {
+      throw new Error(fault);
+    }
+    if (fault === 'deliverAfterTimeout') {
+      request.socket.destroy();
+    }
+    if (fault === 'deliverAfterTimeout' || fault === 'delayRequest') {
+      await delay(FAULT_DELAY_MS);
+    }
     const [response] = await Promise.all([
       forwardRequest(request, requestBody),
       fault === 'duplicateRequest' && forwardRequest(request, requestBody),
     ]);
-    if (fault === 'dropResponse') throw new Error(fault);
+    if (fault === 'dropResponse') {
+      throw new Error(fault);
+    }
     network.bodyByteCount += requestBody.length + response.body.length;
     return response;
   }

@@ -81,7 +81,9 @@ describe('1,000 answers on two devices over a faulty network, with app and serve
     const clock = { now: () => time };
     learner = await createLearner({ isPro: true });
     phones = [await launchDevice(learner, clock), await launchDevice(learner, clock)];
-    for (const { store } of phones) await store.dispatch(downloadExam('pnle'));
+    for (const { store } of phones) {
+      await store.dispatch(downloadExam('pnle'));
+    }
     proxy.network.selectFault = () =>
       faultRandom() < FAULT_PROBABILITY
         ? FAULTS[Math.floor(faultRandom() * FAULTS.length)]
@@ -92,13 +94,21 @@ describe('1,000 answers on two devices over a faulty network, with app and serve
       time += ANSWER_INTERVAL_MS;
       attemptIds.push(await phone.answerQuestion(random() < 0.65));
       await yieldToEventLoop();
-      if (SERVER_RESTART_INDEXES.includes(index)) await killServer().then(startServer);
-      if (random() < APP_RESTART_PROBABILITY) await phone.restartApp();
-      if (random() < SYNC_PROBABILITY) await phone.store.dispatch(synchronize());
+      if (SERVER_RESTART_INDEXES.includes(index)) {
+        await killServer().then(startServer);
+      }
+      if (random() < APP_RESTART_PROBABILITY) {
+        await phone.restartApp();
+      }
+      if (random() < SYNC_PROBABILITY) {
+        await phone.store.dispatch(synchronize());
+      }
     }
 
     proxy.network.selectFault = () => undefined;
-    for (const { store } of [...phones, ...phones]) await store.dispatch(synchronize());
+    for (const { store } of [...phones, ...phones]) {
+      await store.dispatch(synchronize());
+    }
   });
 
   it('stores exactly those 1,000 rows', async () => {

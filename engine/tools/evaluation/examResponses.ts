@@ -1,8 +1,8 @@
 import {
+  type CellAddress,
   createCellError,
   InputError,
   parseNumberCell,
-  type CellAddress,
   type Table,
 } from './table.ts';
 
@@ -23,10 +23,16 @@ export interface ExamResponses {
 
 function parseResponse(address: CellAddress): boolean | null {
   const text = address.row.cells[address.columnIndex]?.toUpperCase();
-  if (text === '' || text === 'NA') return null;
+  if (text === '' || text === 'NA') {
+    return null;
+  }
   const value = parseNumberCell(address);
-  if (value === 1 || text === 'TRUE') return true;
-  if (value === 0 || text === 'FALSE') return false;
+  if (value === 1 || text === 'TRUE') {
+    return true;
+  }
+  if (value === 0 || text === 'FALSE') {
+    return false;
+  }
   throw createCellError(address, '0 or 1');
 }
 

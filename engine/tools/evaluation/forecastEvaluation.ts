@@ -3,15 +3,18 @@ import { getElement } from '../../src/collections.ts';
 import {
   applyStudyEvent,
   assembleTest,
+  type Blueprint,
   computePassForecast,
   createExamProgress,
   createSeededRandom,
   DIAGNOSTIC_ITEM_COUNT,
   groupByKey,
+  type ItemSummary,
+  type RandomSource,
+  type ScoreRange,
   selectNextItem,
   shuffleList,
 } from '../../src/index.ts';
-import type { Blueprint, ItemSummary, RandomSource, ScoreRange } from '../../src/index.ts';
 import { computeMean } from '../../src/math.ts';
 import { computeShareRange } from '../../src/scoreRange.ts';
 import { buildBlueprint, buildItem, buildItemAttempt, getClock } from '../../test/builders.ts';
@@ -88,7 +91,9 @@ function drawAdaptiveSample(
   const answeredItems = [];
   while (answeredItems.length < sampleCount) {
     const selection = selectNextItem({ blueprint, bank, progress, candidates, now, random });
-    if (!selection) break;
+    if (!selection) {
+      break;
+    }
     const item = getElement(bank, Number(selection.itemId));
     applyStudyEvent(
       progress,

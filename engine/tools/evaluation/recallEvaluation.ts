@@ -33,7 +33,9 @@ export function evaluateRecall(events: FlashcardGradeEvent[]): RecallEvaluation 
     const previousDate = progress.cards[event.cardId]?.lastLocalDate ?? event.localDate;
     applyStudyEvent(progress, event);
     const review = progress.days[event.localDate]?.reviews.at(-1);
-    if (previousDate === event.localDate || !review) continue;
+    if (previousDate === event.localDate || !review) {
+      continue;
+    }
 
     const fittedProbability = computeRecallProbability(review, progress.summary.baseStabilityDays);
     const defaultProbability = computeRecallProbability(review, DEFAULT_BASE_STABILITY_DAYS);
@@ -43,7 +45,9 @@ export function evaluateRecall(events: FlashcardGradeEvent[]): RecallEvaluation 
     percentCorrectLosses.push(computeLogLoss(smoothedShareCorrect, review.isCorrect));
     correctCount += Number(review.isCorrect);
   }
-  if (fittedLosses.length === 0) throw new InputError('no card is reviewed on two different days');
+  if (fittedLosses.length === 0) {
+    throw new InputError('no card is reviewed on two different days');
+  }
   return {
     predictionCount: fittedLosses.length,
     baseStabilityDays: progress.summary.baseStabilityDays,

@@ -11,7 +11,9 @@ function findColumnIndex(table: Table, columnName: string): number {
 
 function getColumnIndex(table: Table, columnName: string): number {
   const columnIndex = findColumnIndex(table, columnName);
-  if (columnIndex < 0) throw new InputError(`the header row has no ${columnName} column`);
+  if (columnIndex < 0) {
+    throw new InputError(`the header row has no ${columnName} column`);
+  }
   return columnIndex;
 }
 
@@ -26,16 +28,22 @@ export function parseReviewLog(table: Table): FlashcardGradeEvent[] {
   const ratingIndex = getColumnIndex(table, 'rating');
   const events = table.rows.map(row => {
     const cardId = row.cells[cardIndex];
-    if (!cardId) throw createCellError({ table, row, columnIndex: cardIndex }, 'a card id');
+    if (!cardId) {
+      throw createCellError({ table, row, columnIndex: cardIndex }, 'a card id');
+    }
 
     const timeCell = { table, row, columnIndex: timeIndex };
     const timeDays = parseNumberCell(timeCell);
     const isTimeValid = timeDays >= 0 && timeDays <= MAX_TIME_DAYS;
-    if (!isTimeValid) throw createCellError(timeCell, `days from 0 to ${MAX_TIME_DAYS}`);
+    if (!isTimeValid) {
+      throw createCellError(timeCell, `days from 0 to ${MAX_TIME_DAYS}`);
+    }
 
     const ratingCell = { table, row, columnIndex: ratingIndex };
     const grade = GRADES[parseNumberCell(ratingCell) - 1];
-    if (!grade) throw createCellError(ratingCell, '1, 2, 3 or 4');
+    if (!grade) {
+      throw createCellError(ratingCell, '1, 2, 3 or 4');
+    }
     return buildFlashcardGrade({ cardId, grade, ...getEventTime(timeDays) });
   });
   return events.sort((first, second) => first.occurredAt - second.occurredAt);

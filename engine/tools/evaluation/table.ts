@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+
 import { findMaximumIndex, getElement } from '../../src/collections.ts';
 import { computeSum } from '../../src/math.ts';
 import { computeMedian } from '../median.ts';
@@ -26,7 +27,9 @@ export interface Table {
 function decodeText(bytes: Uint8Array): string {
   const isUtf16 = UTF16_BYTE_ORDER_MARK.every((byte, index) => bytes[index] === byte);
   const text = new TextDecoder(isUtf16 ? 'utf-16le' : 'utf-8').decode(bytes);
-  if (text.includes('\0')) throw new InputError('the file is binary; save it as CSV');
+  if (text.includes('\0')) {
+    throw new InputError('the file is binary; save it as CSV');
+  }
   return text.replace(SEPARATOR_HINT_PATTERN, '');
 }
 
@@ -45,7 +48,9 @@ function countFilledCells(row: TableRow): number {
 
 /** Returns the first row that is about as wide as a typical row; a title row is narrower. */
 function findHeaderRow(rows: TableRow[]): TableRow {
-  if (rows.length === 0) throw new InputError('the file has no header row');
+  if (rows.length === 0) {
+    throw new InputError('the file has no header row');
+  }
   const cellCounts = rows.map(countFilledCells);
   const minimumCount = computeMedian(cellCounts) * MIN_HEADER_WIDTH_SHARE;
   return getElement(
@@ -59,7 +64,9 @@ export function parseTable(bytes: Uint8Array): Table {
   const text = decodeText(bytes);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: detectDelimiter(text) });
   const [error] = errors;
-  if (error) throw new InputError(`row ${(error.row ?? 0) + 1}: ${error.message}`);
+  if (error) {
+    throw new InputError(`row ${(error.row ?? 0) + 1}: ${error.message}`);
+  }
 
   const filledRows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(cell => cell.trim()) }))
@@ -69,13 +76,17 @@ export function parseTable(bytes: Uint8Array): Table {
     header: headerRow.cells,
     rows: filledRows.filter(row => row.rowNumber > headerRow.rowNumber),
   };
-  if (table.rows.length === 0) throw new InputError('the file has no data rows');
+  if (table.rows.length === 0) {
+    throw new InputError('the file has no data rows');
+  }
 
   for (const row of table.rows) {
     const extraIndex = row.cells.findIndex(
       (cell, index) => index >= table.header.length && cell !== '',
     );
-    if (extraIndex >= 0) throw createCellError({ table, row, columnIndex: extraIndex }, 'no value');
+    if (extraIndex >= 0) {
+      throw createCellError({ table, row, columnIndex: extraIndex }, 'no value');
+    }
   }
   return table;
 }

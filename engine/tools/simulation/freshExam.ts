@@ -1,7 +1,7 @@
 import { groupByDomainId } from '../../src/bank.ts';
 import { computeMean } from '../../src/math.ts';
 import { computeAnswerProbability, createItems } from './learnerModel.ts';
-import { STUDY_DAY_COUNT, type Simulation } from './studyPeriod.ts';
+import { type Simulation, STUDY_DAY_COUNT } from './studyPeriod.ts';
 
 export interface ExamOutcome {
   score: number;

@@ -1,8 +1,13 @@
 // The simulated learners break the engine's assumptions: they guess, items differ in
 // discrimination, authored difficulties are noisy, and memory decays by a power law (ACT-R).
 import { getElement } from '../../src/collections.ts';
-import { allocateByBlueprint, AUTHORED_DIFFICULTY } from '../../src/index.ts';
-import type { Blueprint, ItemSummary, RandomSource } from '../../src/index.ts';
+import {
+  allocateByBlueprint,
+  AUTHORED_DIFFICULTY,
+  type Blueprint,
+  type ItemSummary,
+  type RandomSource,
+} from '../../src/index.ts';
 import { computeSum } from '../../src/math.ts';
 import { buildItem, buildList } from '../../test/builders.ts';
 import { sampleNormal } from '../../test/sampling.ts';

@@ -2,18 +2,16 @@ import { getElement } from '../../src/collections.ts';
 import {
   applyStudyEvent,
   assembleTest,
+  type Blueprint,
   computeReadiness,
   createExamProgress,
   createSeededRandom,
+  type ExamProgress,
   FREE_DAILY_ANSWER_LIMIT,
+  type RandomSource,
+  type Readiness,
   selectAdaptiveStep,
-} from '../../src/index.ts';
-import type {
-  Blueprint,
-  ExamProgress,
-  RandomSource,
-  Readiness,
-  SessionKind,
+  type SessionKind,
 } from '../../src/index.ts';
 import { computeSum } from '../../src/math.ts';
 import { buildItemAttempt, getClock, getEventTime } from '../../test/builders.ts';
@@ -71,7 +69,9 @@ function answerItem(
 ): boolean {
   const { itemsById, learner, progress, random } = simulation;
   const item = itemsById.get(itemId);
-  if (!item) throw new RangeError(`itemId must be in the bank, received ${itemId}`);
+  if (!item) {
+    throw new RangeError(`itemId must be in the bank, received ${itemId}`);
+  }
   const isCorrect = random() < computeAnswerProbability(learner, item, day);
   recordStudy(learner, item, day);
   const attempt = buildItemAttempt(item, { isCorrect, sessionKind, ...getEventTime(day) });
@@ -95,7 +95,9 @@ export function simulateDay(simulation: Simulation, policy: Policy, dayIndex: nu
   for (let answerIndex = 0; answerIndex < FREE_DAILY_ANSWER_LIMIT; answerIndex += 1) {
     const day = dayIndex + answerIndex * DAYS_PER_ANSWER;
     const itemId = selectItemId(simulation, policy, day);
-    if (itemId === null) break;
+    if (itemId === null) {
+      break;
+    }
     newItemCount += Number(answerItem(simulation, itemId, { day, sessionKind: 'adaptive' }));
   }
   return newItemCount;
@@ -105,14 +107,17 @@ export function simulateDay(simulation: Simulation, policy: Policy, dayIndex: nu
 export function simulateStudyPeriod(simulation: Simulation, policy: Policy): StudyOutcome {
   const { blueprint, bank, progress, random } = simulation;
   const { itemIds } = assembleTest({ blueprint, bank, seenItems: {}, kind: 'diagnostic', random });
-  for (const itemId of itemIds)
+  for (const itemId of itemIds) {
     answerItem(simulation, itemId, { day: 0, sessionKind: 'diagnostic' });
+  }
 
   let daysWithoutNewItems = 0;
   for (let dayIndex = 1; dayIndex <= STUDY_DAY_COUNT; dayIndex += 1) {
     const hasUnseenItems = Object.keys(progress.seenItems).length < bank.length;
     const newItemCount = simulateDay(simulation, policy, dayIndex);
-    if (hasUnseenItems && newItemCount === 0) daysWithoutNewItems += 1;
+    if (hasUnseenItems && newItemCount === 0) {
+      daysWithoutNewItems += 1;
+    }
   }
   const { now } = getClock(STUDY_DAY_COUNT + 1);
   return {

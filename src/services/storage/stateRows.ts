@@ -15,8 +15,12 @@ function isContainer(value: unknown): value is StateTree {
 }
 
 function serializeNode(value: unknown, depth: number): string {
-  if (value === undefined) return TOMBSTONE;
-  if (depth === 0 || !isContainer(value)) return JSON.stringify(value);
+  if (value === undefined) {
+    return TOMBSTONE;
+  }
+  if (depth === 0 || !isContainer(value)) {
+    return JSON.stringify(value);
+  }
   return Array.isArray(value) ? '[]' : '{}';
 }
 
@@ -27,14 +31,20 @@ function collectChangedRows(
   [previousValue, nextValue]: [unknown, unknown],
 ): void {
   const nextRow = serializeNode(nextValue, depth);
-  if (nextRow !== serializeNode(previousValue, depth)) rows[path] = nextRow;
-  if (depth === 0) return;
+  if (nextRow !== serializeNode(previousValue, depth)) {
+    rows[path] = nextRow;
+  }
+  if (depth === 0) {
+    return;
+  }
 
   const previousChildren = isContainer(previousValue) ? previousValue : {};
   const nextChildren = isContainer(nextValue) ? nextValue : {};
   const removedKeys = Object.keys(previousChildren).filter(key => !(key in nextChildren));
   for (const key of [...Object.keys(nextChildren), ...removedKeys]) {
-    if (previousChildren[key] === nextChildren[key]) continue;
+    if (previousChildren[key] === nextChildren[key]) {
+      continue;
+    }
     const childPath = path + PATH_SEPARATOR + encodeURIComponent(key);
     collectChangedRows(rows, childPath, depth - 1, [previousChildren[key], nextChildren[key]]);
   }
@@ -48,7 +58,9 @@ export function computeChangedRows(
 ): StateRows {
   const rows: StateRows = {};
   for (const [key, depth] of Object.entries(splitDepths)) {
-    if (previousTree[key] === nextTree[key]) continue;
+    if (previousTree[key] === nextTree[key]) {
+      continue;
+    }
     collectChangedRows(rows, key, depth, [previousTree[key], nextTree[key]]);
   }
   return rows;
@@ -60,10 +72,14 @@ export function parseRows(rows: StateRows): StateTree {
   // A parent's path is shorter than its children's, so parents are parsed first.
   const entries = Object.entries(rows).sort(([pathA], [pathB]) => pathA.length - pathB.length);
   for (const [path, row] of entries) {
-    if (row === TOMBSTONE) continue;
+    if (row === TOMBSTONE) {
+      continue;
+    }
     const separatorIndex = path.lastIndexOf(PATH_SEPARATOR);
     const parent = nodesByPath.get(path.slice(0, Math.max(separatorIndex, 0)));
-    if (!isContainer(parent)) throw new Error(`Stored row ${path} has no parent row`);
+    if (!isContainer(parent)) {
+      throw new Error(`Stored row ${path} has no parent row`);
+    }
     const node: unknown = JSON.parse(row);
     parent[decodeURIComponent(path.slice(separatorIndex + 1))] = node;
     nodesByPath.set(path, node);

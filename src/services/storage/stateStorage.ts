@@ -3,10 +3,10 @@ import type { KeyValueStorage } from '../types';
 import {
   computeChangedRows,
   parseRows,
-  TOMBSTONE,
   type SplitDepths,
   type StateRows,
   type StateTree,
+  TOMBSTONE,
 } from './stateRows';
 
 /** SQLite on Android 11 and earlier accepts at most 999 parameters in a statement. */
@@ -36,7 +36,9 @@ async function readRows(storage: KeyValueStorage): Promise<StateRows> {
 }
 
 async function writeRows(storage: KeyValueStorage, rows: StateRows): Promise<void> {
-  if (Object.keys(rows).length > 0) await storage.setMany(rows);
+  if (Object.keys(rows).length > 0) {
+    await storage.setMany(rows);
+  }
 }
 
 async function removeTombstones(storage: KeyValueStorage, rows: StateRows): Promise<void> {
@@ -51,14 +53,18 @@ async function loadTree(storage: KeyValueStorage, format: StorageFormat): Promis
   const currentVersion = format.migrations.length + 1;
   const storedRows = await readRows(storage);
   const { formatVersion: storedVersion, ...storedTree } = parseRows(storedRows);
-  if (storedVersion === currentVersion) return storedTree;
+  if (storedVersion === currentVersion) {
+    return storedTree;
+  }
 
   let tree = storedTree;
   if (typeof storedVersion === 'number') {
     if (storedVersion > currentVersion) {
       throw new Error(`Stored formatVersion ${storedVersion} is newer than ${currentVersion}`);
     }
-    for (const migrateTree of format.migrations.slice(storedVersion - 1)) tree = migrateTree(tree);
+    for (const migrateTree of format.migrations.slice(storedVersion - 1)) {
+      tree = migrateTree(tree);
+    }
   }
   const rows: StateRows = {
     ...Object.fromEntries(Object.keys(storedRows).map(key => [key, TOMBSTONE])),

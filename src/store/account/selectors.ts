@@ -4,7 +4,9 @@ import type { RootState } from '../types';
 
 /** For screens of the signed-in navigator, where a user always exists. */
 export function selectUser(state: RootState): User {
-  if (state.account.user === null) throw new Error('selectUser requires a signed-in user');
+  if (state.account.user === null) {
+    throw new Error('selectUser requires a signed-in user');
+  }
   return state.account.user;
 }
 

@@ -5,7 +5,7 @@ import { listExamRecords } from '../exams/listExamRecords';
 import { selectActiveEnrolledExam, selectActiveExam } from '../exams/selectors';
 import type { RootState } from '../types';
 
-export const selectActiveBookmarks = createSelector(
+const selectActiveBookmarks = createSelector(
   [(state: RootState) => state.bookmarks, selectActiveExam],
   listExamRecords<Bookmark>,
 );

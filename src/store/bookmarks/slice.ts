@@ -19,8 +19,12 @@ export const bookmarksSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(serverChangesReceived, (state, { payload }) => {
-      for (const bookmark of payload.bookmarks) state[bookmark.itemId] = bookmark;
-      for (const itemId of payload.deletedBookmarkItemIds) delete state[itemId];
+      for (const bookmark of payload.bookmarks) {
+        state[bookmark.itemId] = bookmark;
+      }
+      for (const itemId of payload.deletedBookmarkItemIds) {
+        delete state[itemId];
+      }
     });
   },
 });

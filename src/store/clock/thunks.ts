@@ -1,6 +1,6 @@
 import { getLocalDate } from '../../utils/localDate';
 import type { AppThunk } from '../types';
-import { clockUpdated, type ClockState } from './slice';
+import { type ClockState, clockUpdated } from './slice';
 
 /** Reads the device's clock into the store and returns the reading. */
 export function updateClock(): AppThunk<ClockState> {

@@ -19,8 +19,12 @@ export const customSetsSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(serverChangesReceived, (state, { payload }) => {
-      for (const customSet of payload.customSets) state[customSet.id] = customSet;
-      for (const customSetId of payload.deletedCustomSetIds) delete state[customSetId];
+      for (const customSet of payload.customSets) {
+        state[customSet.id] = customSet;
+      }
+      for (const customSetId of payload.deletedCustomSetIds) {
+        delete state[customSetId];
+      }
     });
   },
 });

@@ -26,7 +26,9 @@ export const selectEnrolledExams = createSelector(
       const exam = examsById[examId];
       const bank = itemIndexes[examId]?.items;
       const progress = progressByExamId[examId];
-      if (exam && bank && progress) enrolledExams.push({ exam, enrollment, bank, progress });
+      if (exam && bank && progress) {
+        enrolledExams.push({ exam, enrollment, bank, progress });
+      }
     }
     return enrolledExams.sort(
       (first, second) =>
@@ -50,7 +52,9 @@ export function selectEnrolledExam(
 export function selectActiveEnrolledExam(state: RootState): EnrolledExam {
   const enrolledExam =
     selectEnrolledExam(state, state.exams.activeExamId) ?? selectEnrolledExams(state)[0];
-  if (!enrolledExam) throw new Error('selectActiveEnrolledExam requires at least one enrollment');
+  if (!enrolledExam) {
+    throw new Error('selectActiveEnrolledExam requires at least one enrollment');
+  }
   return enrolledExam;
 }
 

@@ -27,7 +27,9 @@ export const examsSlice = createSlice({
     },
     enrollmentChanged(state, { payload }: PayloadAction<Partial<Enrollment> & { examId: string }>) {
       const enrollment = state.enrollmentsByExamId[payload.examId];
-      if (enrollment) Object.assign(enrollment, payload);
+      if (enrollment) {
+        Object.assign(enrollment, payload);
+      }
     },
     enrollmentRemoved(state, { payload: examId }: PayloadAction<string>) {
       delete state.enrollmentsByExamId[examId];

@@ -3,8 +3,8 @@ import {
   createEnrollment,
   deleteEnrollment,
   listEnrollments,
-  updateEnrollment,
   type NewEnrollment,
+  updateEnrollment,
 } from '../../services/api/enrollmentsApi';
 import { getExam, getItemIndex } from '../../services/api/examsApi';
 import type { Enrollment } from '../../services/api/types';
@@ -45,7 +45,9 @@ export function refreshEnrollments(): AppThunk<Promise<void>> {
 /** Resolves when the exams can be studied. Repeating it after a failure is safe. */
 export function enrollInExams(newEnrollments: NewEnrollment[]): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { apiClient, runFullSync }) => {
-    for (const newEnrollment of newEnrollments) await createEnrollment(apiClient, newEnrollment);
+    for (const newEnrollment of newEnrollments) {
+      await createEnrollment(apiClient, newEnrollment);
+    }
     await runFullSync();
   };
 }

@@ -19,8 +19,12 @@ export const flashcardsSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(serverChangesReceived, (state, { payload }) => {
-      for (const flashcard of payload.flashcards) state[flashcard.id] = flashcard;
-      for (const flashcardId of payload.deletedFlashcardIds) delete state[flashcardId];
+      for (const flashcard of payload.flashcards) {
+        state[flashcard.id] = flashcard;
+      }
+      for (const flashcardId of payload.deletedFlashcardIds) {
+        delete state[flashcardId];
+      }
     });
   },
 });

@@ -35,6 +35,8 @@ export function deleteFlashcard(flashcardId: string): AppThunk {
     dispatch(flashcardDeleted(flashcardId));
     dispatch(mutationEnqueued({ kind: 'deleteFlashcard', flashcardId }));
     const step = getState().practice.run?.step;
-    if (step?.type === 'flashcard' && step.cardId === flashcardId) dispatch(advancePractice());
+    if (step?.type === 'flashcard' && step.cardId === flashcardId) {
+      dispatch(advancePractice());
+    }
   };
 }

@@ -17,7 +17,9 @@ export const itemCacheSlice = createSlice({
   initialState,
   reducers: {
     itemsCached(state, { payload: items }: PayloadAction<Item[]>) {
-      for (const item of items) state.itemsById[item.id] = item;
+      for (const item of items) {
+        state.itemsById[item.id] = item;
+      }
     },
     choiceOrdersShown(state, { payload }: PayloadAction<Record<string, string[]>>) {
       Object.assign(state.choiceOrdersByItemId, payload);
@@ -27,15 +29,22 @@ export const itemCacheSlice = createSlice({
     builder.addCase(examContentReceived, (state, { payload: { exam, itemIndex } }) => {
       const summariesById = new Map(itemIndex.items.map(summary => [summary.id, summary]));
       for (const item of Object.values(state.itemsById)) {
-        if (item.examId !== exam.id) continue;
+        if (item.examId !== exam.id) {
+          continue;
+        }
         const summary = summariesById.get(item.id);
-        if (summary?.revision === item.revision) item.difficulty = summary.difficulty;
-        else delete state.itemsById[item.id];
+        if (summary?.revision === item.revision) {
+          item.difficulty = summary.difficulty;
+        } else {
+          delete state.itemsById[item.id];
+        }
       }
     });
     builder.addCase(enrollmentRemoved, (state, { payload: examId }) => {
       for (const item of Object.values(state.itemsById)) {
-        if (item.examId === examId) delete state.itemsById[item.id];
+        if (item.examId === examId) {
+          delete state.itemsById[item.id];
+        }
       }
     });
   },

@@ -45,21 +45,27 @@ export function cacheSavedItems(): AppThunk<Promise<void>> {
 export function refillUpcomingItems(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { apiClient }) => {
     const state = getState();
-    if (selectRemainingAllowance(state) === 0) return;
+    if (selectRemainingAllowance(state) === 0) {
+      return;
+    }
     const minimumDeficit = state.practice.run?.step ? PRACTICE_REFILL_DEFICIT : 1;
 
     for (const enrolledExam of selectEnrolledExams(state)) {
       const { cachedIds, missingIds } = planUpcomingItems(state, enrolledExam, {
         count: UPCOMING_ITEM_COUNT,
       });
-      if (missingIds.length < minimumDeficit) continue;
+      if (missingIds.length < minimumDeficit) {
+        continue;
+      }
       try {
         const query = { examId: enrolledExam.exam.id, localDate: state.clock.localDate, cachedIds };
         const { items } = await getNextItems(apiClient, query);
         dispatch(itemsCached(items));
       } catch (error) {
         // Another device may have used the day's allowance.
-        if (getErrorCode(error) !== 'daily_limit_reached') throw error;
+        if (getErrorCode(error) !== 'daily_limit_reached') {
+          throw error;
+        }
       }
     }
   };

@@ -25,13 +25,22 @@ export const selectPendingAnswerCount = createSelector(
     // A paused test enqueues the same answers again when it is submitted.
     const answerIds = new Set<string>();
     for (const { mutation } of entries) {
-      if (mutation.kind === 'attempt') answerIds.add(mutation.attempt.id);
-      if (mutation.kind === 'flashcardGrade') answerIds.add(mutation.grade.id);
-      if (mutation.kind === 'undoFlashcardGrade') answerIds.delete(mutation.gradeId);
+      if (mutation.kind === 'attempt') {
+        answerIds.add(mutation.attempt.id);
+      }
+      if (mutation.kind === 'flashcardGrade') {
+        answerIds.add(mutation.grade.id);
+      }
+      if (mutation.kind === 'undoFlashcardGrade') {
+        answerIds.delete(mutation.gradeId);
+      }
       if (mutation.kind === 'updateSession') {
         for (const answer of mutation.update.answers ?? []) {
-          if (isAnswerCleared(answer)) answerIds.delete(answer.id);
-          else answerIds.add(answer.id);
+          if (isAnswerCleared(answer)) {
+            answerIds.delete(answer.id);
+          } else {
+            answerIds.add(answer.id);
+          }
         }
       }
     }

@@ -21,8 +21,9 @@ import type { OutboxEntry, RejectedEntry } from './types';
 function listRejectedEntries(batch: OutboxEntry[], { results }: UploadResults): RejectedEntry[] {
   return batch.flatMap((entry, index) => {
     const result = results[index];
-    if (!result)
+    if (!result) {
       throw new Error(`Expected ${batch.length} upload results, received ${results.length}`);
+    }
     return result.status === 'rejected' ? [{ ...entry, reason: result.reason ?? 'rejected' }] : [];
   });
 }

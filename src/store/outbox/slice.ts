@@ -23,8 +23,12 @@ export const outboxSlice = createSlice({
       state,
       { payload }: PayloadAction<{ batch: OutboxEntry[]; rejectedEntries: RejectedEntry[] }>,
     ) {
-      for (const { sequence } of payload.batch) delete state.pendingEntries[sequence];
-      for (const entry of payload.rejectedEntries) state.rejectedEntries[entry.sequence] = entry;
+      for (const { sequence } of payload.batch) {
+        delete state.pendingEntries[sequence];
+      }
+      for (const entry of payload.rejectedEntries) {
+        state.rejectedEntries[entry.sequence] = entry;
+      }
     },
     rejectedEntriesDismissed(state) {
       state.rejectedEntries = {};

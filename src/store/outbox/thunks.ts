@@ -10,7 +10,9 @@ import type { OutboxEntry, RejectedEntry } from './types';
 /** Returns the first entry, with the attempts or grades that directly follow one of their kind. */
 function takeBatch(entries: OutboxEntry[]): OutboxEntry[] {
   const kind = entries[0]?.mutation.kind;
-  if (kind !== 'attempt' && kind !== 'flashcardGrade') return entries.slice(0, 1);
+  if (kind !== 'attempt' && kind !== 'flashcardGrade') {
+    return entries.slice(0, 1);
+  }
   const batch = entries.slice(0, MAX_UPLOAD_BATCH_SIZE);
   const endIndex = batch.findIndex(({ mutation }) => mutation.kind !== kind);
   return endIndex === -1 ? batch : batch.slice(0, endIndex);
@@ -22,12 +24,18 @@ function uploadBatch(batch: OutboxEntry[]): AppThunk<Promise<RejectedEntry[]>> {
     try {
       return await dispatch(sendBatch(batch));
     } catch (error) {
-      if (!isPermanentRefusal(error)) throw error;
-      if (batch.length === 1) return batch.map(entry => ({ ...entry, reason: error.code }));
+      if (!isPermanentRefusal(error)) {
+        throw error;
+      }
+      if (batch.length === 1) {
+        return batch.map(entry => ({ ...entry, reason: error.code }));
+      }
     }
     // One malformed entry fails the whole request, so each entry is sent alone.
     const rejectedEntries: RejectedEntry[] = [];
-    for (const entry of batch) rejectedEntries.push(...(await dispatch(uploadBatch([entry]))));
+    for (const entry of batch) {
+      rejectedEntries.push(...(await dispatch(uploadBatch([entry]))));
+    }
     return rejectedEntries;
   };
 }
@@ -39,7 +47,9 @@ export function uploadPendingEntries(): AppThunk<Promise<void>> {
       const batch = takeBatch(selectPendingEntries(getState()));
       const rejectedEntries = await dispatch(uploadBatch(batch));
       dispatch(batchAcknowledged({ batch, rejectedEntries }));
-      if (rejectedEntries.length > 0) dispatch(progressDiverged());
+      if (rejectedEntries.length > 0) {
+        dispatch(progressDiverged());
+      }
     }
   };
 }

@@ -35,11 +35,15 @@ function startWriter(
     writeTimer = undefined;
     try {
       await stateStorage.saveTree(latestState);
-      if (hasFailed) store.dispatch(writeRecovered());
+      if (hasFailed) {
+        store.dispatch(writeRecovered());
+      }
       hasFailed = false;
     } catch (error) {
       scheduleWrite(WRITE_RETRY_DELAY_MS);
-      if (!hasFailed) crashReporter.recordError(error);
+      if (!hasFailed) {
+        crashReporter.recordError(error);
+      }
       hasFailed = true;
       store.dispatch(writeFailed());
     }

@@ -7,7 +7,7 @@ import { selectOpenTestItemIds } from '../testRuns/selectors';
 import type { AppThunk, RootState } from '../types';
 import { prefetchForRun, prefetchItems } from './prefetchThunks';
 import { runResumed } from './slice';
-import { startRun, type StartResult } from './startRun';
+import { type StartResult, startRun } from './startRun';
 
 const FOCUS_RUN_LENGTH = 10;
 /** The length of a run that starts after the daily goal was met. */
@@ -20,7 +20,9 @@ function limitToAllowance(state: RootState, questionCount: number): number {
 /** Whether the app was closed today in the middle of the active exam's daily run. */
 function hasResumableRun(state: RootState): boolean {
   const { run } = state.practice;
-  if (run?.kind !== 'adaptive' || run.ending || run.focusDomainId !== null) return false;
+  if (run?.kind !== 'adaptive' || run.ending || run.focusDomainId !== null) {
+    return false;
+  }
   // A test that started since then may contain the current question.
   if (run.step?.type === 'question' && selectOpenTestItemIds(state).has(run.step.item.id)) {
     return false;
@@ -34,7 +36,9 @@ export function startAdaptivePractice(): AppThunk<Promise<StartResult>> {
   return async (dispatch, getState, { runCacheRefill }) => {
     const { now } = dispatch(updateClock());
     const state = getState();
-    if (selectRemainingAllowance(state) === 0) return 'dailyLimit';
+    if (selectRemainingAllowance(state) === 0) {
+      return 'dailyLimit';
+    }
     if (hasResumableRun(state)) {
       dispatch(runResumed(now));
       return 'started';
@@ -42,8 +46,9 @@ export function startAdaptivePractice(): AppThunk<Promise<StartResult>> {
 
     const plan = selectDailyPlan(state);
     const { exam } = selectActiveEnrolledExam(state);
-    if (selectUnseenCachedIds(state, exam.id).length === 0)
+    if (selectUnseenCachedIds(state, exam.id).length === 0) {
       await dispatch(prefetchForRun(runCacheRefill));
+    }
 
     const plannedCount =
       plan.remainingReviewCount + plan.remainingNewCount + plan.remainingRepeatCount;
@@ -58,14 +63,18 @@ export function startDomainPractice(domainId: string): AppThunk<Promise<StartRes
     const { now } = dispatch(updateClock());
     const state = getState();
     const targetCount = limitToAllowance(state, FOCUS_RUN_LENGTH);
-    if (targetCount === 0) return 'dailyLimit';
+    if (targetCount === 0) {
+      return 'dailyLimit';
+    }
 
     const { cachedIds, missingIds } = planUpcomingItems(state, selectActiveEnrolledExam(state), {
       count: targetCount,
       domainId,
     });
     const prefetch = dispatch(prefetchItems(missingIds));
-    if (cachedIds.length === 0) await prefetch;
+    if (cachedIds.length === 0) {
+      await prefetch;
+    }
     return dispatch(
       startRun({ kind: 'adaptive', focusDomainId: domainId, queue: [], targetCount }),
     );

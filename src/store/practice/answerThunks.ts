@@ -3,8 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import {
   clampValue,
   getReviewCard,
-  MAX_ANSWER_DURATION_MS,
   type Grade,
+  MAX_ANSWER_DURATION_MS,
 } from '../../../engine/src/index.ts';
 import type { AttemptUpload } from '../../services/api/types';
 import { parseAnswerDraft } from '../../utils/answerDraft';
@@ -24,11 +24,15 @@ import type { QuestionOutcome } from './types';
 export function checkAnswer(): AppThunk<QuestionOutcome | null> {
   return (dispatch, getState) => {
     const { run } = getState().practice;
-    if (run?.step?.type !== 'question' || run.step.outcome !== null) return null;
+    if (run?.step?.type !== 'question' || run.step.outcome !== null) {
+      return null;
+    }
     const { examId, step } = run;
     const { item } = step;
     const answer = parseAnswerDraft(item.type, step.draft);
-    if (answer === null) return null;
+    if (answer === null) {
+      return null;
+    }
 
     const { now, localDate } = dispatch(updateClock());
     const attempt: AttemptUpload = {
@@ -66,7 +70,9 @@ export function gradeFlashcard(grade: Grade): AppThunk {
   return (dispatch, getState) => {
     const { run } = getState().practice;
     const progress = run && getState().progress.byExamId[run.examId];
-    if (run?.step?.type !== 'flashcard' || run.step.isRepeat || !progress) return;
+    if (run?.step?.type !== 'flashcard' || run.step.isRepeat || !progress) {
+      return;
+    }
 
     const { examId, queueIndex, step } = run;
     const { now, localDate } = dispatch(updateClock());
@@ -99,7 +105,9 @@ export function gradeFlashcard(grade: Grade): AppThunk {
 export function undoLastGrade(): AppThunk {
   return (dispatch, getState) => {
     const { run } = getState().practice;
-    if (!run?.gradeUndo) return;
+    if (!run?.gradeUndo) {
+      return;
+    }
     dispatch(cardSnapshotRestored({ examId: run.examId, snapshot: run.gradeUndo.snapshot }));
     dispatch(mutationEnqueued({ kind: 'undoFlashcardGrade', gradeId: run.gradeUndo.step.id }));
     dispatch(gradeUndone(createUuid()));

@@ -26,7 +26,9 @@ function buildQuestionStep(
   reason: QuestionStep['reason'],
 ): QuestionStep | null {
   const item = itemCache.itemsById[itemId];
-  if (!item) return null;
+  if (!item) {
+    return null;
+  }
   return {
     type: 'question',
     id: createUuid(),
@@ -50,7 +52,9 @@ function buildFlashcardStep(
     return { ...entry, id: createUuid(), domainId, front, back, note: null };
   }
   const item = state.itemCache.itemsById[entry.cardId];
-  if (!item) return null;
+  if (!item) {
+    return null;
+  }
   const { domainId, stem: front, rationale: note } = item;
   return { ...entry, id: createUuid(), domainId, front, back: formatCorrectAnswer(item), note };
 }
@@ -61,21 +65,29 @@ function findQueuedStep(state: RootState, run: PracticeRun): NextStep {
   const reason = run.kind === 'review' ? 'dueReview' : 'customSet';
   const remainingEntries = run.queue.slice(run.queueIndex);
   for (const [offset, entry] of remainingEntries.entries()) {
-    if (entry.type === 'question' && isAtDailyLimit) continue;
+    if (entry.type === 'question' && isAtDailyLimit) {
+      continue;
+    }
     const step =
       entry.type === 'question'
         ? buildQuestionStep(state, entry.itemId, reason)
         : buildFlashcardStep(state, entry);
-    if (step) return { step, queueIndex: run.queueIndex + offset + 1 };
+    if (step) {
+      return { step, queueIndex: run.queueIndex + offset + 1 };
+    }
   }
   const hasQuestions = run.queue.some(entry => entry.type === 'question');
   return { endReason: isAtDailyLimit && hasQuestions ? 'dailyLimit' : 'completed' };
 }
 
 function findAdaptiveStep(state: RootState, run: PracticeRun): NextStep {
-  if (selectRemainingAllowance(state) === 0) return { endReason: 'dailyLimit' };
+  if (selectRemainingAllowance(state) === 0) {
+    return { endReason: 'dailyLimit' };
+  }
   const enrolledExam = selectEnrolledExam(state, run.examId);
-  if (!enrolledExam || run.answers.length >= run.targetCount) return { endReason: 'completed' };
+  if (!enrolledExam || run.answers.length >= run.targetCount) {
+    return { endReason: 'completed' };
+  }
 
   const { exam, enrollment, bank, progress } = enrolledExam;
   const input = {
@@ -92,7 +104,9 @@ function findAdaptiveStep(state: RootState, run: PracticeRun): NextStep {
     candidates: selectPracticeCandidates(state, exam.id),
   });
   const step = selection && buildQuestionStep(state, selection.itemId, selection.reason);
-  if (step) return { step, queueIndex: 0 };
+  if (step) {
+    return { step, queueIndex: 0 };
+  }
 
   const candidates = selectPracticeBank(state, exam.id);
   const hasUncachedCandidate = selectAdaptiveStep({ ...input, candidates }) !== null;

@@ -9,7 +9,9 @@ const PREFETCH_TIMEOUT_MS = 3_000;
 /** Waits briefly for `download`. It never rejects, and the download continues after the timeout. */
 export function prefetchForRun(download: () => Promise<void>): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (!selectIsServerReachable(getState())) return;
+    if (!selectIsServerReachable(getState())) {
+      return;
+    }
     await new Promise<void>(resolve => {
       const timer = setTimeout(resolve, PREFETCH_TIMEOUT_MS);
       download()

@@ -6,7 +6,7 @@ import { selectRemainingAllowance, selectReviewQueue } from '../progress/selecto
 import { selectOpenTestItemIds } from '../testRuns/selectors';
 import type { AppThunk } from '../types';
 import { prefetchItems } from './prefetchThunks';
-import { startRun, type StartResult } from './startRun';
+import { type StartResult, startRun } from './startRun';
 import type { QueueEntry } from './types';
 
 export type CustomSetCriteria = Pick<CustomSet, 'count' | 'domainIds' | 'mode' | 'source'>;

@@ -11,6 +11,8 @@ export function selectPracticeRun(state: RootState): PracticeRun | null {
 
 /** Why the key of `item` must not be shown outside a run, or null if it may be. */
 export function selectHiddenKeyReason(state: RootState, item: Item): HiddenKeyReason | null {
-  if (selectOpenTestItemIds(state).has(item.id)) return 'inOpenTest';
+  if (selectOpenTestItemIds(state).has(item.id)) {
+    return 'inOpenTest';
+  }
   return state.progress.byExamId[item.examId]?.seenItems[item.id] ? null : 'unseen';
 }

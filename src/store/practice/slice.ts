@@ -32,36 +32,50 @@ export const practiceSlice = createSlice({
     },
     /** Shifts the run's times, so that its durations leave out the time that the app was closed. */
     runResumed({ run }, { payload: now }: PayloadAction<Timestamp>) {
-      if (run?.step?.type !== 'question') return;
+      if (run?.step?.type !== 'question') {
+        return;
+      }
       const idleMs = now - run.step.shownAt - (run.step.outcome?.msTaken ?? 0);
       run.startedAt += idleMs;
       run.step.shownAt += idleMs;
     },
     runEnded({ run }, { payload }: PayloadAction<{ reason: EndReason; endedAt: Timestamp }>) {
-      if (!run) return;
+      if (!run) {
+        return;
+      }
       run.ending = payload;
       run.step = null;
       run.gradeUndo = null;
     },
     stepShown({ run }, { payload }: PayloadAction<{ step: PracticeStep; queueIndex: number }>) {
-      if (run) Object.assign(run, payload);
+      if (run) {
+        Object.assign(run, payload);
+      }
     },
     draftChanged(state, { payload: draft }: PayloadAction<AnswerDraft>) {
       const step = getUnansweredStep(state);
-      if (step) step.draft = draft;
+      if (step) {
+        step.draft = draft;
+      }
     },
     confidenceChanged(state, { payload: confidence }: PayloadAction<Confidence | null>) {
       const step = getUnansweredStep(state);
-      if (step) step.confidence = confidence;
+      if (step) {
+        step.confidence = confidence;
+      }
     },
     questionAnswered({ run }, { payload: step }: PayloadAction<AnsweredStep>) {
-      if (!run) return;
+      if (!run) {
+        return;
+      }
       run.step = step;
       run.answers.push(step);
       run.gradeUndo = null;
     },
     flashcardGraded({ run }, { payload }: PayloadAction<{ grade: Grade; gradeUndo: GradeUndo }>) {
-      if (!run) return;
+      if (!run) {
+        return;
+      }
       run.grades.push(payload.grade);
       run.gradeUndo = payload.gradeUndo;
       if (payload.grade === 'again') {
@@ -70,8 +84,12 @@ export const practiceSlice = createSlice({
       }
     },
     gradeUndone({ run }, { payload: newStepId }: PayloadAction<string>) {
-      if (!run?.gradeUndo) return;
-      if (run.grades.pop() === 'again') run.queue.pop();
+      if (!run?.gradeUndo) {
+        return;
+      }
+      if (run.grades.pop() === 'again') {
+        run.queue.pop();
+      }
       run.step = { ...run.gradeUndo.step, id: newStepId };
       run.queueIndex = run.gradeUndo.queueIndex;
       run.gradeUndo = null;
@@ -84,7 +102,9 @@ export const practiceSlice = createSlice({
       }
     });
     builder.addCase(flashcardDeleted, ({ run }, { payload: flashcardId }) => {
-      if (run?.gradeUndo?.step.cardId === flashcardId) run.gradeUndo = null;
+      if (run?.gradeUndo?.step.cardId === flashcardId) {
+        run.gradeUndo = null;
+      }
     });
   },
 });

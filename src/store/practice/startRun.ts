@@ -16,7 +16,9 @@ export type StartResult = 'started' | UnavailableReason;
 type RunPlan = Pick<PracticeRun, 'kind' | 'focusDomainId' | 'queue' | 'targetCount'>;
 
 function getUnavailableReason(endReason: EndReason, { queue }: RunPlan): UnavailableReason {
-  if (endReason !== 'completed' && endReason !== 'endedByLearner') return endReason;
+  if (endReason !== 'completed' && endReason !== 'endedByLearner') {
+    return endReason;
+  }
   return queue.length > 0 ? 'cacheEmpty' : 'nothingLeft';
 }
 
@@ -42,7 +44,9 @@ export function startRun(plan: RunPlan): AppThunk<StartResult> {
       ending: null,
     };
     const firstStep = findNextStep(state, run);
-    if ('endReason' in firstStep) return getUnavailableReason(firstStep.endReason, plan);
+    if ('endReason' in firstStep) {
+      return getUnavailableReason(firstStep.endReason, plan);
+    }
 
     dispatch(endPractice());
     dispatch(runStarted({ ...run, ...firstStep }));

@@ -10,7 +10,9 @@ import type { EndReason } from './types';
 export function endPractice(reason: EndReason = 'endedByLearner'): AppThunk {
   return (dispatch, getState) => {
     const { run } = getState().practice;
-    if (!run || run.ending) return;
+    if (!run || run.ending) {
+      return;
+    }
     const { now } = dispatch(updateClock());
     const hasResults = countResults(run) > 0;
     dispatch(
@@ -30,10 +32,15 @@ export function endPractice(reason: EndReason = 'endedByLearner'): AppThunk {
 export function advancePractice(): AppThunk {
   return (dispatch, getState) => {
     const { run } = getState().practice;
-    if (!run?.step || (run.step.type === 'question' && run.step.outcome === null)) return;
+    if (!run?.step || (run.step.type === 'question' && run.step.outcome === null)) {
+      return;
+    }
     dispatch(updateClock());
     const nextStep = findNextStep(getState(), run);
-    if ('endReason' in nextStep) dispatch(endPractice(nextStep.endReason));
-    else dispatch(stepShown(nextStep));
+    if ('endReason' in nextStep) {
+      dispatch(endPractice(nextStep.endReason));
+    } else {
+      dispatch(stepShown(nextStep));
+    }
   };
 }

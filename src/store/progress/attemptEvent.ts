@@ -1,8 +1,8 @@
 import {
-  computeGuessRate,
-  gradeAnswer,
   type AttemptEvent,
+  computeGuessRate,
   type Confidence,
+  gradeAnswer,
   type SessionKind,
 } from '../../../engine/src/index.ts';
 import type { Item, SessionAnswer } from '../../services/api/types';

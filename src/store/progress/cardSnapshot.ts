@@ -37,8 +37,11 @@ function restoreEntry<Value>(
   key: string,
   value: Value | null,
 ): void {
-  if (value === null) delete record[key];
-  else record[key] = value;
+  if (value === null) {
+    delete record[key];
+  } else {
+    record[key] = value;
+  }
 }
 
 export function restoreCardSnapshot(progress: ExamProgress, snapshot: CardSnapshot): void {

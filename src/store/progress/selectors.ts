@@ -4,9 +4,9 @@ import {
   computeDailyPlan,
   computeReadiness,
   computeStreak,
+  type DailyPlan,
   FREE_DAILY_ANSWER_LIMIT,
   listReviewQueue,
-  type DailyPlan,
   type Readiness,
   type ReviewQueueInput,
 } from '../../../engine/src/index.ts';
@@ -28,7 +28,9 @@ export function selectTodayAnswerCount({ clock, progress }: RootState): number {
 
 /** Free answers left today, or null for Pro. */
 export function selectRemainingAllowance(state: RootState): number | null {
-  if (selectIsPro(state)) return null;
+  if (selectIsPro(state)) {
+    return null;
+  }
   return Math.max(0, FREE_DAILY_ANSWER_LIMIT - selectTodayAnswerCount(state));
 }
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { applyStudyEvent, type ExamProgress, type StudyEvent } from '../../../engine/src/index.ts';
 import { serverChangesReceived } from '../actions';
-import { restoreCardSnapshot, type CardSnapshot } from './cardSnapshot';
+import { type CardSnapshot, restoreCardSnapshot } from './cardSnapshot';
 
 interface ProgressState {
   /** The server version that was last downloaded; 0 requests the whole state. */
@@ -21,15 +21,21 @@ export const progressSlice = createSlice({
       { payload }: PayloadAction<{ examId: string; events: StudyEvent[] }>,
     ) {
       const progress = state.byExamId[payload.examId];
-      if (!progress) return;
-      for (const event of payload.events) applyStudyEvent(progress, event);
+      if (!progress) {
+        return;
+      }
+      for (const event of payload.events) {
+        applyStudyEvent(progress, event);
+      }
     },
     cardSnapshotRestored(
       state,
       { payload }: PayloadAction<{ examId: string; snapshot: CardSnapshot }>,
     ) {
       const progress = state.byExamId[payload.examId];
-      if (progress) restoreCardSnapshot(progress, payload.snapshot);
+      if (progress) {
+        restoreCardSnapshot(progress, payload.snapshot);
+      }
     },
     /** The phone may have applied events that the server did not store. No delta repairs that. */
     progressDiverged(state) {

@@ -19,7 +19,9 @@ function listFireTimes({ hour, minute }: ReminderTime, now: Timestamp): Timestam
   const fireTimes: Timestamp[] = [];
   for (let dayOffset = 0; fireTimes.length < SCHEDULED_DAY_COUNT; dayOffset += 1) {
     const fireAt = set(addDays(now, dayOffset), timeOfDay).getTime();
-    if (fireAt > now) fireTimes.push(fireAt);
+    if (fireAt > now) {
+      fireTimes.push(fireAt);
+    }
   }
   return fireTimes;
 }
@@ -33,14 +35,17 @@ function buildReminder(state: RootState, fireAt: Timestamp): Reminder {
     now: fireAt,
     localDate: getLocalDate(fireAt),
   }).length;
-  if (dueCount === 0)
+  if (dueCount === 0) {
     return { fireAt, title: t('practiceTitle'), body: t('practiceBody', { exam }) };
+  }
   return { fireAt, title: t('dueTitle', { count: dueCount }), body: t('dueBody', { exam }) };
 }
 
 function buildReminders(state: RootState, now: Timestamp): Reminder[] {
   const { isReminderEnabled, reminderTime } = state.settings;
-  if (!isReminderEnabled || !selectHasEnrollment(state)) return [];
+  if (!isReminderEnabled || !selectHasEnrollment(state)) {
+    return [];
+  }
   return listFireTimes(reminderTime, now).map(fireAt => buildReminder(state, fireAt));
 }
 

@@ -6,7 +6,9 @@ import { synchronize } from './thunks';
 
 export function handleConnectionChange(isConnected: boolean): AppThunk {
   return (dispatch, getState) => {
-    if (isConnected === getState().sync.isConnected) return;
+    if (isConnected === getState().sync.isConnected) {
+      return;
+    }
     dispatch(isConnected ? connectionRestored() : connectionLost());
   };
 }

@@ -28,7 +28,9 @@ export function createSyncMiddleware(): Middleware {
     matcher: isAnyOf(mutationEnqueued, syncSucceeded),
     effect: async (_action, { dispatch, getState }) => {
       const isRetryScheduled = getState().sync.consecutiveFailureCount > 0;
-      if (!isRetryScheduled && !selectIsOutboxEmpty(getState())) await dispatch(flushOutbox());
+      if (!isRetryScheduled && !selectIsOutboxEmpty(getState())) {
+        await dispatch(flushOutbox());
+      }
     },
   });
 
@@ -43,7 +45,9 @@ export function createSyncMiddleware(): Middleware {
     matcher: isAnyOf(syncFailed, syncSucceeded, userStateCleared),
     effect: async (action, { cancelActiveListeners, delay, dispatch, getState }) => {
       cancelActiveListeners();
-      if (!syncFailed.match(action)) return;
+      if (!syncFailed.match(action)) {
+        return;
+      }
       await delay(computeRetryDelayMs(getState().sync.consecutiveFailureCount));
       await dispatch(synchronize());
     },

@@ -16,9 +16,13 @@ import { syncFailed, syncSucceeded } from './slice';
 function pullChanges(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { apiClient, clock }) => {
     const state = getState();
-    if (!selectIsOutboxEmpty(state)) return false;
+    if (!selectIsOutboxEmpty(state)) {
+      return false;
+    }
     const changes = await getProgress(apiClient, state.progress.cursor);
-    if (getState().outbox.nextSequence !== state.outbox.nextSequence) return false;
+    if (getState().outbox.nextSequence !== state.outbox.nextSequence) {
+      return false;
+    }
     dispatch(serverChangesReceived(changes));
     dispatch(serverClockMeasured(Date.parse(changes.serverTime) - clock.now()));
     return true;
@@ -28,7 +32,9 @@ function pullChanges(): AppThunk<Promise<boolean>> {
 /** Call it through `runFullSync`, which keeps two syncs from overlapping. */
 export function exchangeChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { runCacheRefill, runOutboxUpload }) => {
-    if (getState().auth.status !== 'signedIn') return;
+    if (getState().auth.status !== 'signedIn') {
+      return;
+    }
     dispatch(updateClock());
     do {
       await runOutboxUpload();
@@ -51,8 +57,12 @@ export function exchangeChanges(): AppThunk<Promise<void>> {
 /** Records a failure of background work, which starts the retry timer. */
 export function recordSyncFailure(error: unknown): AppThunk {
   return (dispatch, getState, { crashReporter }) => {
-    if (getState().auth.status !== 'signedIn' || getErrorCode(error) === 'cancelled') return;
-    if (!(error instanceof ApiError)) crashReporter.recordError(error);
+    if (getState().auth.status !== 'signedIn' || getErrorCode(error) === 'cancelled') {
+      return;
+    }
+    if (!(error instanceof ApiError)) {
+      crashReporter.recordError(error);
+    }
     dispatch(syncFailed());
   };
 }
@@ -78,7 +88,9 @@ export function flushOutbox(): AppThunk<Promise<void>> {
       await runCacheRefill();
     } catch (error) {
       // Several changes can await one upload; its failure counts once.
-      if (getState().sync.consecutiveFailureCount === 0) dispatch(recordSyncFailure(error));
+      if (getState().sync.consecutiveFailureCount === 0) {
+        dispatch(recordSyncFailure(error));
+      }
     }
   };
 }

@@ -26,7 +26,9 @@ const CLOCK_RECORD_INTERVAL_MS = 5_000;
 
 export function recordDiagnosticState({ id, examId, kind, state }: Session): AppThunk {
   return dispatch => {
-    if (kind !== 'diagnostic') return;
+    if (kind !== 'diagnostic') {
+      return;
+    }
     const diagnosticState = state === 'submitted' ? 'done' : 'inProgress';
     dispatch(enrollmentChanged({ examId, diagnosticSessionId: id, diagnosticState }));
   };
@@ -39,7 +41,9 @@ function computeResult(
   answers: SessionAnswer[],
 ): SessionResult | null {
   const enrolledExam = selectEnrolledExam(state, session.examId);
-  if (!enrolledExam) return null;
+  if (!enrolledExam) {
+    return null;
+  }
   const { exam: blueprint, bank, progress } = enrolledExam;
   const { estimatedScore, forecast } = computeReadiness({
     blueprint,
@@ -64,7 +68,9 @@ function cacheTestItems({ session, items }: TestRun): AppThunk {
 export function submitTest(sessionId: string): AppThunk {
   return (dispatch, getState) => {
     const run = getState().testRuns[sessionId];
-    if (!run || !isTestOpen(run)) return;
+    if (!run || !isTestOpen(run)) {
+      return;
+    }
     const { examId, kind, endsAt, flagged } = run.session;
     const serverTime = estimateServerTime(run, dispatch(updateClock()).now);
     const submittedAt = formatIsoTime(
@@ -105,7 +111,9 @@ export function enforceMockDeadlines(): AppThunk {
     const now = clock.now();
     for (const run of selectOpenTestRuns(getState())) {
       const { id: sessionId, kind } = run.session;
-      if (kind !== 'mock') continue;
+      if (kind !== 'mock') {
+        continue;
+      }
       const elapsedMs = now + run.clockOffsetMs - run.latestServerTime;
       if (computeRemainingMs(run, now) === 0) {
         dispatch(submitTest(sessionId));
@@ -121,13 +129,17 @@ export function enforceMockDeadlines(): AppThunk {
 export function acceptServerSession(session: Session): AppThunk {
   return (dispatch, getState) => {
     const run = getState().testRuns[session.id];
-    if (!run) return;
+    if (!run) {
+      return;
+    }
     if (session.state !== 'submitted') {
       dispatch(serverDraftsReceived(session));
       return;
     }
     // The stored submission can hold another device's answers, in addition to or in place of these.
-    if (!isTestOpen(run)) dispatch(progressDiverged());
+    if (!isTestOpen(run)) {
+      dispatch(progressDiverged());
+    }
     dispatch(testSessionChanged(session));
     dispatch(recordDiagnosticState(session));
   };
@@ -139,7 +151,9 @@ export function closeFinishedDiagnostics(): AppThunk<Promise<void>> {
     const state = getState();
     for (const { session } of selectOpenTestRuns(state)) {
       const enrollment = state.exams.enrollmentsByExamId[session.examId];
-      if (session.kind !== 'diagnostic' || enrollment?.diagnosticState !== 'done') continue;
+      if (session.kind !== 'diagnostic' || enrollment?.diagnosticState !== 'done') {
+        continue;
+      }
       const detail = await getSession(apiClient, session.id);
       dispatch(acceptServerSession(detail.session));
     }

@@ -13,7 +13,9 @@ export function estimateServerTime(run: TestRun, deviceTime: Timestamp): Timesta
 
 /** Returns the time left in a mock, or `Infinity` for a diagnostic. */
 export function computeRemainingMs(run: TestRun, deviceTime: Timestamp): number {
-  if (run.session.endsAt === null) return Infinity;
+  if (run.session.endsAt === null) {
+    return Infinity;
+  }
   return Math.max(0, Date.parse(run.session.endsAt) - estimateServerTime(run, deviceTime));
 }
 
@@ -26,7 +28,9 @@ export function listTestDrafts({ items, responsesByItemId }: TestRun): SessionAn
   const answers: SessionAnswer[] = [];
   for (const item of items) {
     const response = responsesByItemId[item.id];
-    if (!response) continue;
+    if (!response) {
+      continue;
+    }
     const { draft, ...fields } = response;
     answers.push({ ...fields, answer: parseAnswerDraft(item.type, draft) ?? [] });
   }

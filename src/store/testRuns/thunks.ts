@@ -59,7 +59,9 @@ function buildTestRun(
 export function startTest(request: TestRequest): AppThunk<Promise<Session>> {
   return async (dispatch, getState, { apiClient, clock, runOutboxUpload }) => {
     const openRun = selectOpenTestRun(getState(), request.examId, request.kind);
-    if (openRun) return openRun.session;
+    if (openRun) {
+      return openRun.session;
+    }
 
     // The server draws unseen items first, so it needs every answer given so far.
     await runOutboxUpload();
@@ -92,7 +94,9 @@ export function changeTestAnswer(sessionId: string, itemId: string, draft: Answe
   return (dispatch, getState, { clock }) => {
     const run = getState().testRuns[sessionId];
     const now = clock.now();
-    if (!run || !isTestOpen(run) || computeRemainingMs(run, now) === 0) return;
+    if (!run || !isTestOpen(run) || computeRemainingMs(run, now) === 0) {
+      return;
+    }
 
     const previousResponse = run.responsesByItemId[itemId];
     const msTaken = (previousResponse?.msTaken ?? 0) + now - run.itemTimerStartedAt;
@@ -120,7 +124,9 @@ export function requestServerDrafts(sessionId: string): AppThunk {
 export function saveTestDrafts(sessionId: string): AppThunk {
   return (dispatch, getState) => {
     const run = getState().testRuns[sessionId];
-    if (!run || !isTestOpen(run)) return;
+    if (!run || !isTestOpen(run)) {
+      return;
+    }
     const { kind, flagged } = run.session;
     const state = kind === 'diagnostic' ? 'paused' : 'active';
     dispatch(
