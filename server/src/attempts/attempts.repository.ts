@@ -12,7 +12,7 @@ export interface AttemptContext {
   exams: PartialProgressRow[];
 }
 
-// `limit` forces a lookup by id instead of a scan of the learner's sessions.
+// `limit` forces a lookup by id instead of a scan of the learner's sessions or attempts.
 const GET_ATTEMPT_CONTEXT: Statement = {
   name: 'get_attempt_context',
   text: `
@@ -22,7 +22,10 @@ const GET_ATTEMPT_CONTEXT: Statement = {
       where user_id = $1
     )
     select
-      array(select id from attempts where user_id = $1 and id = any($4)) as "attemptIds",
+      array(
+        select id from unnest($4::uuid[]) as key,
+          lateral (select id from attempts where user_id = $1 and id = key limit 1) as attempt
+      ) as "attemptIds",
       (select coalesce(json_agg(own_sessions), '[]') from own_sessions) as sessions,
       ${buildPartialProgressSql('select "examId" from own_sessions')} as exams`,
 };

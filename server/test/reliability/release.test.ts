@@ -73,7 +73,7 @@ function retryUploads(outboxes: Awaited<ReturnType<typeof uploadDuringFault>>, s
 }
 
 describe('the release', () => {
-  it.each(['node_modules/typescript', 'node_modules/vitest', 'dist/server/dev'])(
+  it.each(['node_modules/drizzle-kit', 'node_modules/vitest', 'dist/server/dev'])(
     'has no %s',
     path => {
       expect(existsSync(join(releaseDirectory, path))).toBe(false);
