@@ -28,6 +28,8 @@ function addHooks(server: FastifyInstance): void {
   // Built once: Fastify's helmet plugin builds this middleware again for every request.
   const setSecurityHeaders = helmet();
   server.addHook('onRequest', (request, reply, done) => {
+    // A phone's HTTP cache would otherwise keep responses on disk after sign-out.
+    reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 

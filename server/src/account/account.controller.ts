@@ -1,4 +1,4 @@
-import { Controller, Delete, Get, Header, type StreamableFile } from '@nestjs/common';
+import { Controller, Delete, Get, type StreamableFile } from '@nestjs/common';
 import { type AuthUser, CurrentUser } from '../auth/auth.decorators.ts';
 import { Returns, ReturnsNoContent } from '../common/route.decorators.ts';
 import { accountExportSchema } from './account.schemas.ts';
@@ -13,7 +13,6 @@ export class AccountController {
   ) {}
 
   @Get('export')
-  @Header('Cache-Control', 'no-store')
   @Returns(accountExportSchema)
   exportAccount(@CurrentUser() user: AuthUser): StreamableFile {
     return this.exportService.exportAccount(user);

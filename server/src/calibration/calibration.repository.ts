@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { CalibrationResponse } from '../../../engine/src/index.ts';
 import { attempts } from '../attempts/attempts.table.ts';
-import type { Transaction } from '../database/database.ts';
+import { isCurrentFirstAttempt } from '../attempts/is-current-first-attempt.ts';
+import { getSingleRow, type Transaction } from '../database/database.ts';
 import { isCurrentRevision } from '../items/items.repository.ts';
 import { itemRevisions, items } from '../items/items.table.ts';
 
@@ -41,11 +42,16 @@ export class CalibrationRepository {
       .orderBy(items.examId);
   }
 
-  listResponses(transaction: Transaction, itemId: string): Promise<CalibrationResponse[]> {
-    return transaction
-      .select({ ability: attempts.ability, isCorrect: attempts.isCorrect })
-      .from(attempts)
-      .where(and(eq(attempts.itemId, itemId), isFirstAttempt));
+  async listResponses(transaction: Transaction, itemId: string): Promise<CalibrationResponse[]> {
+    const responses = sql<CalibrationResponse[]>`array(
+      select json_build_object('ability', ability, 'isCorrect', is_correct)
+      from attempts where ${isCurrentFirstAttempt})`;
+    const rows = await transaction
+      .select({ responses })
+      .from(items)
+      .innerJoin(itemRevisions, isCurrentRevision)
+      .where(eq(items.id, itemId));
+    return getSingleRow(rows).responses;
   }
 
   async saveDifficulty(

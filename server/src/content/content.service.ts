@@ -66,7 +66,10 @@ export class ContentService {
       );
     }
 
-    const blueprint = stored?.blueprintEditedAt ? stored : { passThreshold, bandCuts, domains };
+    const blueprint = stored?.blueprintEditedAt
+      ? stored
+      : { passThreshold, bandCuts, domains, definition };
+    const { weightBasis, thresholdBasis } = blueprint.definition;
     const weightByCode = new Map(
       blueprint.domains.map(domain => [domain.code, domain.blueprintWeight]),
     );
@@ -75,7 +78,7 @@ export class ContentService {
       {
         id: examId,
         sortOrder,
-        definition,
+        definition: { ...definition, weightBasis, thresholdBasis },
         sourceHash,
         passThreshold: blueprint.passThreshold,
         bandCuts: blueprint.bandCuts,

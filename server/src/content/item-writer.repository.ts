@@ -28,7 +28,9 @@ const WRITE_ITEMS: Statement = {
       from writes
       on conflict (id) do update set
         status = excluded.status, revision = excluded.revision, origin = excluded.origin,
-        content_hash = excluded.content_hash, updated_at = excluded.updated_at
+        content_hash = excluded.content_hash, updated_at = excluded.updated_at,
+        calibrated_difficulty =
+          case when items.revision = excluded.revision then items.calibrated_difficulty end
     )
     insert into item_revisions (
       item_id, revision, created_at, domain_id, type, topic, stem, passage, choices,

@@ -11,6 +11,8 @@ import {
 
 interface SelectionState extends Pick<ExamProgress, 'summary' | 'seenItems'> {
   contentVersion: number;
+  /** The items of a diagnostic or mock that is still running. */
+  openTestItemIds: string[];
   practiceCount: number;
 }
 
@@ -39,6 +41,11 @@ const FIND_SELECTION_STATE: Statement = {
         select coalesce(json_agg(json_build_array(item_id, state)), '[]')
         from seen_items where user_id = $1 and exam_id = $3 and version > 0
       ) as "seenItems",
+      array(
+        select item ->> 'id' from sessions, jsonb_array_elements(items) as item
+        where user_id = $1 and exam_id = $3 and kind in ('diagnostic', 'mock')
+          and state in ('active', 'paused') and (ends_at is null or ends_at > $4)
+      ) as "openTestItemIds",
       (${PRACTICE_COUNT_SQL}) as "practiceCount"
     from exam_progress join exams on exams.id = exam_progress.exam_id
     where exam_progress.user_id = $1 and exam_progress.exam_id = $3`,
@@ -63,10 +70,9 @@ export class ItemAccessRepository {
 
   async findSelectionState(
     userId: string,
-    localDate: string,
-    examId: string,
+    { examId, localDate, now }: { examId: string; localDate: string; now: Date },
   ): Promise<SelectionState | undefined> {
-    const values = [userId, localDate, examId];
+    const values = [userId, localDate, examId, now.toISOString()];
     const [row] = await runStatement<SelectionRow>(this.database, FIND_SELECTION_STATE, values);
     return row && { ...row, seenItems: createDictionary(row.seenItems) };
   }

@@ -24,7 +24,12 @@ export class ItemsService {
 
   async getNextItems(user: AuthUser, query: NextItemsQuery): Promise<NextItems> {
     const { examId, localDate = getUtcDate(this.clock), cachedIds = [] } = query;
-    const state = await this.accessRepository.findSelectionState(user.id, localDate, examId);
+    const now = this.clock.now();
+    const state = await this.accessRepository.findSelectionState(user.id, {
+      examId,
+      localDate,
+      now,
+    });
     if (!state) throw new ApiError('not_found', `No enrollment in exam ${examId}`);
     if (!user.entitlement.pro && state.practiceCount >= FREE_DAILY_ANSWER_LIMIT) {
       const message = `The free limit of ${FREE_DAILY_ANSWER_LIMIT} answers is reached for ${localDate}`;
@@ -35,11 +40,12 @@ export class ItemsService {
       examId,
       state.contentVersion,
     );
+    const openTestItemIds = new Set(state.openTestItemIds);
     const itemIds = selectUpcomingItems({
       blueprint: exam,
-      bank,
+      bank: openTestItemIds.size > 0 ? bank.filter(({ id }) => !openTestItemIds.has(id)) : bank,
       progress: state,
-      now: this.clock.now().getTime(),
+      now: now.getTime(),
       random: Math.random,
       count: UPCOMING_ITEM_COUNT,
       retainedIds: cachedIds,

@@ -1,7 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
-import { isPracticeSession } from '../../../engine/src/index.ts';
+import { isAnswerCleared, isPracticeSession, mergeTestAnswers } from '../../../engine/src/index.ts';
 import type { AuthUser } from '../auth/auth.decorators.ts';
 import { ApiError } from '../common/api-error.ts';
 import { CLOCK, type Clock } from '../common/clock.ts';
@@ -66,15 +66,24 @@ export class SessionsService {
       const session = await this.getOwnSession(userId, id, lock.transaction);
       if (isUpdateIgnored(session, request)) return session;
 
-      const { state, answers = session.answers, flagged = session.flagged } = request;
-      const draft = { state, answers, flagged };
-      if (state !== 'submitted') return this.sessionsRepository.updateSession(lock, id, draft);
+      const { state, flagged = session.flagged } = request;
+      const drafts = mergeTestAnswers(session.answers, request.answers ?? []);
+      if (state !== 'submitted') {
+        return this.sessionsRepository.updateSession(lock, id, { state, flagged, answers: drafts });
+      }
 
+      const answers = drafts.filter(draft => !isAnswerCleared(draft));
       const submittedAt = this.clampSubmissionTime(session, request.submittedAt);
       const result =
         testContent &&
         (await this.scoringService.scoreSubmission(lock, testContent, { answers, submittedAt }));
-      return this.sessionsRepository.updateSession(lock, id, { ...draft, submittedAt, result });
+      return this.sessionsRepository.updateSession(lock, id, {
+        state,
+        flagged,
+        answers,
+        submittedAt,
+        result,
+      });
     });
     return toSession(updatedSession);
   }

@@ -68,7 +68,9 @@ export class UserLockService {
     operation: (lock: UserLock) => Promise<Result>,
   ): Promise<Result> {
     return this.runTransaction(async transaction => {
-      const { version } = getLockedRow(await runStatement<{ version: number }>(transaction, LOCK_USER, [userId]));
+      const { version } = getLockedRow(
+        await runStatement<{ version: number }>(transaction, LOCK_USER, [userId]),
+      );
       return operation({ transaction, userId, version });
     });
   }
@@ -80,14 +82,21 @@ export class UserLockService {
   ): Promise<Result> {
     const [userId] = values;
     return this.runTransaction(async transaction => {
-      const rows = await runStatement<{ version: number; state: State | null }>(transaction, combineWithLock(statement), values);
+      const rows = await runStatement<{ version: number; state: State | null }>(
+        transaction,
+        combineWithLock(statement),
+        values,
+      );
       const { version, state } = getLockedRow(rows);
-      const currentState = state ?? getSingleRow(await runStatement<State>(transaction, statement, values));
+      const currentState =
+        state ?? getSingleRow(await runStatement<State>(transaction, statement, values));
       return operation({ transaction, userId, version }, currentState);
     });
   }
 
-  private runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+  private runTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
     return runInTransaction(this.database, operation, BEGIN_SQL);
   }
 }

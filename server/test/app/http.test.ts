@@ -24,6 +24,10 @@ describe('responses', () => {
     expect((await api.get('/me')).headers).toMatchObject({ 'x-content-type-options': 'nosniff' });
   });
 
+  it('forbids caching', async () => {
+    expect((await api.get('/me')).headers).toMatchObject({ 'cache-control': 'no-store' });
+  });
+
   it('allows no cross-origin request', async () => {
     const { headers } = await api.get('/me').set('Origin', 'http://127.0.0.1:5173');
 

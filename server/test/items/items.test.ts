@@ -36,6 +36,15 @@ describe('GET /items/next', () => {
     expect(new Set(getIds(nextItems.items)).size).toBe(40);
   });
 
+  it('leaves out the items of a running diagnostic', async () => {
+    const learner = await createLearner(server);
+    const { session } = await startSession(learner, 'diagnostic');
+
+    const { itemIds } = await getNextItems(learner);
+
+    expect(itemIds.filter(id => session.itemIds.includes(id))).toEqual([]);
+  });
+
   it('sends only the items that replace cached ones', async () => {
     const learner = await createLearner(server);
     const cache = await getNextItems(learner);

@@ -5,8 +5,8 @@ import { CalibrationJob } from '../../src/calibration/calibration.job.ts';
 import { ExamsService } from '../../src/exams/exams.service.ts';
 import { JobRunner } from '../../src/jobs/job-runner.ts';
 import { answerItems, WRONG_ANSWER } from '../support/attempts.ts';
-import { EXAM_ID } from '../support/fixture-content.ts';
-import { getItem } from '../support/items.ts';
+import { buildItemContent, EXAM_ID } from '../support/fixture-content.ts';
+import { getItem, saveItem } from '../support/items.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createLearner, createUser } from '../support/users.ts';
 
@@ -14,9 +14,10 @@ const server = await startTestServer();
 const replica = await startTestServer({ replicaOf: server });
 const jobRunner = server.app.get(JobRunner);
 
-/** Returns an item as it is served after each of `learnerCount` learners missed it twice. */
-async function calibrateMissedItem(learnerCount: number) {
+/** Returns an item as it is served after each of `learnerCount` learners missed it twice, and after `edit`. */
+async function calibrateMissedItem(learnerCount: number, edit = {}) {
   const ownServer = await startTestServer();
+  const { externalId } = await saveItem(ownServer, { externalId: '0-first' });
   const item = await getItem(ownServer);
   const learners = await Promise.all(
     Array.from({ length: learnerCount }, () => createLearner(ownServer)),
@@ -24,6 +25,7 @@ async function calibrateMissedItem(learnerCount: number) {
   await Promise.all(
     learners.map(learner => answerItems(learner, [item, item], { answer: WRONG_ANSWER })),
   );
+  await saveItem(ownServer, { externalId, content: buildItemContent(edit) });
 
   await ownServer.app.get(CalibrationJob).calibrateItems();
   return (await ownServer.app.get(ExamsService).getContent(EXAM_ID)).itemById.get(item.id);
@@ -66,6 +68,12 @@ describe('CalibrationJob', () => {
 
     expect(item?.difficulty).toBeGreaterThan(2);
     expect(item?.revision).toBe(1);
+  });
+
+  it('ignores the attempts that were graded before the key was corrected', async () => {
+    expect(await calibrateMissedItem(30, { correctKeys: WRONG_ANSWER })).toMatchObject({
+      difficulty: 0,
+    });
   });
 
   it('keeps the authored difficulty with 29 first attempts', async () => {

@@ -85,6 +85,25 @@ describe('a diagnostic', () => {
     );
   });
 
+  it("keeps another device's later drafts when a stale device submits", async () => {
+    const { learner, id, items } = await startDiagnostic();
+    await updateSession(learner, id, {
+      state: 'paused',
+      answers: buildSessionAnswers(items.slice(0, 50)),
+    });
+    const staleAnswers = buildSessionAnswers(items.slice(0, 10), {
+      answer: [],
+      answeredAt: '2020-01-01T00:00:00.000Z',
+    });
+
+    const { result } = await updateSession(learner, id, {
+      state: 'submitted',
+      answers: staleAnswers,
+    });
+
+    expect(result?.correctCount).toBe(50);
+  });
+
   it('reports the share correct and its band', async () => {
     const { learner, diagnostic } = await startDiagnostic();
 

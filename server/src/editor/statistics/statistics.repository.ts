@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Answer } from '../../../../engine/src/index.ts';
+import { isCurrentFirstAttempt } from '../../attempts/is-current-first-attempt.ts';
 import { DATABASE, type Database } from '../../database/database.ts';
 import { isCurrentRevision } from '../../items/items.repository.ts';
 import { itemRevisions, items } from '../../items/items.table.ts';
@@ -22,24 +23,11 @@ export interface ItemResponses {
   groups: ResponseGroup[];
 }
 
-/** The fields that decide how a revision is answered. Attempts survive an edit of any other. */
-function selectQuestionFields(revision: SQL): SQL {
-  return sql`(
-    ${revision}.stem, ${revision}.correct_keys, ${revision}.numeric_answer, ${revision}.tolerance,
-    jsonb_path_query_array(${revision}.choices, '$[*].text')
-  )`;
-}
-
 const responseGroups = sql<ResponseGroup[]>`(
   with responses as (
     select answer, is_correct, ntile(3) over (order by ability desc, attempts.id) = 1 as is_strong
     from attempts
-    where attempts.item_id = items.id and is_first_attempt and item_revision = any(array(
-      select answered.revision from item_revisions as answered
-      where answered.item_id = items.id
-        and ${selectQuestionFields(sql`answered`)}
-          is not distinct from ${selectQuestionFields(sql`item_revisions`)}
-    ))
+    where ${isCurrentFirstAttempt}
   ), response_groups as (
     select answer, is_correct as "isCorrect", count(*),
       count(*) filter (where is_strong) as "strongCount"

@@ -1,1 +1,0 @@
-ALTER TABLE "attempts" DROP CONSTRAINT "attempts_item_revision_fk";
