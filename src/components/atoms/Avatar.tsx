@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { createStyles } from '../../theme';
 import { Text } from './Text';
+import { useHasLargeText } from './useHasLargeText';
 
-/** Decorative: shows the first character of `name`. */
-export function Avatar({ name }: { name: string }): ReactElement {
+/** Decorative: shows the first character of `name`. It is left out when large text needs its space. */
+export function Avatar({ name }: { name: string }): ReactElement | null {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
+    return null;
+  }
   const [initial] = Array.from(name.toUpperCase());
 
   return (
     <View aria-hidden style={styles.avatar}>
-      <Text variant="heading" tone="onNavy" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text variant="title" tone="onNavy">
         {initial}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 import {
   getTextColor,
   MAX_COMPACT_FONT_SCALE,
-  MAX_FONT_SCALE,
+  MAX_MEDIUM_FONT_SCALE,
   type TextTone,
   useTheme,
 } from '../../theme';
@@ -88,7 +88,7 @@ export function Button({
         variant={isCompact ? 'captionStrong' : 'button'}
         tone={labelTone}
         align="center"
-        maxFontSizeMultiplier={isFlexible ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isFlexible ? MAX_COMPACT_FONT_SCALE : MAX_MEDIUM_FONT_SCALE}
         style={{ flexShrink: 1 }}
       >
         {label}

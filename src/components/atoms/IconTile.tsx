@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles, type Tone, useTheme } from '../../theme';
 import { Icon } from './Icon';
+import { useHasLargeText } from './useHasLargeText';
 
 const ICON_SIZES = { small: 17, medium: 21, large: 28 };
 
@@ -13,9 +14,19 @@ export interface IconTileProps {
   size?: keyof typeof ICON_SIZES;
 }
 
-export function IconTile({ icon, tone = 'neutral', size = 'medium' }: IconTileProps): ReactElement {
+/** Decorative. It is left out when large text needs its space. */
+export function IconTile({
+  icon,
+  tone = 'neutral',
+  size = 'medium',
+}: IconTileProps): ReactElement | null {
   const { tones } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
+    return null;
+  }
+
   return (
     <View style={[styles.tile, styles[size], { backgroundColor: tones[tone].background }]}>
       <Icon icon={icon} size={ICON_SIZES[size]} tone={tone} />

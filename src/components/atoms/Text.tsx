@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -9,16 +9,19 @@ import {
   getTextColor,
   MAX_COMPACT_FONT_SCALE,
   MAX_FONT_SCALE,
+  MAX_MEDIUM_FONT_SCALE,
   type TextTone,
   type TextVariant,
   useTheme,
 } from '../../theme';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 
-/** Large variants scale less, so that a word still fits a narrow screen. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   figure: MAX_COMPACT_FONT_SCALE,
   display: MAX_COMPACT_FONT_SCALE,
-  title: 1.6,
+  title: MAX_MEDIUM_FONT_SCALE,
+  button: MAX_MEDIUM_FONT_SCALE,
+  badge: MAX_MEDIUM_FONT_SCALE,
 };
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 const DEFAULT_TONES: Record<TextVariant, TextTone> = {
@@ -54,13 +57,16 @@ export function Text({
   tone = DEFAULT_TONES[variant],
   align,
   isTabular = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, fontScaleLimit)}
       style={[
         theme.typography[variant],
         { color: getTextColor(theme, tone), textAlign: align },

@@ -5,7 +5,8 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
-import { createStyles, MAX_FONT_SCALE, useTheme } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { InsideSheetContext } from './InsideSheetContext';
 import { useOptimisticText } from './useOptimisticText';
 
@@ -29,6 +30,7 @@ export function TextInput({
 }: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   const isInsideSheet = useContext(InsideSheetContext);
   const Input = isInsideSheet ? BottomSheetTextInput : NativeTextInput;
   const inputRef = useRef<TextInputHandle | null | undefined>(null);
@@ -51,7 +53,7 @@ export function TextInput({
       placeholderTextColor={colors.muted}
       cursorColor={colors.selection}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={fontScaleLimit}
       style={[styles.input, style]}
       {...inputProps}
     />

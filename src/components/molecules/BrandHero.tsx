@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Logo } from '../atoms/Logo';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 
 const MAX_MESSAGE_WIDTH_DP = 290;
 
@@ -18,9 +19,10 @@ export function BrandHero({
   title,
   message,
 }: BrandHeroProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Stack gap="sm" align="center" aria-live="polite" collapsable={false}>
-      {art}
+      {!hasLargeText && art}
       <Text role="heading" variant="display" tone="onNavy" align="center">
         {title}
       </Text>

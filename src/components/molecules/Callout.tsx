@@ -12,6 +12,7 @@ import { Button } from '../atoms/Button';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 import { useAnnouncement } from '../atoms/useAnnouncement';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 import type { Action } from './Action';
 
 const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
@@ -40,13 +41,16 @@ export function Callout({
 }: CalloutProps): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? `${title ?? ''} ${message}`.trim() : null);
   return (
     <View style={[styles.callout, { backgroundColor: tones[tone].background }, style]}>
-      <View style={styles.icon}>
-        <Icon icon={icon} size={17} tone={tone} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <Icon icon={icon} size={17} tone={tone} />
+        </View>
+      )}
       <View style={styles.body}>
         <Text
           role={isAlert ? 'alert' : undefined}

@@ -10,6 +10,7 @@ import { Icon } from '../atoms/Icon';
 import { ProgressBar } from '../atoms/ProgressBar';
 import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 import { BandBadge } from './BandBadge';
 import { DeltaBadge } from './DeltaBadge';
 
@@ -41,10 +42,15 @@ export function DomainScoreRow({
 }: DomainScoreRowProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       <Row shouldWrap style={styles.labels}>
-        <Text variant="bodyStrong" tone="text" style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          tone="text"
+          style={[styles.name, hasLargeText && styles.fullWidth]}
+        >
           {name}
         </Text>
         <Row shouldWrap style={styles.figures}>
@@ -72,7 +78,11 @@ export function DomainScoreRow({
         marker={minimum}
         tone={tone}
       />
-      {caption ? <Text variant="caption">{caption}</Text> : null}
+      {caption ? (
+        <Text variant="caption" style={styles.caption}>
+          {caption}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -81,5 +91,7 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { gap: 6 },
   labels: { rowGap: spacing.xs },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  fullWidth: { flexBasis: '100%' },
+  caption: { marginBottom: spacing.xs },
   figures: { maxWidth: '100%' },
 }));

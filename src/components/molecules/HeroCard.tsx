@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '../atoms/Card';
-import { Row } from '../atoms/Row';
-import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { SplitRow } from './SplitRow';
 
 interface HeroCardProps {
   overline?: string;
@@ -24,24 +23,21 @@ export function HeroCard({
 }: HeroCardProps): ReactElement {
   return (
     <Card variant="navy">
-      <Row gap="md">
-        <Stack gap="xs" isFlexible>
-          {overline ? (
-            <Text variant="overline" tone="onNavyAccent">
-              {overline}
-            </Text>
-          ) : null}
-          <Text role="heading" variant="title" tone="onNavy">
-            {title}
+      <SplitRow gap="md" trailing={trailing}>
+        {overline ? (
+          <Text variant="overline" tone="onNavyAccent">
+            {overline}
           </Text>
-          {message ? (
-            <Text variant="note" tone="onNavyMuted">
-              {message}
-            </Text>
-          ) : null}
-        </Stack>
-        {trailing}
-      </Row>
+        ) : null}
+        <Text role="heading" variant="title" tone="onNavy">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="note" tone="onNavyMuted">
+            {message}
+          </Text>
+        ) : null}
+      </SplitRow>
       {children}
     </Card>
   );

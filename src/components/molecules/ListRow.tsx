@@ -1,6 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { createStyles } from '../../theme';
 import { Icon } from '../atoms/Icon';
 import { Pressable } from '../atoms/Pressable';
 import { Row } from '../atoms/Row';
@@ -24,8 +26,10 @@ export function ListRow({
   isDisabled,
   ...contentProps
 }: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const alignedAction = action && <View style={styles.action}>{action}</View>;
   if (!onPress) {
-    return <ListRowContent {...contentProps} accessory={action} />;
+    return <ListRowContent {...contentProps} accessory={alignedAction} />;
   }
   const { title, subtitle, titleTone } = contentProps;
   const defaultLabel = subtitle ? `${title}, ${subtitle}` : title;
@@ -43,7 +47,12 @@ export function ListRow({
           accessory={hasChevron && <Icon icon={ChevronRight} size={18} tone="muted" />}
         />
       </Pressable>
-      {action}
+      {alignedAction}
     </Row>
   );
 }
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  // The margin aligns the action's glyph with the chevrons of other rows.
+  action: { minWidth: sizes.touchTarget, alignItems: 'center', marginRight: -spacing.md },
+}));

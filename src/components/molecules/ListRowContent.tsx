@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, MAX_COMPACT_FONT_SCALE, type TextTone, type Tone } from '../../theme';
+import { createStyles, type TextTone, type Tone } from '../../theme';
 import { IconTile } from '../atoms/IconTile';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 
 export interface ListRowContentProps {
   title: string;
@@ -14,7 +15,7 @@ export interface ListRowContentProps {
   titleTone?: TextTone;
   /** Truncates the title and the subtitle. */
   maxLineCount?: number;
-  /** Replaces the icon tile, such as with a mastery ring. */
+  /** For a row without `icon`, such as a mastery ring. Large text moves it above the title. */
   leading?: ReactNode;
   /** A badge or value. It moves under the title when the row is too narrow. */
   trailing?: ReactNode;
@@ -34,13 +35,14 @@ export function ListRowContent({
   accessory,
 }: ListRowContentProps): ReactElement {
   const styles = useStyles();
-  // Large text needs the width of the decorative tile.
-  const isTileVisible = useWindowDimensions().fontScale <= MAX_COMPACT_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      {icon && isTileVisible ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {!hasLargeText && leading}
       <View style={styles.body}>
-        <View style={styles.labels}>
+        {hasLargeText && leading}
+        <View style={[styles.labels, hasLargeText && styles.fullWidth]}>
           <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxLineCount}>
             {title}
           </Text>
@@ -74,4 +76,5 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     rowGap: spacing.xs,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: 1 },
+  fullWidth: { flexBasis: '100%' },
 }));

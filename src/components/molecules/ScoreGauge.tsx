@@ -6,6 +6,7 @@ import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { convertToPercent } from '../../utils/convertToPercent';
 import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
+import { useCompactFontScale } from '../atoms/useCompactFontScale';
 import { computeGaugeAxisStart } from './computeGaugeAxisStart';
 
 const AXIS_END = 100;
@@ -39,6 +40,7 @@ export function ScoreGauge({
   const axisStart = computeGaugeAxisStart([value, low, mark]);
   const getOffset = (percent: number): number =>
     ((percent - axisStart) / (AXIS_END - axisStart)) * 100;
+  const clearance = LABEL_CLEARANCE_PERCENT * useCompactFontScale();
   const markOffset = getOffset(mark);
   const summary = range
     ? t('gauge.summaryWithRange', { value, low, high, markLabel })
@@ -55,10 +57,10 @@ export function ScoreGauge({
       </View>
       <Row justify="space-between">
         <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {markOffset > LABEL_CLEARANCE_PERCENT && axisStart}
+          {markOffset > clearance && axisStart}
         </Text>
         <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {markOffset < 100 - LABEL_CLEARANCE_PERCENT && AXIS_END}
+          {markOffset < 100 - clearance && AXIS_END}
         </Text>
         <Text
           variant="captionStrong"

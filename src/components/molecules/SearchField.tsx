@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { TextField } from './TextField';
 
@@ -26,6 +27,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       isCapsule
       isLabelHidden
       action={

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 import type { SingleSelectProps } from './Option';
 
 interface SegmentedControlProps<Value extends string> extends SingleSelectProps<Value> {
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isTabList = role === 'tab';
   return (
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
@@ -36,11 +38,18 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
             {...stateProps}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                hasLargeText && styles.narrowSegment,
+                isSelected && styles.selected,
+              ]}
+            >
               <Text
                 variant="captionStrong"
                 tone={isSelected ? 'onSelection' : 'muted'}
                 align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
                 {option.label}
               </Text>
@@ -68,5 +77,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
+  narrowSegment: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.selection },
 }));

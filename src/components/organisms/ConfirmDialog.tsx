@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { createStyles } from '../../theme';
+import { createStyles, MAX_FONT_SCALE } from '../../theme';
 import { Button } from '../atoms/Button';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 import { IconTile } from '../atoms/IconTile';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -39,6 +41,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const paddingStyle = useHasLargeText() && styles.narrowPadding;
   const isMotionReduced = useReducedMotion();
   if (!isOpen) {
     return null;
@@ -59,42 +62,44 @@ export function ConfirmDialog({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={handleRequestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.scrollContent}
-        >
-          <View style={styles.dialog}>
-            <Stack align="center">
-              {icon && (
-                <IconTile icon={icon} size="large" tone={isDestructive ? 'danger' : 'info'} />
-              )}
-              <Text role="heading" variant="title" align="center">
-                {title}
+      <FontScaleLimitContext value={MAX_FONT_SCALE}>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.scrollContent, paddingStyle]}
+          >
+            <View style={[styles.dialog, paddingStyle]}>
+              <Stack align="center">
+                {icon && (
+                  <IconTile icon={icon} size="large" tone={isDestructive ? 'danger' : 'info'} />
+                )}
+                <Text role="heading" variant="title" align="center">
+                  {title}
+                </Text>
+              </Stack>
+              <Text tone="muted" align="center">
+                {message}
               </Text>
-            </Stack>
-            <Text tone="muted" align="center">
-              {message}
-            </Text>
-            {children}
-            <Stack gap="sm" style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'danger' : 'primary'}
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
-              <Button
-                label={cancelLabel ?? t('cancel')}
-                variant="outline"
-                isDisabled={isLoading}
-                onPress={onCancel}
-              />
-            </Stack>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+              {children}
+              <Stack gap="sm" style={styles.actions}>
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'danger' : 'primary'}
+                  isLoading={isLoading}
+                  onPress={onConfirm}
+                />
+                <Button
+                  label={cancelLabel ?? t('cancel')}
+                  variant="outline"
+                  isDisabled={isLoading}
+                  onPress={onCancel}
+                />
+              </Stack>
+            </View>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </FontScaleLimitContext>
     </Modal>
   );
 }
@@ -118,5 +123,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrowPadding: { paddingHorizontal: spacing.lg },
   actions: { marginTop: spacing.md },
 }));

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, type Tone, useTheme } from '../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE, type Tone, useTheme } from '../../theme';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 
 interface FooterProps {
   tone?: Tone;
@@ -26,7 +27,9 @@ export function Footer({
         { backgroundColor: tones[tone].surface, paddingBottom: insets.bottom },
       ]}
     >
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>{children}</FontScaleLimitContext>
+      </View>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { createStyles } from '../../theme';
 import { IconButton } from '../atoms/IconButton';
 import { Text } from '../atoms/Text';
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
@@ -39,11 +39,7 @@ export function Header({
   const isNavy = variant === 'navy' || variant === 'onNavy';
   const tone = isNavy ? 'onNavy' : 'heading';
   const sideStyle = [styles.side, titleAlign === 'center' && styles.balancedSide];
-  const textProps = {
-    align: titleAlign,
-    numberOfLines: 2,
-    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
-  };
+  const textProps = { align: titleAlign, numberOfLines: 2 };
 
   return (
     <HeaderBar variant={variant}>

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 
 export interface HeaderBarProps {
   /** `onNavy` is transparent, for use over a navy backdrop. */
@@ -16,7 +17,9 @@ export function HeaderBar({ variant = 'card', children }: HeaderBarProps): React
   const styles = useStyles();
   return (
     <View style={[styles[variant], { paddingTop: insets.top }]}>
-      <View style={styles.row}>{children}</View>
+      <View style={styles.row}>
+        <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>{children}</FontScaleLimitContext>
+      </View>
     </View>
   );
 }

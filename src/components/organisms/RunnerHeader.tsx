@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { createStyles } from '../../theme';
 import { Pressable } from '../atoms/Pressable';
 import { ProgressBar } from '../atoms/ProgressBar';
 import { Text } from '../atoms/Text';
@@ -30,15 +30,13 @@ export function RunnerHeader({
   return (
     <HeaderBar>
       <Pressable label={label} onPress={() => onEnd()} style={styles.endButton}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {label}
-        </Text>
+        <Text variant="bodyStrong">{label}</Text>
       </Pressable>
       <ProgressBar label={t('progress')} value={position / totalCount} style={styles.progress} />
       <Text
         variant="bodyStrong"
         isTabular
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
         style={[styles.count, !action && styles.lastCount]}
       >
         {t('fraction', { current: position, total: totalCount })}

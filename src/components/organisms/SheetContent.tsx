@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 import { IconButton } from '../atoms/IconButton';
 import { InsideSheetContext } from '../atoms/InsideSheetContext';
 import { Text } from '../atoms/Text';
@@ -55,18 +56,22 @@ export function SheetContent({
       >
         <View onLayout={measureHeader} style={styles.header}>
           <View style={styles.handle} />
-          <View style={styles.titleRow}>
-            <Text
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton icon={X} label={t('close')} tone="muted" onPress={onClose} />
-          </View>
-          {pinnedContent ? <View style={[styles.body, styles.pinned]}>{pinnedContent}</View> : null}
+          <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+            <View style={styles.titleRow}>
+              <Text
+                role="heading"
+                variant="title"
+
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} tone="muted" onPress={onClose} />
+            </View>
+            {pinnedContent ? (
+              <View style={[styles.body, styles.pinned]}>{pinnedContent}</View>
+            ) : null}
+          </FontScaleLimitContext>
         </View>
         <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
           <View style={overlayPadding}>

@@ -6,7 +6,7 @@ import {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,6 +50,8 @@ export function SheetModal({
   const { onClose } = contentProps;
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  // The top gap is not part of `topInset`: after a resize, the library ignores a position of 0.
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
   const modalRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const isMotionReduced = useReducedMotion();
@@ -92,7 +94,8 @@ export function SheetModal({
       accessibilityRole="none"
       accessibilityLabel=""
       stackBehavior="push"
-      topInset={insets.top + spacing.xl}
+      topInset={insets.top}
+      maxDynamicContentSize={maxHeight}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture

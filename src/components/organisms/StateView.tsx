@@ -5,6 +5,7 @@ import { createStyles } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 import type { Action } from '../molecules/Action';
 import { Illustration } from './illustrations/Illustration';
 import type { IllustrationName } from './illustrations/scenes';
@@ -28,9 +29,10 @@ export function StateView({
   isCompact = false,
 }: StateViewProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} size={isCompact ? 112 : 184} />
+      <Illustration name={illustration} size={isCompact || hasLargeText ? 112 : 184} />
       <Stack gap="sm" aria-live="polite" collapsable={false} style={styles.column}>
         <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}

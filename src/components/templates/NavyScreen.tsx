@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 import { NavyBackdrop } from '../atoms/NavyBackdrop';
 import { useLayoutSize } from '../atoms/useLayoutSize';
 import { Footer } from '../organisms/Footer';
@@ -45,7 +46,7 @@ export function NavyScreen({
       </View>
       <View onLayout={measureHeader}>
         <Header {...headerProps} variant="onNavy" />
-        {banner}
+        <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>{banner}</FontScaleLimitContext>
       </View>
       <ScreenScrollView onRefresh={onRefresh} isRefreshing={isRefreshing} scrollRef={scrollRef}>
         <View onLayout={measureHero} style={hero ? styles.hero : styles.emptyHero}>

@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { BottomInsetContext } from '../atoms/BottomInsetContext';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 import { Footer } from '../organisms/Footer';
 import { Header, type HeaderProps } from '../organisms/Header';
 import { ScreenContent } from './ScreenContent';
@@ -52,8 +54,10 @@ export function Screen({
 
   return (
     <ScreenFrame hasLightStatusBar={headerVariant === 'navy'}>
-      {header ?? standardHeader}
-      {banner}
+      <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+        {header ?? standardHeader}
+        {banner}
+      </FontScaleLimitContext>
       {isScrollable ? (
         <ScreenScrollView onRefresh={onRefresh} isRefreshing={isRefreshing} scrollRef={scrollRef}>
           {content}

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 import { GraduationArt } from '../organisms/illustrations/GraduationArt';
 import { NavyScreen, type NavyScreenProps } from './NavyScreen';
 
@@ -25,9 +26,11 @@ export function SignInTemplate({
   ...screenProps
 }: SignInTemplateProps): ReactElement {
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const artSize = Math.min(height * ART_HEIGHT_RATIO, MAX_ART_SIZE_DP);
+  const art = hasLargeText ? null : <GraduationArt size={artSize} />;
   return (
-    <NavyScreen {...screenProps} surface="sheet" hero={hero ?? <GraduationArt size={artSize} />}>
+    <NavyScreen {...screenProps} surface="sheet" hero={hero ?? art}>
       <Stack gap="sm">
         <Text role="heading" variant="display">
           {title}

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimitContext } from '../../components/atoms/FontScaleLimitContext';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsPro } from '../../store/account/selectors';
-import { createStyles } from '../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { DrawerMenu } from './DrawerMenu';
 import { DrawerProfile } from './DrawerProfile';
 import { SyncStatus } from './SyncStatus';
@@ -41,7 +42,9 @@ export function DrawerContent({ onClose }: { onClose: () => void }): ReactElemen
         {!isPro && <UpgradeCard onPress={openPaywall} />}
       </ScrollView>
       <View style={styles.status}>
-        <SyncStatus />
+        <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+          <SyncStatus />
+        </FontScaleLimitContext>
       </View>
     </View>
   );

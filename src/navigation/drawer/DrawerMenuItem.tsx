@@ -5,6 +5,7 @@ import { Badge } from '../../components/atoms/Badge';
 import { Icon } from '../../components/atoms/Icon';
 import { Pressable } from '../../components/atoms/Pressable';
 import { Text } from '../../components/atoms/Text';
+import { useHasLargeText } from '../../components/atoms/useHasLargeText';
 import { createStyles } from '../../theme';
 
 interface DrawerMenuItemProps {
@@ -23,6 +24,7 @@ export function DrawerMenuItem({
   onPress,
 }: DrawerMenuItemProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const tone = isActive ? 'lime' : 'onNavy';
   return (
     <Pressable
@@ -31,7 +33,7 @@ export function DrawerMenuItem({
       onPress={() => onPress()}
       style={[styles.item, isActive && styles.active]}
     >
-      <Icon icon={icon} tone={tone} />
+      {!hasLargeText && <Icon icon={icon} tone={tone} />}
       <Text variant="button" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -7,11 +7,13 @@ import { Logo } from '../../components/atoms/Logo';
 import { Pressable } from '../../components/atoms/Pressable';
 import { Stack } from '../../components/atoms/Stack';
 import { Text } from '../../components/atoms/Text';
+import { useHasLargeText } from '../../components/atoms/useHasLargeText';
 import { createStyles } from '../../theme';
 
 export function UpgradeCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'drawer' });
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Pressable
       label={t('upgradeTitle')}
@@ -19,7 +21,7 @@ export function UpgradeCard({ onPress }: { onPress: () => void }): ReactElement 
       onPress={onPress}
       style={styles.card}
     >
-      <Logo size={40} />
+      {!hasLargeText && <Logo size={40} />}
       <Stack gap="none" isFlexible>
         <Text variant="bodyStrong" tone="onNavy">
           {t('upgradeTitle')}

@@ -16,7 +16,9 @@ export const useChoiceStyles = createStyles(({ colors, radii, spacing, tones }) 
   correct: { backgroundColor: tones.success.surface, borderColor: tones.success.solid },
   wrong: { backgroundColor: tones.danger.surface, borderColor: tones.danger.solid },
   missed: { backgroundColor: colors.card, borderColor: tones.success.solid, borderStyle: 'dashed' },
-  body: { flex: 1, gap: 6, paddingVertical: 3 },
+  // With large text the marker sits above the text, so that long words have the full width.
+  stacked: { flexDirection: 'column', gap: spacing.xs },
+  body: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', gap: 6, paddingVertical: 3 },
   textRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

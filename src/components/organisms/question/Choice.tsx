@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../../atoms/Icon';
 import { Pressable } from '../../atoms/Pressable';
+import { useHasLargeText } from '../../atoms/useHasLargeText';
 import { MarkdownText } from '../markdown/MarkdownText';
 import { useChoiceStyles } from './Choice.styles';
 import { ChoiceMarker } from './ChoiceMarker';
@@ -34,6 +35,7 @@ export function Choice({
 }: ChoiceProps): ReactElement {
   const { t } = useTranslation('question');
   const styles = useChoiceStyles();
+  const hasLargeText = useHasLargeText();
   const isCrossedOut = state === 'crossedOut';
   return (
     <Pressable
@@ -41,7 +43,7 @@ export function Choice({
       label={t(isCrossedOut ? 'choice.crossedOutLabel' : 'choice.label', { letter, text })}
       aria-checked={state === 'selected'}
       onPress={() => onPress()}
-      style={[styles.choice, styles[state]]}
+      style={[styles.choice, styles[state], hasLargeText && styles.stacked]}
     >
       <ChoiceMarker state={state} letter={letter} isSquare={isMultiSelect} />
       <View style={styles.body}>
@@ -52,7 +54,7 @@ export function Choice({
           style={isCrossedOut && styles.crossedOutText}
         />
       </View>
-      {isCrossOutMode && (
+      {isCrossOutMode && !hasLargeText && (
         <View style={{ alignSelf: 'center' }}>
           <Icon icon={isCrossedOut ? Undo2 : Strikethrough} size={18} tone="muted" />
         </View>

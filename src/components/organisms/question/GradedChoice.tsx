@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Pressable } from '../../atoms/Pressable';
 import { Text } from '../../atoms/Text';
+import { useHasLargeText } from '../../atoms/useHasLargeText';
 import { MarkdownText } from '../markdown/MarkdownText';
 import type { ChoiceAppearance } from './Choice';
 import { useChoiceStyles } from './Choice.styles';
@@ -23,10 +24,11 @@ export function GradedChoice({
 }: GradedChoiceProps): ReactElement {
   const { t } = useTranslation('question');
   const styles = useChoiceStyles();
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasVerdict = state === 'correct' || state === 'wrong' || state === 'missed';
   const isExpandable = !hasVerdict && explanation !== '';
-  const containerStyle = [styles.choice, styles[state]];
+  const containerStyle = [styles.choice, styles[state], hasLargeText && styles.stacked];
 
   const content = (
     <>

@@ -6,12 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { createStyles } from '../../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { Card } from '../../atoms/Card';
 import { Icon } from '../../atoms/Icon';
 import { IconButton } from '../../atoms/IconButton';
 import { Row } from '../../atoms/Row';
 import { Text } from '../../atoms/Text';
+import { useCompactFontScale } from '../../atoms/useCompactFontScale';
 import { useLayoutSize } from '../../atoms/useLayoutSize';
 import { MarkdownText } from '../markdown/MarkdownText';
 
@@ -25,7 +26,8 @@ interface PassageCardProps {
 export function PassageCard({ title, text }: PassageCardProps): ReactElement {
   const { t } = useTranslation('question');
   const styles = useStyles();
-  const collapsedHeight = useWindowDimensions().height * COLLAPSED_HEIGHT_RATIO;
+  const collapsedHeight =
+    useWindowDimensions().height * COLLAPSED_HEIGHT_RATIO * useCompactFontScale();
   const [textHeight, measureText] = useLayoutSize('height');
   const [isExpanded, setIsExpanded] = useState(false);
 
@@ -33,7 +35,12 @@ export function PassageCard({ title, text }: PassageCardProps): ReactElement {
     <Card padding="none" style={styles.card}>
       <Row style={styles.header}>
         <Icon icon={BookOpenText} size={18} tone="muted" />
-        <Text role="heading" variant="bodyStrong" style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title || t('passage.title')}
         </Text>
         {textHeight > collapsedHeight && (

@@ -20,7 +20,7 @@ interface QuestionToolsProps extends ExamTools {
   canCrossOut: boolean;
   isCrossOutMode: boolean;
   onToggleCrossOutMode: () => void;
-  /** Chips that follow the tools. */
+  /** Shown under the tools. */
   actions?: ReactNode;
 }
 
@@ -65,13 +65,13 @@ export function QuestionTools({
             onPress={() => setOpenTool('labValues')}
           />
         )}
-        {actions}
       </ChipRow>
       {isCrossOutMode && (
         <Text variant="caption" accessibilityLiveRegion="polite">
           {t('crossOut.hint')}
         </Text>
       )}
+      {actions}
       <CalculatorSheet
         isOpen={openTool === 'calculator'}
         onClose={closeTool}

@@ -27,7 +27,7 @@ export interface QuestionViewProps extends ExamTools {
   /** Undefined while answering. An answer, or null for "unanswered", shows the key and rationale. */
   submittedAnswer?: Answer | null;
   tags?: ReactNode;
-  /** Chips shown after the tools, until the answer is submitted. */
+  /** Shown under the tools, until the answer is submitted. */
   toolActions?: ReactNode;
   rationaleActions?: ReactNode;
   /** True when the screen pins its own `NumericKeypad`. */
@@ -58,7 +58,7 @@ export function QuestionView({
 
   // The passage is keyed by its text, so it keeps its scroll position across the items that share it.
   return (
-    <Stack style={{ flexGrow: isNumeric && !isGraded ? 1 : 0 }}>
+    <Stack>
       {tags ? <Row shouldWrap>{tags}</Row> : null}
       {item.passage && (
         <PassageCard key={item.passage.text} title={item.passage.title} text={item.passage.text} />
@@ -80,6 +80,14 @@ export function QuestionView({
         )}
         {isNumeric && isGraded && <NumericResult item={item} submittedAnswer={submittedAnswer} />}
         {isNumeric && !isGraded && <NumericField text={draft.numericText} unit={item.unit} />}
+        {isNumeric && !isGraded && !isKeypadHidden && (
+          <Card padding="compact">
+            <NumericKeypad
+              text={draft.numericText}
+              onChangeText={numericText => onChangeDraft?.({ ...draft, numericText })}
+            />
+          </Card>
+        )}
         {isGraded ? (
           <RationaleCard
             rationale={item.rationale}
@@ -96,14 +104,6 @@ export function QuestionView({
           />
         )}
       </Fragment>
-      {isNumeric && !isGraded && !isKeypadHidden && (
-        <Card padding="compact" style={{ marginTop: 'auto' }}>
-          <NumericKeypad
-            text={draft.numericText}
-            onChangeText={numericText => onChangeDraft?.({ ...draft, numericText })}
-          />
-        </Card>
-      )}
     </Stack>
   );
 }

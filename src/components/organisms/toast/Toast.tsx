@@ -5,9 +5,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles } from '../../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { Button } from '../../atoms/Button';
 import { FadeInView } from '../../atoms/FadeInView';
+import { FontScaleLimitContext } from '../../atoms/FontScaleLimitContext';
 import { IconTile } from '../../atoms/IconTile';
 import { Text } from '../../atoms/Text';
 import type { ToastOptions } from './ToastContext';
@@ -30,21 +31,23 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
 
   return (
     <View style={[styles.container, action && styles.interactive, { top: insets.top }]}>
-      <FadeInView style={styles.toast}>
-        <IconTile icon={TONE_ICONS[tone]} tone={tone} size="small" />
-        <Text role="status" variant="noteStrong" tone="onNavy" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Button
-            label={action.label}
-            variant="link"
-            tone="onNavyAccent"
-            isCompact
-            onPress={handleActionPress}
-          />
-        )}
-      </FadeInView>
+      <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+        <FadeInView style={styles.toast}>
+          <IconTile icon={TONE_ICONS[tone]} tone={tone} size="small" />
+          <Text role="status" variant="noteStrong" tone="onNavy" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button
+              label={action.label}
+              variant="link"
+              tone="onNavyAccent"
+              isCompact
+              onPress={handleActionPress}
+            />
+          )}
+        </FadeInView>
+      </FontScaleLimitContext>
     </View>
   );
 }
@@ -65,7 +68,7 @@ const useStyles = createStyles(({ brand, colors, radii, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: 10,
+    paddingLeft: spacing.md,
     paddingRight: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -5,6 +5,7 @@ import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
 import { Pressable } from '../../../components/atoms/Pressable';
 import { Text } from '../../../components/atoms/Text';
+import { useHasLargeText } from '../../../components/atoms/useHasLargeText';
 import type { BillingPlan } from '../../../services/billingTypes';
 import { createStyles } from '../../../theme';
 import { formatMonthlyPrice } from '../planPricing';
@@ -24,6 +25,7 @@ export function PlanCard({
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation('paywall', { keyPrefix: 'plans' });
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const name = t(`${plan.period}.name`);
   const detail = t(`${plan.period}.detail`, { monthlyPrice: formatMonthlyPrice(plan) });
 
@@ -33,7 +35,7 @@ export function PlanCard({
       label={`${name}, ${plan.formattedPrice}, ${detail}`}
       aria-checked={isSelected}
       onPress={onSelect}
-      style={styles.target}
+      style={[styles.target, hasLargeText ? styles.fullWidth : styles.sharedWidth]}
     >
       <Card variant={isSelected ? 'selected' : 'plain'} style={styles.card}>
         <Text variant="bodyStrong">{name}</Text>
@@ -50,7 +52,9 @@ export function PlanCard({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  target: { flex: 1, paddingTop: spacing.md },
+  target: { paddingTop: spacing.md },
+  sharedWidth: { flex: 1 },
+  fullWidth: { width: '100%' },
   card: { flexGrow: 1, gap: 0, paddingVertical: 14 },
   saving: { position: 'absolute', top: 0, right: spacing.md },
 }));

@@ -53,7 +53,7 @@ export function PlanPicker({
     );
   }
   return (
-    <Row gap="md" align="stretch" role="radiogroup" aria-label={t('plans.label')}>
+    <Row gap="md" align="stretch" shouldWrap role="radiogroup" aria-label={t('plans.label')}>
       {plans.map(plan => (
         <PlanCard
           key={plan.id}

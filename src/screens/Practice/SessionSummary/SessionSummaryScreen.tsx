@@ -19,6 +19,9 @@ import { NextActions } from './components/NextActions';
 import { RunStatistics } from './components/RunStatistics';
 import { SummaryHero } from './components/SummaryHero';
 
+/** Keeps the label on one line in a narrow window. */
+const MIN_REVIEW_BUTTON_WIDTH_DP = 164;
+
 export function SessionSummaryScreen({
   navigation,
 }: RouteProps<'SessionSummary'>): ReactElement | null {
@@ -42,6 +45,7 @@ export function SessionSummaryScreen({
             variant="outline"
             label={t('summary.reviewMistakes')}
             onPress={openMistakes}
+            style={{ minWidth: MIN_REVIEW_BUTTON_WIDTH_DP }}
           />
         )}
         <Button isFlexible label={t('common:done')} onPress={navigation.goBack} />

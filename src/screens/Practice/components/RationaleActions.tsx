@@ -6,7 +6,7 @@ import { Chip } from '../../../components/atoms/Chip';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Item } from '../../../services/api/types';
 import { buildFlashcardContent } from '../buildFlashcardContent';
-import { ReportProblemChip } from './ReportProblemChip';
+import { ReportProblemButton } from './ReportProblemButton';
 
 export function RationaleActions({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('practice');
@@ -19,7 +19,7 @@ export function RationaleActions({ item }: { item: Item }): ReactElement {
   return (
     <>
       <Chip icon={Layers} label={t('actions.makeFlashcard')} onPress={openFlashcardEditor} />
-      <ReportProblemChip item={item} />
+      <ReportProblemButton item={item} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { Row } from '../../../components/atoms/Row';
 import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { ChipRow } from '../../../components/molecules/ChipRow';
+import { SplitRow } from '../../../components/molecules/SplitRow';
 import { MarkdownText } from '../../../components/organisms/markdown/MarkdownText';
 import { useAskTutor } from '../../../hooks/useAskTutor';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
@@ -61,7 +62,7 @@ export function AnswerCard({
     answer === null ? t('unanswered') : t('given', { answer: formatAnswer(item, answer) });
 
   const titles = (
-    <View accessible style={styles.titles}>
+    <View accessible>
       <Text role="heading" variant="overline" tone="heading">
         {title}
       </Text>
@@ -72,24 +73,27 @@ export function AnswerCard({
   if (isInOpenTest) {
     return (
       <Card role="listitem">
-        <Row>{titles}</Row>
+        {titles}
         <MarkdownText variant="body" text={item.stem} />
         <HiddenKeyNotice reason="inOpenTest" />
       </Card>
     );
   }
 
+  const badges = (
+    <Row gap="xs" shouldWrap style={styles.badges}>
+      {isFlagged && <Badge tone="warning" icon={Flag} label={t('flagged')} />}
+      {isCorrect ? (
+        <Badge tone="success" icon={Check} label={t('correct')} />
+      ) : (
+        <Badge tone="danger" icon={X} label={t('wrong')} />
+      )}
+    </Row>
+  );
+
   return (
     <Card role="listitem" style={styles.card}>
-      <Row shouldWrap>
-        {titles}
-        {isFlagged && <Badge tone="warning" icon={Flag} label={t('flagged')} />}
-        {isCorrect ? (
-          <Badge tone="success" icon={Check} label={t('correct')} />
-        ) : (
-          <Badge tone="danger" icon={X} label={t('wrong')} />
-        )}
-      </Row>
+      <SplitRow trailing={badges}>{titles}</SplitRow>
       <MarkdownText variant="body" text={item.stem} />
       <Stack gap="xs">
         <AnswerLine tone={isCorrect ? 'success' : 'danger'} text={answerText} />
@@ -114,7 +118,7 @@ export function AnswerCard({
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   card: { paddingBottom: spacing.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  badges: { maxWidth: '100%' },
   answerLine: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

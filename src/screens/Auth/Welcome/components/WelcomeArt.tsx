@@ -22,8 +22,8 @@ const MIN_TAGGED_ART_SIZE_DP = 200;
 const EXAM_TAGS = [
   { key: 'pnle', icon: Stethoscope, position: { top: '13%', left: '3%' } },
   { key: 'sat', icon: GraduationCap, position: { top: '9%', right: '4%' } },
-  { key: 'let', icon: BookOpen, position: { top: '64%', left: 0 } },
-  { key: 'nclex', icon: HeartPulse, position: { top: '67%', right: 0 } },
+  { key: 'let', icon: BookOpen, position: { top: '58%', left: 0 } },
+  { key: 'nclex', icon: HeartPulse, position: { top: '60%', right: 0 } },
   { key: 'civilService', icon: Landmark, position: { bottom: '2%' } },
 ] as const;
 

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldPathByValue } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
-import { useCompactFontScale } from '../../../../components/atoms/useCompactFontScale';
-import { useTheme } from '../../../../theme';
+import { SplitRow } from '../../../../components/molecules/SplitRow';
+import { MAX_FONT_SCALE, useTheme } from '../../../../theme';
 import { FormTextField } from '../../components/FormTextField';
 import type { BlueprintValues } from '../blueprintValues';
 
@@ -29,29 +27,32 @@ export function PercentRow({
   children,
 }: PercentRowProps): ReactElement {
   const { spacing } = useTheme();
-  const fontScale = useCompactFontScale();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const percentSign = (
     <Text aria-hidden tone="muted" style={{ paddingRight: spacing.sm }}>
       %
     </Text>
   );
   return (
-    <Row gap="md" style={{ paddingVertical: spacing.md }}>
-      <Stack gap="xs" isFlexible>
-        {children}
-      </Stack>
-      <View style={{ width: FIELD_WIDTH_DP * fontScale }}>
-        <FormTextField
-          control={control}
-          name={name}
-          label={label}
-          isLabelHidden
-          keyboardType="decimal-pad"
-          selectTextOnFocus
-          action={percentSign}
-          onEndEditing={onEndEditing}
-        />
-      </View>
-    </Row>
+    <SplitRow
+      gap="md"
+      style={{ paddingVertical: spacing.md }}
+      trailing={
+        <View style={{ width: FIELD_WIDTH_DP * fontScale }}>
+          <FormTextField
+            control={control}
+            name={name}
+            label={label}
+            isLabelHidden
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            action={percentSign}
+            onEndEditing={onEndEditing}
+          />
+        </View>
+      }
+    >
+      {children}
+    </SplitRow>
   );
 }

@@ -6,6 +6,7 @@ import { ProgressBar } from '../../../../components/atoms/ProgressBar';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { SplitRow } from '../../../../components/molecules/SplitRow';
 import { convertMarkdownToText } from '../../../../components/organisms/markdown/convertMarkdownToText';
 import { formatPercent } from '../../../../i18n/formatters';
 import type { ItemContent } from '../../../../services/api/editorApi';
@@ -32,17 +33,22 @@ export function AnswerShareRow({
 
   return (
     <Stack gap="xs">
-      <Row align="flex-end">
-        <Text variant="bodyStrong" numberOfLines={2} style={{ flex: 1 }}>
+      <SplitRow
+        align="flex-end"
+        trailing={
+          <Row>
+            {isCorrect && <Badge label={t('key')} tone="success" />}
+            <Text variant="bodyStrong" tone="heading" isTabular>
+              {formatPercent(share)}
+            </Text>
+          </Row>
+        }
+      >
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {' '}
           {label}
         </Text>
-        <Row>
-          {isCorrect && <Badge label={t('key')} tone="success" />}
-          <Text variant="bodyStrong" tone="heading" isTabular>
-            {formatPercent(share)}
-          </Text>
-        </Row>
-      </Row>
+      </SplitRow>
       <ProgressBar
         label={label}
         value={share}

@@ -9,6 +9,7 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { Pressable } from '../../../../components/atoms/Pressable';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
+import { SplitRow } from '../../../../components/molecules/SplitRow';
 import { formatPercent } from '../../../../i18n/formatters';
 import type { Domain } from '../../../../services/api/types';
 import { createStyles } from '../../../../theme';
@@ -29,10 +30,16 @@ export function DomainTopics({ domain, color }: { domain: Domain; color: string 
         style={styles.row}
       >
         <View style={[styles.swatch, { backgroundColor: color }]} />
-        <Text style={styles.name}>{domain.name}</Text>
-        <Text variant="bodyStrong" isTabular>
-          {weightText}
-        </Text>
+        <SplitRow
+          trailing={
+            <Text variant="bodyStrong" isTabular>
+              {weightText}
+            </Text>
+          }
+          style={styles.labels}
+        >
+          <Text>{domain.name}</Text>
+        </SplitRow>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} tone="muted" />
       </Pressable>
       {isExpanded && (
@@ -55,6 +62,6 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingVertical: spacing.sm,
   },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: spacing.xs },
-  name: { flex: 1 },
+  labels: { flex: 1, rowGap: 0 },
   topics: { paddingBottom: spacing.md },
 }));

@@ -7,17 +7,19 @@ import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useTheme } from '../../../../theme';
 
 export function FirstRunHeading(): ReactElement {
   const { t } = useTranslation('exams', { keyPrefix: 'picker' });
   const navigation = useRootNavigation();
+  const hasLargeText = useHasLargeText();
   const { spacing } = useTheme();
   return (
     <Stack gap="sm">
       <Row align="flex-start" gap="lg">
-        <Text role="heading" variant="display" style={{ flex: 1 }}>
+        <Text role="heading" variant={hasLargeText ? 'title' : 'display'} style={{ flex: 1 }}>
           {t('firstRunTitle')}
         </Text>
         <View style={{ margin: -spacing.sm }}>

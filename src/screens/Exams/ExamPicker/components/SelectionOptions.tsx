@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Chip } from '../../../../components/atoms/Chip';
 import { Row } from '../../../../components/atoms/Row';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { useAppSelector } from '../../../../hooks/useStore';
 import type { NewEnrollment } from '../../../../services/api/enrollmentsApi';
@@ -31,11 +32,12 @@ export function SelectionOptions({
 }: SelectionOptionsProps): ReactElement {
   const { t } = useTranslation('exams', { keyPrefix: 'picker' });
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const localDate = useAppSelector(selectLocalDate);
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 
   return (
-    <View style={styles.options}>
+    <View style={[styles.options, !hasLargeText && styles.indented]}>
       {exam.family && levels.length > 1 && (
         <ChipGroup
           label={t('level', { exam: exam.family.name })}
@@ -71,8 +73,9 @@ const LABEL_INSET_DP = 64;
 const useStyles = createStyles(({ spacing }) => ({
   options: {
     marginTop: -spacing.sm,
-    paddingLeft: LABEL_INSET_DP,
+    paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingBottom: spacing.sm,
   },
+  indented: { paddingLeft: LABEL_INSET_DP },
 }));

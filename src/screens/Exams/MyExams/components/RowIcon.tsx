@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../../../components/atoms/Icon';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import type { TextTone } from '../../../../theme';
 
 /** The width of the exam's icon tile, so that a card's titles line up. */
@@ -14,7 +15,12 @@ export function RowIcon({
 }: {
   icon: LucideIcon;
   tone?: TextTone;
-}): ReactElement {
+}): ReactElement | null {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) {
+    return null;
+  }
+
   return (
     <View style={{ width: ICON_COLUMN_WIDTH_DP, alignItems: 'center' }}>
       <Icon icon={icon} tone={tone} />

@@ -30,19 +30,24 @@ export function DailyPlanSection(): ReactElement {
   const { startPractice, isStarting } = useStartPractice();
   const { dateSheet, openDateSheet, isSaving } = useExamDateEditor(exam, enrollment);
   const { hasLargeText } = useHomeLayout();
-  const SummaryLayout = hasLargeText ? Stack : Row;
+  const heading = (
+    <Stack gap="xs">
+      <ExamCountdown plan={plan} isSaving={isSaving} onPress={openDateSheet} />
+      <Greeting />
+    </Stack>
+  );
 
   return (
     <>
       <Card variant="navy">
-        <SummaryLayout>
-          <Stack gap="xs" isFlexible={!hasLargeText}>
-            <ExamCountdown plan={plan} isSaving={isSaving} onPress={openDateSheet} />
-            <Greeting />
+        {hasLargeText && heading}
+        <Row>
+          <Stack gap="xs" isFlexible>
+            {!hasLargeText && heading}
             <PlanBadges plan={plan} isCapReached={isCapReached} />
           </Stack>
           <DailyCounter plan={plan} />
-        </SummaryLayout>
+        </Row>
         {isCapReached && (
           <Text variant="caption" tone="onNavyMuted">
             {t('capReached', { count: FREE_DAILY_ANSWER_LIMIT })}

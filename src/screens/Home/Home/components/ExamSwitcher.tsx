@@ -21,7 +21,7 @@ import {
   selectEnrolledExams,
 } from '../../../../store/exams/selectors';
 import { activeExamChanged } from '../../../../store/exams/slice';
-import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
+import { createStyles } from '../../../../theme';
 
 /** A level's full name is too long for the header, so it keeps only the part that identifies it. */
 function getHeaderName({ family, shortName }: Exam, enrolledExams: EnrolledExam[]): string {
@@ -62,7 +62,7 @@ export function ExamSwitcher(): ReactElement {
           <Text
             variant="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+
             style={styles.name}
           >
             {getHeaderName(activeExam, enrolledExams)}

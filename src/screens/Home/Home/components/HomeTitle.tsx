@@ -14,9 +14,9 @@ export function HomeTitle(): ReactElement {
   const { t } = useTranslation('home');
   const { spacing } = useTheme();
   const streakDayCount = useAppSelector(selectStreak);
-  const { hasLargeText, isNarrow } = useHomeLayout();
+  const { isNarrow } = useHomeLayout();
   return (
-    <Row justify="space-between" shouldWrap={hasLargeText} style={{ marginLeft: spacing.xs }}>
+    <Row justify="space-between" style={{ marginLeft: spacing.xs }}>
       <ExamSwitcher />
       {streakDayCount > 0 && (
         <Badge

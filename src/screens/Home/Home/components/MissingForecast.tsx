@@ -7,6 +7,7 @@ import { ProgressBar } from '../../../../components/atoms/ProgressBar';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import { Illustration } from '../../../../components/organisms/illustrations/Illustration';
 import type { Domain } from '../../../../services/api/types';
 
@@ -18,6 +19,7 @@ interface MissingForecastProps {
 /** Says how many first attempts the forecast still needs, and in which domains. */
 export function MissingForecast({ domains, forecastState }: MissingForecastProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
+  const hasLargeText = useHasLargeText();
   const { domainIds, firstAttemptCounts } = forecastState;
   const deficits = domains
     .map(({ id, shortName }) => {
@@ -31,7 +33,7 @@ export function MissingForecast({ domains, forecastState }: MissingForecastProps
   return (
     <>
       <Row gap="md">
-        <Illustration name="chart" size={76} />
+        {!hasLargeText && <Illustration name="chart" size={76} />}
         <Stack gap="xs" isFlexible>
           <Text variant="heading">{t('common:notEnoughData')}</Text>
           <Text variant="caption">

@@ -1,13 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE } from '../../../../theme';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 
 const MIN_REGULAR_WIDTH_DP = 360;
 
 export function useHomeLayout(): { isNarrow: boolean; hasLargeText: boolean } {
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return {
     isNarrow: width < MIN_REGULAR_WIDTH_DP,
-    hasLargeText: fontScale > MAX_COMPACT_FONT_SCALE,
+    hasLargeText: useHasLargeText(),
   };
 }

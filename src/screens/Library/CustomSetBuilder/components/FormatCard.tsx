@@ -9,11 +9,10 @@ import {
 } from '../../../../../engine/src/index.ts';
 import { Card } from '../../../../components/atoms/Card';
 import { Divider } from '../../../../components/atoms/Divider';
-import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
 import { Field } from '../../../../components/molecules/Field';
 import { SegmentedControl } from '../../../../components/molecules/SegmentedControl';
+import { SplitRow } from '../../../../components/molecules/SplitRow';
 import { Stepper } from '../../../../components/molecules/Stepper';
 import { useProGate } from '../../../../hooks/useProGate';
 import { useAppSelector } from '../../../../hooks/useStore';
@@ -52,23 +51,24 @@ export function FormatCard({ control }: FormPartProps): ReactElement {
         />
       </Field>
       <Divider />
-      <Row>
-        <Stack gap="none" isFlexible>
-          <Text variant="bodyStrong">{t('builder.count')}</Text>
-          <Text variant="caption">
-            {isPro
-              ? t('builder.countHint', COUNT_RANGE)
-              : t('builder.freeCountHint', { ...COUNT_RANGE, freeMax: MAX_FREE_CUSTOM_SET_COUNT })}
-          </Text>
-        </Stack>
-        <Stepper
-          {...COUNT_RANGE}
-          label={t('builder.count')}
-          step={COUNT_STEP}
-          value={count.value}
-          onChange={changeCount}
-        />
-      </Row>
+      <SplitRow
+        trailing={
+          <Stepper
+            {...COUNT_RANGE}
+            label={t('builder.count')}
+            step={COUNT_STEP}
+            value={count.value}
+            onChange={changeCount}
+          />
+        }
+      >
+        <Text variant="bodyStrong">{t('builder.count')}</Text>
+        <Text variant="caption">
+          {isPro
+            ? t('builder.countHint', COUNT_RANGE)
+            : t('builder.freeCountHint', { ...COUNT_RANGE, freeMax: MAX_FREE_CUSTOM_SET_COUNT })}
+        </Text>
+      </SplitRow>
     </Card>
   );
 }

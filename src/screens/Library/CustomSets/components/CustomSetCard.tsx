@@ -14,6 +14,7 @@ import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { ListRow } from '../../../../components/molecules/ListRow';
+import { SplitRow } from '../../../../components/molecules/SplitRow';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useStartPractice } from '../../../../hooks/useStartPractice';
 import { useAppSelector } from '../../../../hooks/useStore';
@@ -67,22 +68,27 @@ export function CustomSetCard({ customSet }: { customSet: CustomSet }): ReactEle
         }
       />
       <Divider />
-      <Row style={{ paddingVertical: spacing.md }}>
-        <Row shouldWrap isFlexible style={{ rowGap: spacing.xs }}>
+      <SplitRow
+        style={{ paddingVertical: spacing.md }}
+        trailing={
+          <Button
+            isCompact
+            variant="paleLime"
+            icon={Play}
+            label={t('start')}
+            accessibilityLabel={t('startLabel', { name })}
+            isDisabled={matchCount === 0}
+            isLoading={isStarting}
+            onPress={() => startPractice(startCustomSet(customSet))}
+          />
+        }
+      >
+        <Row shouldWrap style={{ rowGap: spacing.xs }}>
+          {' '}
           {source !== 'all' && <Badge label={t(`source.${source}`)} />}
           <Text variant="caption">{t('matchCount', { count: matchCount })}</Text>
         </Row>
-        <Button
-          isCompact
-          variant="paleLime"
-          icon={Play}
-          label={t('start')}
-          accessibilityLabel={t('startLabel', { name })}
-          isDisabled={matchCount === 0}
-          isLoading={isStarting}
-          onPress={() => startPractice(startCustomSet(customSet))}
-        />
-      </Row>
+      </SplitRow>
     </Card>
   );
 }

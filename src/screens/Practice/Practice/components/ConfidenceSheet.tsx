@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { Confidence } from '../../../../../engine/src/index.ts';
+import { FontScaleLimitContext } from '../../../../components/atoms/FontScaleLimitContext';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { confidenceChanged } from '../../../../store/practice/slice';
-import { createStyles, durationsMs } from '../../../../theme';
+import { createStyles, durationsMs, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 
 const CONFIDENCE_LEVELS: Confidence[] = ['low', 'mid', 'high'];
 const ANIMATION_CONFIG = { duration: durationsMs.medium };
@@ -42,13 +43,15 @@ export function ConfidenceSheet({ confidence, onLayout }: ConfidenceSheetProps):
           onLayout={onLayout}
           style={styles.content}
         >
-          <Text variant="caption">{t('label')}</Text>
-          <ChipGroup
-            label={t('label')}
-            options={CONFIDENCE_LEVELS.map(value => ({ value, label: t(value) }))}
-            value={confidence}
-            onChange={value => dispatch(confidenceChanged(value === confidence ? null : value))}
-          />
+          <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+            <Text variant="caption">{t('label')}</Text>
+            <ChipGroup
+              label={t('label')}
+              options={CONFIDENCE_LEVELS.map(value => ({ value, label: t(value) }))}
+              value={confidence}
+              onChange={value => dispatch(confidenceChanged(value === confidence ? null : value))}
+            />
+          </FontScaleLimitContext>
         </Row>
       </BottomSheetView>
     </BottomSheet>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
 import { Badge } from '../../../../components/atoms/Badge';
+import { FontScaleLimitContext } from '../../../../components/atoms/FontScaleLimitContext';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
@@ -12,7 +13,7 @@ import { Text } from '../../../../components/atoms/Text';
 import { convertMarkdownToText } from '../../../../components/organisms/markdown/convertMarkdownToText';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import type { FlashcardStep } from '../../../../store/practice/types';
-import { createStyles } from '../../../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 import { DomainBadge } from '../../../shared/DomainBadge';
 import { FlashcardBackText, FlashcardFrontText } from './FlashcardText';
 
@@ -32,9 +33,11 @@ export function FlashcardFace({ step, side, onFlip }: FlashcardFaceProps): React
   return (
     <>
       <Row style={styles.header}>
-        <Row shouldWrap isFlexible>
-          {step.domainId ? <DomainBadge domainId={step.domainId} /> : <Badge label={t('tag')} />}
-          {step.isRepeat && <Badge tone="warning" icon={RotateCcw} label={t('repeatTag')} />}
+        <Row shouldWrap isFlexible style={styles.tags}>
+          <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+            {step.domainId ? <DomainBadge domainId={step.domainId} /> : <Badge label={t('tag')} />}
+            {step.isRepeat && <Badge tone="warning" icon={RotateCcw} label={t('repeatTag')} />}
+          </FontScaleLimitContext>
         </Row>
         {step.cardSource === 'flashcard' && (
           <IconButton
@@ -76,7 +79,8 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     marginBottom: 0,
     marginLeft: spacing.lg,
   },
+  tags: { paddingVertical: spacing.sm },
   scrollView: { marginBottom: spacing.md },
   growing: { flexGrow: 1 },
-  body: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  body: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }));

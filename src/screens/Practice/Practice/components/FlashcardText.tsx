@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../../../components/atoms/Text';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import { convertMarkdownToText } from '../../../../components/organisms/markdown/convertMarkdownToText';
 import { MarkdownText } from '../../../../components/organisms/markdown/MarkdownText';
 import type { FlashcardStep } from '../../../../store/practice/types';
@@ -50,14 +51,15 @@ export function FlashcardFrontText({ step: { front } }: { step: FlashcardStep })
 
 export function FlashcardBackText({ step }: { step: FlashcardStep }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { answer, note } = splitBack(step);
   // A long prompt is truncated, because it would push the answer out of view.
   return (
     <>
-      {isHeadline(step.front) ? (
+      {isHeadline(step.front) && !hasLargeText ? (
         <MarkdownText text={step.front} variant="stem" tone="muted" align="center" />
       ) : (
-        <Text tone="muted" align="center" numberOfLines={4}>
+        <Text tone="muted" align="center" numberOfLines={hasLargeText ? 2 : 4}>
           {convertMarkdownToText(step.front)}
         </Text>
       )}

@@ -10,7 +10,7 @@ import { formatInterval } from '../../../../i18n/formatters';
 import { selectLocalDate, selectNow } from '../../../../store/clock/selectors';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { gradeFlashcard } from '../../../../store/practice/answerThunks';
-import { createStyles, MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
+import { createStyles, useTheme } from '../../../../theme';
 import { GRADE_TONES } from '../../gradeTones';
 
 export function GradeButtons({ cardId }: { cardId: string }): ReactElement[] {
@@ -39,15 +39,10 @@ export function GradeButtons({ cardId }: { cardId: string }): ReactElement[] {
         onPress={() => submitGrade(grade)}
         style={[styles.button, { backgroundColor: tones[tone].background }]}
       >
-        <Text variant="button" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text variant="button" tone={tone}>
           {gradeName}
         </Text>
-        <Text
-          variant="footnote"
-          tone={tone}
-          align="center"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
+        <Text variant="footnote" tone={tone} align="center">
           {interval}
         </Text>
       </Pressable>

@@ -10,7 +10,7 @@ import { selectDomainsById } from '../../../../store/exams/selectors';
 import { draftChanged } from '../../../../store/practice/slice';
 import type { QuestionStep } from '../../../../store/practice/types';
 import { RationaleActions } from '../../components/RationaleActions';
-import { ReportProblemChip } from '../../components/ReportProblemChip';
+import { ReportProblemButton } from '../../components/ReportProblemButton';
 import { QuestionTags } from './QuestionTags';
 
 interface PracticeQuestionProps extends QuestionViewProps {
@@ -33,7 +33,7 @@ export const PracticeQuestion = memo(function PracticeQuestion({
       calculator={domain?.calculator}
       hasLabValues={hasLabValues}
       tags={domain && <QuestionTags domainName={domain.shortName} reason={reason} />}
-      toolActions={<ReportProblemChip item={item} />}
+      toolActions={<ReportProblemButton item={item} variant="link" />}
       rationaleActions={<RationaleActions item={item} />}
       onChangeDraft={draft => dispatch(draftChanged(draft))}
     />

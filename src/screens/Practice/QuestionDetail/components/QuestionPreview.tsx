@@ -12,7 +12,7 @@ import type { HiddenKeyReason } from '../../../../store/practice/selectors';
 import { useTheme } from '../../../../theme';
 import { DomainBadge } from '../../../shared/DomainBadge';
 import { HiddenKeyNotice } from '../../../shared/HiddenKeyNotice';
-import { ReportProblemChip } from '../../components/ReportProblemChip';
+import { ReportProblemButton } from '../../components/ReportProblemButton';
 
 interface QuestionPreviewProps {
   item: Item;
@@ -41,7 +41,7 @@ export function QuestionPreview({ item, reason }: QuestionPreviewProps): ReactEl
         </ListGroup>
       )}
       <ChipRow>
-        <ReportProblemChip item={item} />
+        <ReportProblemButton item={item} />
       </ChipRow>
     </>
   );

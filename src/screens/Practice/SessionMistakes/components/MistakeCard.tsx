@@ -19,7 +19,7 @@ import { QuestionCard } from '../../../shared/QuestionCard';
 function AnswerLine({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactElement {
   const tone = isCorrect ? 'success' : 'danger';
   return (
-    <Row align="flex-start">
+    <Row>
       <Icon icon={isCorrect ? CircleCheck : CircleX} size={19} tone={tone} />
       <Text variant="note" tone={tone} numberOfLines={3} style={{ flex: 1 }}>
         {text}

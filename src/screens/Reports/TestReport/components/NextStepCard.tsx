@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/atoms/Card';
-import { Row } from '../../../../components/atoms/Row';
-import { Stack } from '../../../../components/atoms/Stack';
-import { Text } from '../../../../components/atoms/Text';
+import { ListRow } from '../../../../components/molecules/ListRow';
 import { MasteryRing } from '../../../../components/molecules/MasteryRing';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { useAppSelector } from '../../../../hooks/useStore';
@@ -33,15 +31,13 @@ export function NextStepCard({
   const { domainId, score, band, correctCount, itemCount } = weakestDomain;
   const name = getDomainName(exam, domainId);
   return (
-    <Card>
+    <Card style={{ gap: 0 }}>
       <SectionHeader variant="overline" title={t(kind)} />
-      <Row gap="md">
-        <MasteryRing label={t('lowestScore')} value={score} tone={getBandTone(band)} />
-        <Stack gap="none" isFlexible>
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption">{t('reason', { correctCount, itemCount })}</Text>
-        </Stack>
-      </Row>
+      <ListRow
+        title={name}
+        subtitle={t('reason', { correctCount, itemCount })}
+        leading={<MasteryRing label={t('lowestScore')} value={score} tone={getBandTone(band)} />}
+      />
       {canPractice && <PracticeDomainButton label={t('action')} domainId={domainId} />}
     </Card>
   );

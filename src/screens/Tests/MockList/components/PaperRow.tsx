@@ -22,7 +22,7 @@ export function PaperRow({ section, lastScore, isLocked, onPress }: PaperRowProp
   const plan = useTestPlan('mock', section.code);
   const { domains } = useAppSelector(selectActiveExam);
   const domainNames = domains
-    .filter(({ sectionCode }) => sectionCode === section.code)
+    .filter(({ name, sectionCode }) => sectionCode === section.code && name !== section.name)
     .map(({ shortName }) => shortName)
     .join(', ');
 

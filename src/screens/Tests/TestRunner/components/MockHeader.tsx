@@ -6,10 +6,11 @@ import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import { Header } from '../../../../components/organisms/Header';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { testFlagToggled } from '../../../../store/testRuns/slice';
-import { MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
+import { useTheme } from '../../../../theme';
 import { getPaperName } from '../../../shared/examParts';
 import { MockTimer } from '../../components/MockTimer';
 import type { RunnerState } from '../runnerState';
@@ -28,6 +29,7 @@ export function MockHeader({
   const dispatch = useAppDispatch();
   const { spacing } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { session, exam, item, items, currentItemIndex } = run;
   const isFlagged = session.flagged.includes(item.id);
   const positionKey = width / fontScale < MIN_FULL_LABEL_WIDTH_DP ? 'shortPosition' : 'position';
@@ -41,9 +43,8 @@ export function MockHeader({
           role="heading"
           variant="bodyStrong"
           tone="onNavy"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          numberOfLines={hasLargeText ? 2 : 1}
+          ellipsizeMode={hasLargeText ? 'tail' : 'middle'}
         >
           {getPaperName(exam, session.sectionCode)}
         </Text>

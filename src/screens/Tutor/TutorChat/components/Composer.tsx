@@ -56,7 +56,7 @@ export function Composer({ chat, hasQuestion }: ComposerProps): ReactElement {
         <IconButton
           icon={ArrowUp}
           label={t('send')}
-          background="lime"
+          background={canSend ? 'lime' : 'neutral'}
           isDisabled={!canSend}
           onPress={sendDraft}
         />

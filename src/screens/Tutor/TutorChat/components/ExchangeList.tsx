@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Button } from '../../../../components/atoms/Button';
 import { Callout } from '../../../../components/molecules/Callout';
+import { QuestionView } from '../../../../components/organisms/question/QuestionView';
+import { Sheet } from '../../../../components/organisms/Sheet';
 import { useAppSelector } from '../../../../hooks/useStore';
 import type { TutorExchange } from '../../../../services/api/tutorApi';
 import { selectIsOffline } from '../../../../store/sync/selectors';
@@ -28,6 +30,9 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
   const styles = useStyles();
   const isOffline = useAppSelector(selectIsOffline);
   const isQuestionPinned = useIsTallWindow();
+  const [isQuestionOpen, setIsQuestionOpen] = useState(false);
+  const openQuestion = useCallback(() => setIsQuestionOpen(true), []);
+  const { question } = context;
   const { exchanges, exchangesQuery: query, pendingExchange } = chat;
   const lastExchange = pendingExchange ?? exchanges.at(-1);
   const {
@@ -44,7 +49,7 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
     void query.fetchNextPage();
   }
 
-  const questionCard = context.question && <ThreadQuestion question={context.question} />;
+  const questionCard = question && <ThreadQuestion question={question} onPress={openQuestion} />;
   const header = (
     <>
       {!isQuestionPinned && questionCard}
@@ -95,6 +100,16 @@ export function ExchangeList({ context, chat, emptyState }: ExchangeListProps): 
         onLayout={handleListLayout}
         onScrollBeginDrag={pauseScroll}
       />
+      {question && (
+        <Sheet
+          isOpen={isQuestionOpen}
+          onClose={() => setIsQuestionOpen(false)}
+          title={t('question.title')}
+          subtitle={question.item.topic}
+        >
+          <QuestionView item={question.item} submittedAnswer={question.answer} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/atoms/Card';
@@ -8,22 +8,21 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { Pressable } from '../../../../components/atoms/Pressable';
 import { ListRowContent } from '../../../../components/molecules/ListRowContent';
 import { convertMarkdownToText } from '../../../../components/organisms/markdown/convertMarkdownToText';
-import { QuestionView } from '../../../../components/organisms/question/QuestionView';
-import { Sheet } from '../../../../components/organisms/Sheet';
 import type { TutorQuestion } from '../../../../services/api/tutorApi';
 import { createStyles } from '../../../../theme';
 import { formatAnswer } from '../../../../utils/formatAnswer';
 
 interface ThreadQuestionProps {
   question: TutorQuestion;
+  onPress: () => void;
 }
 
 export const ThreadQuestion = memo(function ThreadQuestion({
   question,
+  onPress,
 }: ThreadQuestionProps): ReactElement {
   const { t } = useTranslation('tutor', { keyPrefix: 'question' });
   const styles = useStyles();
-  const [isOpen, setIsOpen] = useState(false);
   const { item, answer } = question;
   const stem = convertMarkdownToText(item.stem);
 
@@ -36,27 +35,17 @@ export const ThreadQuestion = memo(function ThreadQuestion({
   }
 
   return (
-    <>
-      <Pressable label={t('open', { stem })} onPress={() => setIsOpen(true)} style={styles.target}>
-        <Card padding="none" style={styles.card}>
-          <ListRowContent
-            icon={FileText}
-            title={stem}
-            subtitle={describeAnswer()}
-            maxLineCount={1}
-            accessory={<Icon icon={ChevronDown} size={18} tone="muted" />}
-          />
-        </Card>
-      </Pressable>
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title={t('title')}
-        subtitle={item.topic}
-      >
-        <QuestionView item={item} submittedAnswer={answer} />
-      </Sheet>
-    </>
+    <Pressable label={t('open', { stem })} onPress={onPress} style={styles.target}>
+      <Card padding="none" style={styles.card}>
+        <ListRowContent
+          icon={FileText}
+          title={stem}
+          subtitle={describeAnswer()}
+          maxLineCount={1}
+          accessory={<Icon icon={ChevronDown} size={18} tone="muted" />}
+        />
+      </Card>
+    </Pressable>
   );
 });
 

@@ -1,10 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip } from '../../../../../components/atoms/Chip';
 import { ChipRow } from '../../../../../components/molecules/ChipRow';
+import { Toolbar } from '../../../../../components/molecules/Toolbar';
 import { StateView } from '../../../../../components/organisms/StateView';
 import { useRootNavigation } from '../../../../../hooks/useRootNavigation';
 import { useStartPracticeAction } from '../../../../../hooks/useStartPracticeAction';
@@ -47,7 +47,7 @@ export function HistoryTab(): ReactElement {
 
   return (
     <>
-      <View style={styles.filters}>
+      <Toolbar style={styles.filters}>
         {isPro ? (
           <HistoryFilterBar filters={filters} onChange={setSelectedFilters} />
         ) : (
@@ -59,7 +59,7 @@ export function HistoryTab(): ReactElement {
             />
           </ChipRow>
         )}
-      </View>
+      </Toolbar>
       <HistoryList
         key={JSON.stringify(historyQuery)}
         exam={exam}
@@ -71,5 +71,5 @@ export function HistoryTab(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  filters: { marginTop: -spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
+  filters: { marginTop: -spacing.sm, paddingTop: 0, paddingBottom: spacing.xs },
 }));

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/atoms/Button';
 import { Chip } from '../../../components/atoms/Chip';
 import { ReportSheet } from '../../../components/organisms/ReportSheet';
 import { useToast } from '../../../components/organisms/toast/useToast';
@@ -12,12 +13,21 @@ import { selectIsServerReachable } from '../../../store/sync/selectors';
 
 const REASONS = ['wrongKey', 'unclear', 'typo', 'outdated', 'other'] as const;
 
-export function ReportProblemChip({ item }: { item: Item }): ReactElement {
+interface ReportProblemButtonProps {
+  item: Item;
+  variant?: 'chip' | 'link';
+}
+
+export function ReportProblemButton({
+  item,
+  variant = 'chip',
+}: ReportProblemButtonProps): ReactElement {
   const { t } = useTranslation('practice');
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const isServerReachable = useAppSelector(selectIsServerReachable);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const action = { icon: Flag, label: t('actions.report'), onPress: () => setIsSheetOpen(true) };
 
   function sendReport(reason: (typeof REASONS)[number], comment: string): void {
     dispatch(reportItem(item, { reason, comment }));
@@ -26,7 +36,17 @@ export function ReportProblemChip({ item }: { item: Item }): ReactElement {
 
   return (
     <>
-      <Chip icon={Flag} label={t('actions.report')} onPress={() => setIsSheetOpen(true)} />
+      {variant === 'chip' ? (
+        <Chip {...action} />
+      ) : (
+        <Button
+          {...action}
+          variant="link"
+          tone="muted"
+          isCompact
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
       <ReportSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
