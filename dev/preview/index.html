@@ -37,6 +37,17 @@
         font-family: BricolageGrotesque-ExtraBold, sans-serif !important;
       }
 
+      /* On a phone, text in a row shrinks only with flexShrink, and then below its longest word. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+
       html,
       body,
       #root {

@@ -1,4 +1,5 @@
 import './configurePlatform';
+import './simulateFontScale';
 
 import { AppRegistry } from 'react-native';
 

@@ -47,14 +47,14 @@ const TUTOR_REPORT: InboxReport = {
 };
 
 async function captureWith(page: Page, locator: Locator, name: string) {
-  await locator.first().scrollIntoViewIfNeeded();
+  await locator.first().waitFor();
   await captureScreen(page, `editor/${name}`);
 }
 
 test('editor home and list', async ({ page }) => {
   await openEditor(page);
   await captureScreen(page, 'editor/home');
-  await captureWith(page, getButton(page, /^Reported tutor/), 'home-scrolled');
+  await captureScreen(page, 'editor/home-scrolled', getButton(page, /^Reported tutor/));
   await getButton(page, /^All questions/).click();
   await captureWith(page, getButton(page, 'Select'), 'list');
   await getButton(page, 'Select').click();
@@ -90,7 +90,7 @@ test('editor item and inbox', async ({ page }) => {
   );
   await page.getByRole('tab', { name: 'Statistics' }).click();
   await captureWith(page, page.getByText('The key may be wrong.'), 'statistics');
-  await captureWith(page, page.getByText('Counts restart'), 'statistics-scrolled');
+  await captureScreen(page, 'editor/statistics-scrolled', page.getByText('Counts restart'));
   await getButton(page, 'Preview').click();
   await captureWith(page, getButton(page, 'Show answer'), 'preview');
   await getButton(page, 'Back').click();
@@ -119,9 +119,9 @@ test('editor form', async ({ page }) => {
   await getButton(page, 'Edit').click();
   await captureWith(page, getTextbox(page, 'Question'), 'form');
   await page.getByRole('switch').first().click();
-  await captureWith(page, getTextbox(page, 'Passage text'), 'form-passage');
+  await captureScreen(page, 'editor/form-passage', getTextbox(page, 'Passage text'));
   await page.getByRole('switch').first().click();
-  await captureWith(page, page.getByText('Only editors can see it.'), 'form-details');
+  await captureScreen(page, 'editor/form-details', page.getByText('Only editors can see it.'));
   await getButton(page, 'Remove choice B').click();
   await getButton(page, 'Save').click();
   await captureScreen(page, 'editor/form-key-error');
@@ -141,13 +141,13 @@ test('editor blueprint and spreadsheets', async ({ page }) => {
   await page.getByRole('textbox').first().fill('60');
   await getTextbox(page, 'Near passing from').fill('10');
   await getButton(page, 'Save').click();
-  await captureWith(page, page.getByText('Past score reports'), 'blueprint-errors');
+  await captureScreen(page, 'editor/blueprint-errors', page.getByText('Past score reports'));
   await getButton(page, 'Back').click();
   await getButton(page, 'Discard').click();
 
   await getButton(page, /^Import and export/).click();
   await captureWith(page, getButton(page, 'Choose a file'), 'transfer');
-  await captureWith(page, page.getByText('Subject names work too'), 'transfer-scrolled');
+  await captureScreen(page, 'editor/transfer-scrolled', page.getByText('Subject names work too'));
   const newRow = {
     externalId: createExternalId(),
     stem: 'Is a pulse of 48 a reason to hold digoxin?',

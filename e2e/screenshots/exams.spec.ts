@@ -1,14 +1,10 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 
 import { getButton, openMenuEntry } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
 import { setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openAsNewLearner } from '../support/learners';
-
-async function scrollToHeading(page: Page, name: string) {
-  await page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
-}
 
 test('Exam Picker', async ({ page }) => {
   await openAsNewLearner(page, { examIds: [] });
@@ -20,8 +16,11 @@ test('Exam Picker', async ({ page }) => {
   await getButton(page, / 26, /).click();
   await page.getByRole('checkbox', { name: 'Civil Service' }).click();
   await captureScreen(page, 'exams/picker-selected');
-  await scrollToHeading(page, 'United States');
-  await captureScreen(page, 'exams/picker-scrolled');
+  await captureScreen(
+    page,
+    'exams/picker-scrolled',
+    page.getByRole('heading', { name: 'United States' }),
+  );
   await page.getByRole('searchbox').fill('bar exam');
   await captureScreen(page, 'exams/picker-no-match');
 });
@@ -41,15 +40,24 @@ test('Exam Detail', async ({ page }) => {
   await openAsNewLearner(page, { examIds: [] });
   await getButton(page, 'About PNLE').click();
   await captureScreen(page, 'exams/detail');
-  await scrollToHeading(page, 'How it is really scored');
-  await captureScreen(page, 'exams/detail-scoring');
-  await scrollToHeading(page, 'Official or estimate');
-  await captureScreen(page, 'exams/detail-basis');
+  await captureScreen(
+    page,
+    'exams/detail-scoring',
+    page.getByRole('heading', { name: 'How it is really scored' }),
+  );
+  await captureScreen(
+    page,
+    'exams/detail-basis',
+    page.getByRole('heading', { name: 'Official or estimate' }),
+  );
   await getButton(page, 'Back').click();
   await getButton(page, 'About ACT').click();
   await getButton(page, /%$/).first().click();
-  await scrollToHeading(page, 'What it covers');
-  await captureScreen(page, 'exams/detail-topics');
+  await captureScreen(
+    page,
+    'exams/detail-topics',
+    page.getByRole('heading', { name: 'What it covers' }),
+  );
   await getButton(page, 'Back').click();
   await getButton(page, 'About Civil Service').click();
   await page.getByRole('radio', { name: 'Sub-Professional' }).click();

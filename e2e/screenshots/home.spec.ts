@@ -24,17 +24,14 @@ async function openHome(page: Page, options: LearnerOptions, daysToExam = 47) {
   await expect(getButton(page, /days to your exam|date has passed/)).toBeVisible();
 }
 
-async function scrollToFocusRows(page: Page) {
-  await getButton(page, /^Practice .+,/)
-    .last()
-    .scrollIntoViewIfNeeded();
-}
-
 test('Home of a free learner', async ({ page }) => {
   await openHome(page, { historyDayCount: 6, todayAnswerCount: 12 });
   await captureScreen(page, 'home/home-free');
-  await scrollToFocusRows(page);
-  await captureScreen(page, 'home/home-scrolled');
+  await captureScreen(
+    page,
+    'home/home-scrolled',
+    page.getByRole('heading', { name: 'Focus next' }),
+  );
   await getButton(page, 'How it works').click();
   await captureScreen(page, 'home/home-how-it-works');
   await getButton(page, 'Got it').click();
@@ -75,8 +72,7 @@ test('Home before the diagnostic', async ({ page }) => {
 test('Home at the cap with a close exam', async ({ page }) => {
   await openHome(page, { todayAnswerCount: 20 }, 5);
   await captureScreen(page, 'home/home-cap-reached');
-  await scrollToFocusRows(page);
-  await captureScreen(page, 'home/home-missing-data');
+  await captureScreen(page, 'home/home-missing-data', getButton(page, 'How it works'));
   await setAirplaneMode(page, true);
   await getButton(page, 'Review').click();
   await captureScreen(page, 'home/review-empty-offline');
@@ -91,11 +87,7 @@ test('Review Queue', async ({ page }) => {
   await openHome(page, { historyDayCount: 14 });
   await getButton(page, 'Review').click();
   await captureScreen(page, 'home/review-due');
-  await page
-    .getByText(/% recall$/)
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, 'home/review-scrolled');
+  await captureScreen(page, 'home/review-scrolled', page.getByText(/% recall$/).last());
 });
 
 test('Home with an unfinished diagnostic and a running mock', async ({ page }) => {

@@ -16,6 +16,7 @@ import {
   enterWrongAnswer,
   readExamItems,
   storeBookmarks,
+  storeRecords,
 } from '../support/practice';
 
 /** Opens a run of the first item of `examId` that satisfies `predicate`. */
@@ -39,6 +40,12 @@ async function answerWithCertainty(page: Page, questionCount: number) {
     await page.getByRole('radio', { name: 'Certain', exact: true }).click();
     await getButton(page, 'Check answer').click();
     await getButton(page, 'Next').click();
+  }
+}
+
+async function answerUntilFlashcard(page: Page) {
+  while ((await getButton(page, /^(Check|Show) answer$/).textContent()) === 'Check answer') {
+    await answerPracticeQuestions(page, 1);
   }
 }
 
@@ -87,9 +94,44 @@ test('correct answer and report', async ({ page }) => {
   await getButton(page, 'Check answer').click();
   await expect(getButton(page, 'Make a flashcard')).toBeVisible();
   await captureScreen(page, 'practice/single-correct');
+  await captureScreen(page, 'practice/rationale', getButton(page, 'Make a flashcard'));
   await getButton(page, 'Report a problem').click();
   await getButton(page, 'Send report').click();
   await captureScreen(page, 'practice/report-invalid');
+});
+
+test('question tools', async ({ page }) => {
+  await openQuestion(page, 'nclex-rn', hasShortChoices);
+  await page.getByRole('checkbox', { name: 'Cross out' }).click();
+  await page.getByLabel(/^C\. /).click();
+  await captureScreen(page, 'practice/crossed-out', page.getByLabel(/crossed out$/));
+  await getButton(page, 'Lab values').click();
+  await captureScreen(page, 'practice/lab-values');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Calculator').click();
+  await getButton(page, '7').click();
+  await getButton(page, '5').click();
+  await captureScreen(page, 'practice/calculator-basic');
+});
+
+test('scientific calculator', async ({ page }) => {
+  await openQuestion(page, 'ece', hasShortChoices);
+  await getButton(page, 'Calculator').click();
+  await captureScreen(page, 'practice/calculator-scientific');
+});
+
+test('review of questions and a flashcard', async ({ page }) => {
+  const learner = await openAsNewLearner(page, { examIds: ['pnle'], historyDayCount: 6 });
+  await storeRecords(page, learner, 'flashcards', [
+    { front: 'Therapeutic lithium level', back: '0.6 to 1.2 mEq/L', domainId: null },
+  ]);
+  await restartApp(page);
+  await openMenuEntry(page, 'Review queue');
+  await page.getByText('1 flashcard').waitFor();
+  await getButton(page, 'Start review').click();
+  await captureScreen(page, 'practice/review-question');
+  await answerUntilFlashcard(page);
+  await captureScreen(page, 'practice/review-flashcard');
 });
 
 test('adaptive run and its summary', async ({ page }) => {
@@ -102,8 +144,7 @@ test('adaptive run and its summary', async ({ page }) => {
   await answerPracticeQuestions(page, 4);
   await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'practice/summary-daily-limit');
-  await getButton(page, /Open your review queue$/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'practice/summary-scrolled');
+  await captureScreen(page, 'practice/summary-scrolled', page.getByText('What changed'));
   await getButton(page, 'Review mistakes').click();
   await expect(page.getByRole('heading', { name: 'Your mistakes' })).toBeVisible();
   await captureScreen(page, 'practice/mistakes');

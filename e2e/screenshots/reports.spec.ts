@@ -5,7 +5,6 @@ import { captureScreen } from '../support/captureScreen';
 import { setAirplaneMode } from '../support/device';
 import { test } from '../support/fixtures';
 import { openAsNewLearner, openAsTestLogin } from '../support/learners';
-import { scrollToHeading } from '../support/testActions';
 
 function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
@@ -16,12 +15,18 @@ test('Pro Report Card', async ({ page }) => {
   await openMenuEntry(page, 'Report Card');
   await openTab(page, 'Mastery');
   await captureScreen(page, 'reports/mastery');
-  await scrollToHeading(page, 'By subject');
-  await captureScreen(page, 'reports/mastery-end');
+  await captureScreen(
+    page,
+    'reports/mastery-end',
+    page.getByRole('heading', { name: 'By subject' }),
+  );
   await openTab(page, 'Trends');
   await captureScreen(page, 'reports/trends');
-  await scrollToHeading(page, 'Confidence check');
-  await captureScreen(page, 'reports/trends-end');
+  await captureScreen(
+    page,
+    'reports/trends-end',
+    page.getByRole('heading', { name: 'Confidence check' }),
+  );
   await openTab(page, 'History');
   await captureScreen(page, 'reports/history');
   await getButton(page, 'Session').click();
@@ -45,11 +50,17 @@ test('mock history and Score Report', async ({ page }) => {
     .click();
   await page.getByRole('heading', { name: 'Your score' }).waitFor();
   await captureScreen(page, 'reports/score-report');
-  await scrollToHeading(page, 'Pace');
-  await captureScreen(page, 'reports/score-report-pace');
+  await captureScreen(
+    page,
+    'reports/score-report-pace',
+    page.getByRole('heading', { name: 'Pace' }),
+  );
   await page.getByRole('radio', { name: /^Flagged/ }).click();
-  await scrollToHeading(page, 'Every question');
-  await captureScreen(page, 'reports/score-report-questions');
+  await captureScreen(
+    page,
+    'reports/score-report-questions',
+    page.getByRole('heading', { name: 'Every question' }),
+  );
 });
 
 test('free Report Card', async ({ page }) => {

@@ -21,8 +21,7 @@ test('settings', async ({ page }) => {
   await getButton(page, /^Appearance/).click();
   await captureWithText(page, 'Dark', 'appearance');
   await getButton(page, 'Close').click();
-  await getButton(page, 'Sign out').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings/main-end');
+  await captureScreen(page, 'settings/main-end', getButton(page, 'Sign out'));
   await getButton(page, 'Sign out').click();
   await captureWithText(page, 'Sign out?', 'sign-out');
 });
@@ -75,12 +74,15 @@ test('subscription without Pro', async ({ page }) => {
 
 test('passkey offer', async ({ page }) => {
   await openAsNewLearner(page, { historyDayCount: 0 });
-  await getButton(page, 'Not now').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings/passkey-offer');
+  await captureScreen(page, 'settings/passkey-offer', getButton(page, 'Not now'));
 });
 
 test('public deletion page', async ({ page }) => {
   await page.goto('/api/legal/account-deletion');
+  // The server renders this page, so the browser's zoom stands in for the font scale.
+  await page.evaluate(() => {
+    globalThis.setFontScale = scale => (document.documentElement.style.zoom = String(scale));
+  });
   await captureScreen(page, 'settings/public-deletion-page');
 });
 

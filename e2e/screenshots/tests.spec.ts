@@ -3,12 +3,7 @@ import { captureScreen } from '../support/captureScreen';
 import { setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openAsNewLearner, openAsTestLogin } from '../support/learners';
-import {
-  answerTestQuestions,
-  scrollToHeading,
-  startFullMock,
-  submitFromNavigator,
-} from '../support/testActions';
+import { answerTestQuestions, startFullMock, submitFromNavigator } from '../support/testActions';
 
 test('diagnostic', async ({ page }) => {
   await openAsNewLearner(page, { examIds: ['pnle'] });
@@ -16,8 +11,11 @@ test('diagnostic', async ({ page }) => {
   await getButton(page, 'Start diagnostic').waitFor();
   await captureScreen(page, 'tests/diagnostic-intro');
   await setAirplaneMode(page, true);
-  await scrollToHeading(page, 'What it covers');
-  await captureScreen(page, 'tests/diagnostic-intro-offline');
+  await captureScreen(
+    page,
+    'tests/diagnostic-intro-offline',
+    page.getByRole('heading', { name: 'What it covers' }),
+  );
   await setAirplaneMode(page, false);
   await getButton(page, 'Start diagnostic').click();
   await answerTestQuestions(page, 22);
@@ -25,8 +23,11 @@ test('diagnostic', async ({ page }) => {
   await captureScreen(page, 'tests/diagnostic-runner');
   await submitFromNavigator(page);
   await captureScreen(page, 'tests/diagnostic-result');
-  await scrollToHeading(page, 'Where to start');
-  await captureScreen(page, 'tests/diagnostic-result-questions');
+  await captureScreen(
+    page,
+    'tests/diagnostic-result-questions',
+    page.getByRole('heading', { name: 'Where to start' }),
+  );
 });
 
 test('mock list and rules', async ({ page }) => {
@@ -34,8 +35,11 @@ test('mock list and rules', async ({ page }) => {
   await openMenuEntry(page, 'Mock exams');
   await page.getByRole('progressbar', { name: 'Last score' }).waitFor();
   await captureScreen(page, 'tests/mock-list');
-  await scrollToHeading(page, 'How the real exam is scored');
-  await captureScreen(page, 'tests/mock-list-end');
+  await captureScreen(
+    page,
+    'tests/mock-list-end',
+    page.getByRole('heading', { name: 'How the real exam is scored' }),
+  );
   await getButton(page, /^Nursing Practice IV/).click();
   await getButton(page, 'Start mock').waitFor();
   await captureScreen(page, 'tests/mock-rules-repeats');
@@ -66,6 +70,10 @@ test('mock runner', async ({ page }) => {
   await getButton(page, 'All questions').click();
   await expect(getButton(page, 'Submit this paper')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'tests/mock-navigator');
+  await getButton(page, /^Question 70\b/).click();
+  await getButton(page, 'All questions').click();
+  await expect(getButton(page, /^Question 70\b/)).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'tests/mock-navigator-scrolled');
   await getButton(page, 'Submit this paper').click();
   await captureScreen(page, 'tests/mock-submit');
 });
