@@ -45,7 +45,6 @@ export function AnswerShareRow({
         }
       >
         <Text variant="bodyStrong" numberOfLines={2}>
-          {' '}
           {label}
         </Text>
       </SplitRow>

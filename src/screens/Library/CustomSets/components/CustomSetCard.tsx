@@ -84,7 +84,6 @@ export function CustomSetCard({ customSet }: { customSet: CustomSet }): ReactEle
         }
       >
         <Row shouldWrap style={{ rowGap: spacing.xs }}>
-          {' '}
           {source !== 'all' && <Badge label={t(`source.${source}`)} />}
           <Text variant="caption">{t('matchCount', { count: matchCount })}</Text>
         </Row>
