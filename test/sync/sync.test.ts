@@ -60,8 +60,9 @@ it("moves under 60 kB of compressed bodies in a free learner's day", async () =>
   expect(proxy.network.bodyByteCount).toBeLessThan(60_000);
 });
 
-/** Lets each upload finish before the next answer, as at a person's pace. */
+/** Lets the sync at launch and each upload finish before the next answer, as at a person's pace. */
 async function answerInSequence(device, answerCount) {
+  await device.store.dispatch(synchronize());
   for (let index = 0; index < answerCount; index += 1) {
     await device.answerQuestion(index % 3 > 0);
     await device.store.dispatch(flushOutbox());

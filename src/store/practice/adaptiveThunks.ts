@@ -60,7 +60,7 @@ export function startAdaptivePractice(): AppThunk<Promise<StartResult>> {
 /** Starts a short adaptive run in one domain of the active exam. */
 export function startDomainPractice(domainId: string): AppThunk<Promise<StartResult>> {
   return async (dispatch, getState) => {
-    const { now } = dispatch(updateClock());
+    dispatch(updateClock());
     const state = getState();
     const targetCount = limitToAllowance(state, FOCUS_RUN_LENGTH);
     if (targetCount === 0) {
