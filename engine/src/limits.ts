@@ -17,6 +17,8 @@ export const SIGN_IN_CODE_LENGTH = 6;
 // Text lengths, in UTF-16 code units.
 export const MAX_CUSTOM_SET_NAME_LENGTH = 60;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
+/** The longest address that SMTP can deliver to. */
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_FLASHCARD_FRONT_LENGTH = 2_000;
 export const MAX_FLASHCARD_BACK_LENGTH = 4_000;
 export const MAX_REPORT_COMMENT_LENGTH = 1_000;

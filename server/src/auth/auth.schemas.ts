@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { SIGN_IN_CODE_LENGTH } from '../../../engine/src/index.ts';
+import { MAX_EMAIL_LENGTH, SIGN_IN_CODE_LENGTH } from '../../../engine/src/index.ts';
 import { userSchema } from '../users/users.schemas.ts';
-
-const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_REPORT_COMMENT_LENGTH } from '../../../engine/src/index.ts';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -14,9 +14,9 @@ import type { Option } from '../molecules/Option';
 import { TextField } from '../molecules/TextField';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
 
-const reportSchema = z.object({
-  reason: z.string().min(1),
-  comment: z.string().trim().max(MAX_REPORT_COMMENT_LENGTH),
+const reportSchema = v.object({
+  reason: v.pipe(v.string(), v.nonEmpty()),
+  comment: v.pipe(v.string(), v.trim(), v.maxLength(MAX_REPORT_COMMENT_LENGTH)),
 });
 
 interface ReportSheetProps<Reason extends string> extends SheetVisibilityProps {
@@ -37,7 +37,7 @@ export function ReportSheet<Reason extends string>({
 }: ReportSheetProps<Reason>): ReactElement {
   const { t } = useTranslation('common', { keyPrefix: 'report' });
   const { control, formState, handleSubmit, reset, setError } = useForm({
-    resolver: zodResolver(reportSchema),
+    resolver: valibotResolver(reportSchema),
     defaultValues: { reason: '', comment: '' },
   });
   const { field: reason } = useController({ control, name: 'reason' });

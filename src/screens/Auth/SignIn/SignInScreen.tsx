@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { SIGN_IN_CODE_LENGTH } from '../../../../engine/src/index.ts';
+import { MAX_EMAIL_LENGTH, SIGN_IN_CODE_LENGTH } from '../../../../engine/src/index.ts';
 import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
 import { Callout } from '../../../components/molecules/Callout';
@@ -16,18 +16,24 @@ import { LegalLinks } from '../components/LegalLinks';
 import { SignInForm } from '../components/SignInForm';
 import { getSignInErrorMessage } from '../getSignInErrorMessage';
 
-/** The longest address that SMTP can deliver to. */
-const MAX_EMAIL_LENGTH = 254;
+const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z]{2,}$/;
 
-const signInFormSchema = z.object({
-  email: z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email()),
+const signInFormSchema = v.object({
+  email: v.pipe(
+    v.string(),
+    v.trim(),
+    v.toLowerCase(),
+    v.maxLength(MAX_EMAIL_LENGTH),
+    v.rfcEmail(),
+    v.regex(TOP_LEVEL_DOMAIN_PATTERN),
+  ),
 });
 
 export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'email' });
   const codeRequest = useRequestSignInCode();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInFormSchema),
+    resolver: valibotResolver(signInFormSchema),
     defaultValues: { email: '' },
   });
 

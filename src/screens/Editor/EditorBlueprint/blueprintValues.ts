@@ -1,9 +1,9 @@
 import i18next from 'i18next';
-import { z } from 'zod';
 
 import { parseNumericAnswer, validateBlueprint } from '../../../../engine/src/index.ts';
 import type { EditorBlueprint } from '../../../services/api/editorApi';
 import type { Schemas } from '../../../services/api/types';
+import { createIssueResolver } from '../createIssueResolver';
 
 const PERCENT_PER_UNIT = 100;
 /** Drops floating-point noise, such as that of 0.07 * 100. */
@@ -56,9 +56,8 @@ export function convertValuesToBlueprint({
   };
 }
 
-export const blueprintValuesSchema = z.custom<BlueprintValues>().superRefine((values, context) => {
+export const validateBlueprintValues = createIssueResolver<BlueprintValues>(values => {
   const t = i18next.getFixedT(null, 'editor', 'blueprintIssue');
-  for (const { path, code } of validateBlueprint(convertValuesToBlueprint(values))) {
-    context.addIssue({ code: 'custom', path: [...path], message: t(code) });
-  }
+  const issues = validateBlueprint(convertValuesToBlueprint(values));
+  return issues.map(({ path, code }) => ({ path, message: t(code) }));
 });

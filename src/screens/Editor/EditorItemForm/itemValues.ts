@@ -1,6 +1,5 @@
 import i18next from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 
 import {
   AUTHORED_DIFFICULTY,
@@ -11,6 +10,7 @@ import {
   type ValidationIssue,
 } from '../../../../engine/src/index.ts';
 import type { EditorItem, ItemContent, ItemStatus } from '../../../services/api/editorApi';
+import { createIssueResolver } from '../createIssueResolver';
 
 const CHOICE_KEYS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].slice(0, MAX_CHOICE_COUNT);
 const INITIAL_CHOICE_COUNT = 4;
@@ -129,14 +129,12 @@ function getIssueMessage({ path: [field], code }: ValidationIssue<ItemIssueCode>
   return t(isNumberField && code === 'required' ? 'number_required' : code);
 }
 
-export const itemValuesSchema = z.custom<ItemValues>().superRefine((values, context) => {
+export const validateItemValues = createIssueResolver<ItemValues>(values => {
   const issues = validateItemContent(convertValuesToContent(values));
   for (const field of ['domainId', 'externalId'] as const) {
     if (values[field].trim() === '') {
       issues.push({ path: [field], code: 'required' });
     }
   }
-  for (const issue of issues) {
-    context.addIssue({ code: 'custom', path: [...issue.path], message: getIssueMessage(issue) });
-  }
+  return issues.map(issue => ({ path: issue.path, message: getIssueMessage(issue) }));
 });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function FlashcardEditorScreen({
     useAppSelector(state => state.flashcards[flashcardId]) ?? route.params.initialContent;
   const examId = content?.examId ?? activeExam.id;
   const { control, formState, handleSubmit } = useForm<FlashcardValues>({
-    resolver: zodResolver(flashcardSchema),
+    resolver: valibotResolver(flashcardSchema),
     defaultValues: {
       front: content?.front ?? '',
       back: content?.back ?? '',

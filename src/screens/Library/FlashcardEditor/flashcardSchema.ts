@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   MAX_FLASHCARD_BACK_LENGTH,
@@ -10,10 +10,10 @@ export const CHARACTER_LIMITS = {
   back: MAX_FLASHCARD_BACK_LENGTH,
 };
 
-export const flashcardSchema = z.object({
-  front: z.string().trim().min(1).max(CHARACTER_LIMITS.front),
-  back: z.string().trim().min(1).max(CHARACTER_LIMITS.back),
-  domainId: z.string().nullable(),
+export const flashcardSchema = v.object({
+  front: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(CHARACTER_LIMITS.front)),
+  back: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(CHARACTER_LIMITS.back)),
+  domainId: v.nullable(v.string()),
 });
 
-export type FlashcardValues = z.infer<typeof flashcardSchema>;
+export type FlashcardValues = v.InferOutput<typeof flashcardSchema>;

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_DISPLAY_NAME_LENGTH } from '../../../../engine/src/index.ts';
 import { Button } from '../../../components/atoms/Button';
@@ -21,7 +21,9 @@ import type { RouteProps } from '../../../navigation/types';
 import { selectUser } from '../../../store/account/selectors';
 import { updateProfile } from '../../../store/account/thunks';
 
-const profileSchema = z.object({ displayName: z.string().trim().max(MAX_DISPLAY_NAME_LENGTH) });
+const profileSchema = v.object({
+  displayName: v.pipe(v.string(), v.trim(), v.maxLength(MAX_DISPLAY_NAME_LENGTH)),
+});
 
 export function ProfileScreen({ navigation }: RouteProps<'Profile'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -30,7 +32,7 @@ export function ProfileScreen({ navigation }: RouteProps<'Profile'>): ReactEleme
   const { showToast } = useToast();
   const { createdAt, displayName, email } = useAppSelector(selectUser);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(profileSchema),
+    resolver: valibotResolver(profileSchema),
     defaultValues: { displayName },
   });
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty);

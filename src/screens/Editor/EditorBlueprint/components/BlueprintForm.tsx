@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +16,9 @@ import type { Exam } from '../../../../services/api/types';
 import { useSaveBlueprint } from '../../hooks/useBlueprint';
 import {
   type BlueprintValues,
-  blueprintValuesSchema,
   convertBlueprintToValues,
   convertValuesToBlueprint,
+  validateBlueprintValues,
 } from '../blueprintValues';
 import { BandFields } from './BandFields';
 import { WeightFields } from './WeightFields';
@@ -38,7 +37,7 @@ export function BlueprintForm({ exam, blueprint }: BlueprintFormProps): ReactEle
   const handleError = useErrorHandler();
   const [initialVersion] = useState(blueprint.version);
   const { control, formState, handleSubmit, trigger } = useForm<BlueprintValues>({
-    resolver: zodResolver(blueprintValuesSchema),
+    resolver: validateBlueprintValues,
     defaultValues: convertBlueprintToValues(blueprint),
   });
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty);

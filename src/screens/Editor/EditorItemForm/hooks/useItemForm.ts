@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,7 @@ import {
   createEmptyValues,
   type ItemForm,
   type ItemValues,
-  itemValuesSchema,
+  validateItemValues,
 } from '../itemValues';
 import { type ItemPart, listChangedParts, mergeValues } from '../mergeValues';
 
@@ -49,7 +48,7 @@ export function useItemForm(examId: string, initialItem?: EditorItem): ItemFormS
       ? convertItemToValues(initialItem)
       : createEmptyValues(`${examId}-${createUuid().slice(0, ID_SUFFIX_LENGTH)}`),
   );
-  const form = useForm<ItemValues>({ resolver: zodResolver(itemValuesSchema), defaultValues });
+  const form = useForm<ItemValues>({ resolver: validateItemValues, defaultValues });
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const saveRequest = useSaveItem(examId);
   const latestRequest = useFetchLatestItem();

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   MAX_CUSTOM_SET_COUNT,
@@ -13,22 +13,22 @@ import type { CustomSet, Exam } from '../../../../services/api/types';
 export const MODES = ['questions', 'flashcards'] as const;
 export const SOURCES = ['all', 'unseen', 'missed', 'bookmarked'] as const;
 
-const customSetSchema = z.object({
-  name: z.string().trim().min(1).max(MAX_CUSTOM_SET_NAME_LENGTH),
-  domainIds: z.array(z.string()).min(1),
-  count: z.int().min(MIN_CUSTOM_SET_COUNT).max(MAX_CUSTOM_SET_COUNT),
-  mode: z.enum(MODES),
-  source: z.enum(SOURCES),
+const customSetSchema = v.object({
+  name: v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_CUSTOM_SET_NAME_LENGTH)),
+  domainIds: v.pipe(v.array(v.string()), v.nonEmpty()),
+  count: v.pipe(v.number(), v.minValue(MIN_CUSTOM_SET_COUNT), v.maxValue(MAX_CUSTOM_SET_COUNT)),
+  mode: v.picklist(MODES),
+  source: v.picklist(SOURCES),
 });
 
-export type CustomSetValues = z.infer<typeof customSetSchema>;
+export type CustomSetValues = v.InferOutput<typeof customSetSchema>;
 
 export function useCustomSetForm(
   exam: Exam,
   savedSet: CustomSet | undefined,
 ): UseFormReturn<CustomSetValues> {
   return useForm<CustomSetValues>({
-    resolver: zodResolver(customSetSchema),
+    resolver: valibotResolver(customSetSchema),
     defaultValues: {
       name: savedSet?.name ?? '',
       domainIds: savedSet?.domainIds ?? exam.domains.map(({ id }) => id),
