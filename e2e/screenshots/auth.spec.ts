@@ -27,7 +27,7 @@ test('first launch and sign-in', async ({ page }) => {
   await captureScreen(page, 'auth/code-partial');
   await page.getByLabel('Sign-in code').fill('482000');
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(page, 'auth/code-wrong');
+  await captureScreen(page, 'auth/code-wrong', page.getByRole('alert'));
 });
 
 test('Welcome after an expired sign-in', async ({ page }) => {

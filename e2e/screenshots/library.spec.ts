@@ -74,7 +74,7 @@ test('flashcard editor', async ({ page }) => {
   await captureWithButton(page, 'Save', 'editor-new');
   await page.getByRole('textbox', { name: 'Front' }).fill('Signs of lithium toxicity. '.repeat(76));
   await getButton(page, 'Save').click();
-  await captureScreen(page, 'library/editor-invalid');
+  await captureScreen(page, 'library/editor-invalid', page.getByText('characters too long'));
 });
 
 test('flashcard list and run', async ({ page }) => {

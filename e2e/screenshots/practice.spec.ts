@@ -148,6 +148,7 @@ test('adaptive run and its summary', async ({ page }) => {
   await getButton(page, 'Review mistakes').click();
   await expect(page.getByRole('heading', { name: 'Your mistakes' })).toBeVisible();
   await captureScreen(page, 'practice/mistakes');
+  await captureScreen(page, 'practice/mistakes-end', getButton(page, /Your answer:/).last());
   await getButton(page, /Your answer:/)
     .first()
     .click();

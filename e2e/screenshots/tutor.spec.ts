@@ -40,6 +40,8 @@ test('chat about a question', async ({ page }) => {
   await page.getByRole('radio', { name: "It's wrong or misleading" }).click();
   await captureScreen(page, 'tutor/chat-report');
   await getButton(page, 'Send report').click();
+  await page.getByText("We'll review this reply.").waitFor();
+  await page.getByText("We'll review this reply.").waitFor({ state: 'hidden' });
   await getButton(page, /^Show the question/).click();
   await captureScreen(page, 'tutor/chat-question-sheet');
 });

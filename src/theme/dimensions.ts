@@ -12,10 +12,10 @@ export const radii = {
   pill: 999,
 };
 
-export const sizes = { touchTarget: 48, control: 52, maxContentWidth: 600 };
+export const sizes = { touchTarget: 48, control: 52, header: 60, maxContentWidth: 600 };
 
 export const MAX_FONT_SCALE = 2;
-/** For titles and the labels of buttons and badges, so that their words fit a narrow screen. */
+/** For titles and the labels of controls and badges, so that their words fit a narrow screen. */
 export const MAX_MEDIUM_FONT_SCALE = 1.6;
 /** For text that is already large, or that sits in a shape of fixed size. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

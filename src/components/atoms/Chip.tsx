@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '../../theme';
+import { createStyles, MAX_MEDIUM_FONT_SCALE } from '../../theme';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -37,7 +37,12 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} tone={tone} />}
-        <Text variant="captionStrong" tone={tone} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          maxFontSizeMultiplier={MAX_MEDIUM_FONT_SCALE}
+          tone={tone}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={16} tone={tone} />}

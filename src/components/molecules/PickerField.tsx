@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_MEDIUM_FONT_SCALE } from '../../theme';
 import { Icon } from '../atoms/Icon';
 import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';
@@ -27,7 +28,12 @@ export function PickerField({ label, valueText, onPress, error }: PickerFieldPro
         onPress={() => onPress()}
         style={[styles.frame, Boolean(error) && styles.invalid]}
       >
-        <Text variant="choice" tone={valueText === null ? 'muted' : 'text'} style={styles.value}>
+        <Text
+          variant="choice"
+          maxFontSizeMultiplier={MAX_MEDIUM_FONT_SCALE}
+          tone={valueText === null ? 'muted' : 'text'}
+          style={styles.value}
+        >
           {text}
         </Text>
         <Icon icon={ChevronDown} tone="muted" />

@@ -18,8 +18,10 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
     return (
       <Stack gap="sm">
         {stats.map(({ label, value }) => (
-          <Row key={label} accessible justify="space-between" shouldWrap>
-            <Text variant="caption">{label}</Text>
+          <Row key={label} accessible>
+            <Text variant="caption" style={{ flex: 1 }}>
+              {label}
+            </Text>
             <Text variant="bodyStrong">{value}</Text>
           </Row>
         ))}

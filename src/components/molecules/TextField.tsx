@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 import { TextInput, type TextInputProps } from '../atoms/TextInput';
+import { useHasLargeText } from '../atoms/useHasLargeText';
 import { Field } from './Field';
 import { useInputFrameStyles } from './useInputFrameStyles';
 
@@ -36,6 +37,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useInputFrameStyles();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const { label, value, multiline, readOnly } = inputProps;
   const multilineStyle = isCapsule ? styles.multilineCapsuleInput : styles.multilineInput;
@@ -58,7 +60,7 @@ export function TextField({
           Boolean(error) && styles.invalid,
         ]}
       >
-        {icon && <Icon icon={icon} tone="muted" />}
+        {icon && !hasLargeText && <Icon icon={icon} tone="muted" />}
         <TextInput
           {...inputProps}
           style={multiline && multilineStyle}

@@ -32,7 +32,7 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   row: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    minHeight: 60,
+    minHeight: sizes.header,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,8 @@ import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useRegisterOpenSheet } from './SheetProvider';
 
 const ANIMATION_CONFIG = { duration: durationsMs.slow };
+/** From this height, a sheet stops under the screen's header instead of covering it. */
+const MIN_TALL_WINDOW_HEIGHT_DP = 780;
 
 function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
   const styles = useStyles();
@@ -48,10 +50,12 @@ export function SheetModal({
   ...contentProps
 }: SheetModalProps): ReactElement {
   const { onClose } = contentProps;
-  const { spacing } = useTheme();
+  const { sizes, spacing } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const topGap = height >= MIN_TALL_WINDOW_HEIGHT_DP ? sizes.header + spacing.sm : spacing.sm;
   // The top gap is not part of `topInset`: after a resize, the library ignores a position of 0.
-  const maxHeight = useWindowDimensions().height - insets.top - spacing.xl;
+  const maxHeight = height - insets.top - topGap;
   const modalRef = useRef<BottomSheetModal>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const isMotionReduced = useReducedMotion();

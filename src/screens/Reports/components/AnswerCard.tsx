@@ -13,6 +13,7 @@ import { Chip } from '../../../components/atoms/Chip';
 import { Row } from '../../../components/atoms/Row';
 import { Stack } from '../../../components/atoms/Stack';
 import { Text } from '../../../components/atoms/Text';
+import { useHasLargeText } from '../../../components/atoms/useHasLargeText';
 import { ChipRow } from '../../../components/molecules/ChipRow';
 import { SplitRow } from '../../../components/molecules/SplitRow';
 import { MarkdownText } from '../../../components/organisms/markdown/MarkdownText';
@@ -58,6 +59,7 @@ export function AnswerCard({
   const askTutorAction = useAskTutor({ item, answer });
   const isInOpenTest = useAppSelector(state => selectHiddenKeyReason(state, item) === 'inOpenTest');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const answerText =
     answer === null ? t('unanswered') : t('given', { answer: formatAnswer(item, answer) });
 
@@ -81,7 +83,7 @@ export function AnswerCard({
   }
 
   const badges = (
-    <Row gap="xs" shouldWrap style={styles.badges}>
+    <Row gap="xs" shouldWrap style={hasLargeText ? styles.badgesBelow : styles.badgesBeside}>
       {isFlagged && <Badge tone="warning" icon={Flag} label={t('flagged')} />}
       {isCorrect ? (
         <Badge tone="success" icon={Check} label={t('correct')} />
@@ -118,7 +120,8 @@ export function AnswerCard({
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   card: { paddingBottom: spacing.sm },
-  badges: { maxWidth: '100%' },
+  badgesBeside: { maxWidth: '55%', justifyContent: 'flex-end' },
+  badgesBelow: { maxWidth: '100%' },
   answerLine: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

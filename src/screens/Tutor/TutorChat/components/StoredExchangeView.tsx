@@ -13,7 +13,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import type { TutorExchange } from '../../../../services/api/tutorApi';
 import { selectEnrolledExam } from '../../../../store/exams/selectors';
 import type { ThreadContext } from '../../../../store/tutor/slice';
-import { createStyles } from '../../../../theme';
+import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
 import { formatCorrectAnswer } from '../../../../utils/formatAnswer';
 import { LearnerBubble } from './LearnerBubble';
 import { ReplyReportSheet } from './ReplyReportSheet';
@@ -51,7 +51,11 @@ export const StoredExchangeView = memo(function StoredExchangeView({
       <TutorBubble text={reply.text}>
         {reply.isTruncated && <Callout tone="tutor" message={t('chat.truncated')} />}
         <View style={styles.footer}>
-          <Text variant="footnote" style={styles.disclaimer}>
+          <Text
+            variant="footnote"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.disclaimer}
+          >
             {t('chat.disclaimer')}
           </Text>
           {isEnrolled && (

@@ -71,5 +71,5 @@ export function HistoryTab(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  filters: { marginTop: -spacing.sm, paddingTop: 0, paddingBottom: spacing.xs },
+  filters: { marginTop: -spacing.md, paddingVertical: spacing.xs },
 }));
