@@ -51,7 +51,7 @@ export {
   type Readiness,
   type ReadinessForecast,
 } from './readiness.ts';
-export { isRefitDue } from './refit.ts';
+export { isRefitDue, previewRefit } from './refit.ts';
 export { getReviewCard, previewGradeIntervals } from './reviewCards.ts';
 export {
   countUpcomingReviews,

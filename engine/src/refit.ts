@@ -39,3 +39,10 @@ export function refitBaseStability(
   summary.baseStabilityDays = fitBaseStability(reviews);
   summary.fittedReviewCount = reviews.length;
 }
+
+/** Returns `progress` with the refit that the first event of `localDate` will apply. */
+export function previewRefit(progress: ExamProgress, localDate: LocalDate): ExamProgress {
+  const summary = { ...progress.summary };
+  refitBaseStability(summary, progress.days, localDate);
+  return { ...progress, summary };
+}

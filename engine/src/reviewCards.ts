@@ -1,4 +1,4 @@
-import { refitBaseStability } from './refit.ts';
+import { previewRefit } from './refit.ts';
 import { clampStability, computeIntervalDays, updateStability } from './stability.ts';
 import { computeElapsedDays, MS_PER_DAY } from './time.ts';
 import type {
@@ -89,10 +89,7 @@ export function buildReviewObservation(
 export function previewGradeIntervals(
   input: CardReviewInput & { progress: ExamProgress },
 ): Record<Grade, number> {
-  // The first event of a day refits the base stability before its grade is applied.
-  const summary = { ...input.progress.summary };
-  refitBaseStability(summary, input.progress.days, input.localDate);
-  const refittedInput = { ...input, progress: { summary, cards: input.progress.cards } };
+  const refittedInput = { ...input, progress: previewRefit(input.progress, input.localDate) };
   const previewInterval = (grade: Grade): number =>
     computeIntervalDays(computeNextStability(refittedInput, grade));
   return {

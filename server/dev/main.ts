@@ -26,6 +26,7 @@ async function loadContent(contentService: ContentService): Promise<void> {
 async function startDevServer(): Promise<void> {
   const dependencies = createDevDependencies(process.env, devClock);
   const { DATABASE_URL, PORT } = dependencies.config;
+  console.log('Preparing the database. The first start also seeds the test logins.');
   await prepareDatabase(DATABASE_URL);
 
   const app = await createApp(dependencies, { additionalModules: [DevModule] });

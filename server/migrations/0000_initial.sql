@@ -96,6 +96,7 @@ CREATE TABLE "exams" (
 	"band_cuts" double precision[] NOT NULL,
 	"content_version" integer DEFAULT 0 NOT NULL,
 	"source_hash" text NOT NULL,
+	"source_figures" json NOT NULL,
 	"blueprint_edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint

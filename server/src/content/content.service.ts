@@ -13,6 +13,12 @@ import { hashJson } from './hash-json.ts';
 import { ItemWriterService } from './item-writer.service.ts';
 import { buildDomainId, type ExamSource } from './read-content.ts';
 
+function getWeightByCode(
+  domains: { code: string; blueprintWeight: number }[],
+): Record<string, number> {
+  return Object.fromEntries(domains.map(domain => [domain.code, domain.blueprintWeight]));
+}
+
 @Injectable()
 export class ContentService {
   constructor(
@@ -66,19 +72,15 @@ export class ContentService {
       );
     }
 
-    const blueprint = stored?.blueprintEditedAt
-      ? stored
-      : { passThreshold, bandCuts, domains, definition };
-    const { weightBasis, thresholdBasis } = blueprint.definition;
-    const weightByCode = new Map(
-      blueprint.domains.map(domain => [domain.code, domain.blueprintWeight]),
-    );
+    const blueprint = stored?.blueprintEditedAt ? stored : { passThreshold, bandCuts, domains };
+    const weightByCode = getWeightByCode(blueprint.domains);
     await this.contentRepository.saveExam(
       transaction,
       {
         id: examId,
         sortOrder,
-        definition: { ...definition, weightBasis, thresholdBasis },
+        definition,
+        sourceFigures: { passThreshold, weightByDomainCode: getWeightByCode(domains) },
         sourceHash,
         passThreshold: blueprint.passThreshold,
         bandCuts: blueprint.bandCuts,
@@ -89,7 +91,7 @@ export class ContentService {
         examId,
         sortOrder: index,
         // A domain that is added to an edited blueprint starts at 0, so the weights still total 1.
-        blueprintWeight: weightByCode.get(domain.code) ?? 0,
+        blueprintWeight: weightByCode[domain.code] ?? 0,
       })),
     );
     await this.examsRepository.incrementContentVersion(transaction, examId);

@@ -4,6 +4,7 @@ import { DATABASE, type Database, type Transaction } from '../database/database.
 import { items } from '../items/items.table.ts';
 import { type Exam, examDomainSchema } from './exams.schemas.ts';
 import { domains, exams } from './exams.table.ts';
+import { resolveBases } from './resolve-bases.ts';
 
 @Injectable()
 export class ExamsRepository {
@@ -22,17 +23,21 @@ export class ExamsRepository {
       .orderBy(exams.sortOrder);
     const domainRows = await this.database.select().from(domains).orderBy(domains.sortOrder);
 
-    return examRows.map(({ exam, publishedItemCount }) => ({
-      id: exam.id,
-      ...exam.definition,
-      passThreshold: exam.passThreshold,
-      bandCuts: exam.bandCuts,
-      contentVersion: exam.contentVersion,
-      publishedItemCount,
-      domains: domainRows
+    return examRows.map(({ exam, publishedItemCount }) => {
+      const examDomains = domainRows
         .filter(row => row.examId === exam.id)
-        .map(row => examDomainSchema.parse(row)),
-    }));
+        .map(row => examDomainSchema.parse(row));
+      return {
+        id: exam.id,
+        ...exam.definition,
+        ...resolveBases(exam, examDomains),
+        passThreshold: exam.passThreshold,
+        bandCuts: exam.bandCuts,
+        contentVersion: exam.contentVersion,
+        publishedItemCount,
+        domains: examDomains,
+      };
+    });
   }
 
   async findContentVersion(examId: string): Promise<number | undefined> {

@@ -53,6 +53,15 @@ describe('/exams/:id/blueprint', () => {
     ]);
   });
 
+  it('labels a figure as official again when the edit is undone', async () => {
+    const { blueprint, readExam, saveChanges } = await openBlueprint();
+    const { body } = await saveChanges({ passThreshold: 0.7 });
+
+    await saveChanges({ version: body.version, passThreshold: blueprint.passThreshold });
+
+    expect(await readExam()).toMatchObject({ thresholdBasis: 'official' });
+  });
+
   it('labels only the edited figure as an estimate', async () => {
     const { readExam, saveChanges } = await openBlueprint();
 

@@ -7,6 +7,7 @@ import {
   type DailyPlan,
   FREE_DAILY_ANSWER_LIMIT,
   listReviewQueue,
+  previewRefit,
   type Readiness,
   type ReviewQueueInput,
 } from '../../../engine/src/index.ts';
@@ -51,9 +52,21 @@ export const selectReadiness = createSelector(
     computeReadiness({ blueprint: exam, bank, progress, now }),
 );
 
+/** Includes today's refit, so that the due cards do not change with the day's first answer. */
+export const selectRefittedProgress = createSelector(
+  [(state: RootState) => selectActiveEnrolledExam(state).progress, selectLocalDate],
+  previewRefit,
+);
+
 export const selectReviewQueueInput = createSelector(
-  [selectActiveEnrolledExam, selectActiveFlashcards, selectNow, selectLocalDate],
-  ({ enrollment, bank, progress }, flashcards, now, localDate): ReviewQueueInput => ({
+  [
+    selectActiveEnrolledExam,
+    selectRefittedProgress,
+    selectActiveFlashcards,
+    selectNow,
+    selectLocalDate,
+  ],
+  ({ enrollment, bank }, progress, flashcards, now, localDate): ReviewQueueInput => ({
     bank,
     progress,
     flashcards: flashcards.map(({ id, domainId, createdAt }) => ({
@@ -72,11 +85,12 @@ export const selectReviewQueue = createSelector([selectReviewQueueInput], listRe
 export const selectDailyPlan = createSelector(
   [
     selectActiveEnrolledExam,
+    selectRefittedProgress,
     selectActivePracticeBank,
     selectNow,
     selectLocalDate,
     selectRemainingAllowance,
   ],
-  ({ enrollment: { targetDate }, progress }, bank, now, localDate, remainingAllowance): DailyPlan =>
+  ({ enrollment: { targetDate } }, progress, bank, now, localDate, remainingAllowance): DailyPlan =>
     computeDailyPlan({ bank, progress, now, localDate, targetDate, remainingAllowance }),
 );

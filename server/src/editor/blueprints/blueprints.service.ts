@@ -41,19 +41,6 @@ function toBlueprint(stored: StoredBlueprint): Blueprint {
   };
 }
 
-/** A figure that an editor changed is no longer shown to learners as official. */
-function relabelBases(
-  stored: StoredBlueprint,
-  values: BlueprintValues,
-): StoredBlueprint['definition'] {
-  const definition = { ...stored.definition };
-  if (hashWeights(values) !== hashWeights(stored)) definition.weightBasis = 'estimate';
-  if (values.passThreshold !== stored.passThreshold && definition.thresholdBasis !== 'benchmark') {
-    definition.thresholdBasis = 'estimate';
-  }
-  return definition;
-}
-
 @Injectable()
 export class BlueprintsService {
   constructor(
@@ -86,7 +73,6 @@ export class BlueprintsService {
       const examChanges = {
         passThreshold: values.passThreshold,
         bandCuts: values.bandCuts,
-        definition: relabelBases(stored, values),
         blueprintEditedAt: this.clock.now().toISOString(),
       };
       await this.blueprintsRepository.saveBlueprint(
