@@ -1,5 +1,4 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod needs the export transform. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: ['react-native-worklets/plugin'],
 };

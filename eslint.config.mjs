@@ -11,7 +11,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'engine/test/**']
 const NON_PRODUCTION_DIRECTORIES = ['dev', 'test', 'e2e', 'server'];
 
 const SCREEN_AREAS = readdirSync(new URL('src/screens', import.meta.url)).filter(
-  name => name !== 'shared',
+  name => name !== 'common',
 );
 
 // Metro does not tree-shake, so these packages are imported by subpath.
@@ -78,8 +78,8 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports(['index.js', '*.tsx', 'src/**/*.{ts,tsx}'], []),
-  // Areas share code through screens/shared, hooks and components, never with each other directly.
-  [...SCREEN_AREAS, 'shared'].map(area =>
+  // Areas share code through screens/common, hooks and components, never with each other directly.
+  [...SCREEN_AREAS, 'common'].map(area =>
     restrictImports(
       [`src/screens/${area}/**/*.{ts,tsx}`],
       SCREEN_AREAS.filter(otherArea => otherArea !== area),

@@ -1,6 +1,5 @@
 import '../src/i18n';
 
-import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
@@ -8,9 +7,6 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 const ASYNC_QUERY_TIMEOUT_MS = 30_000;
 
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
-
-// The default scheduler is a timer, which fires after the enclosing `act` has ended.
-notifyManager.setScheduler(queueMicrotask);
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),

@@ -11,7 +11,7 @@ import { Screen } from '../../components/templates/Screen';
 import { formatDate } from '../../i18n/formatters';
 import type { RouteProps } from '../../navigation/types';
 import { useTheme } from '../../theme';
-import { DOCUMENT_ICONS } from '../shared/documentIcons';
+import { DOCUMENT_ICONS } from '../common/documentIcons';
 
 export function LegalScreen({ navigation, route }: RouteProps<'Legal'>): ReactElement {
   const { t } = useTranslation('settings');

@@ -8,7 +8,7 @@ import { pressWhenEnabled } from '../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../test/renderApp';
 import { usePasskeySignIn } from '../../hooks/usePasskeySignIn';
 import { AppProviders } from '../../navigation/AppProviders';
-import { PasskeyOfferCard } from '../shared/PasskeyOfferCard';
+import { PasskeyOfferCard } from '../common/PasskeyOfferCard';
 
 const OFFER_TITLE = 'Skip the code next time';
 

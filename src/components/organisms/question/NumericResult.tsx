@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Answer, gradeAnswer } from '../../../../engine/src/index.ts';
+import { formatQuantity } from '../../../utils/formatNumber';
 import { Stack } from '../../atoms/Stack';
-import { formatNumber } from './formatNumber';
 import { GradedChoice } from './GradedChoice';
 import type { QuestionItem } from './QuestionItem';
 
@@ -14,11 +14,10 @@ interface NumericResultProps {
 
 export function NumericResult({ item, submittedAnswer }: NumericResultProps): ReactElement {
   const { t } = useTranslation('question');
-  const formatQuantity = (value: number): string =>
-    `${formatNumber(value)} ${item.unit ?? ''}`.trim();
   const submittedText =
-    typeof submittedAnswer === 'number' ? formatQuantity(submittedAnswer) : null;
-  const correctText = item.numericAnswer === null ? '' : formatQuantity(item.numericAnswer);
+    typeof submittedAnswer === 'number' ? formatQuantity(submittedAnswer, item.unit) : null;
+  const correctText =
+    item.numericAnswer === null ? '' : formatQuantity(item.numericAnswer, item.unit);
   const isCorrect = submittedAnswer !== null && gradeAnswer(item, submittedAnswer);
   const isApproximate = isCorrect && submittedText !== correctText;
 

@@ -13,7 +13,7 @@ import { StateView } from '../../../components/organisms/StateView';
 import { Screen } from '../../../components/templates/Screen';
 import type { RouteProps } from '../../../navigation/types';
 import type { ItemFilter, ItemListEntry } from '../../../services/api/editorApi';
-import { PagedList } from '../../shared/PagedList';
+import { PagedList } from '../../common/PagedList';
 import { EditorFallback } from '../components/EditorFallback';
 import { StatusButton } from '../components/StatusButton';
 import { useItemList } from '../hooks/useEditorItems';

@@ -6,7 +6,7 @@ import { StateView } from '../../../components/organisms/StateView';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../../i18n/getErrorMessage';
 import { getErrorCode } from '../../../services/api/apiError';
-import { QueryFallback, type QueryFallbackProps } from '../../shared/QueryFallback';
+import { QueryFallback, type QueryFallbackProps } from '../../common/QueryFallback';
 
 /** The loading, offline, error or no-access state of a query without data. */
 export function EditorFallback({ query }: Pick<QueryFallbackProps, 'query'>): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StateView } from '../../../components/organisms/StateView';
 import type { InboxFilter } from '../../../services/api/editorApi';
-import { PagedList } from '../../shared/PagedList';
+import { PagedList } from '../../common/PagedList';
 import { useInboxReports } from '../hooks/useInbox';
 import { EditorFallback } from './EditorFallback';
 import { InboxCard } from './InboxCard';

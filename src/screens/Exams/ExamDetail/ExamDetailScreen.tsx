@@ -10,7 +10,7 @@ import { useExamCatalog } from '../../../hooks/useExamCatalog';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectEnrolledExam } from '../../../store/exams/selectors';
-import { QueryFallback } from '../../shared/QueryFallback';
+import { QueryFallback } from '../../common/QueryFallback';
 import { BasisList } from './components/BasisList';
 import { BlueprintCard } from './components/BlueprintCard';
 import { ExamHero } from './components/ExamHero';

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { useExamCatalog } from '../../../hooks/useExamCatalog';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import { useSaveExams } from '../../../hooks/useSaveExams';
-import { QueryFallback } from '../../shared/QueryFallback';
+import { QueryFallback } from '../../common/QueryFallback';
 import { ExamCatalog, type ExamSelections } from './components/ExamCatalog';
 import { FirstRunHeading } from './components/FirstRunHeading';
 

@@ -10,7 +10,7 @@ import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectEnrolledExams } from '../../../store/exams/selectors';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { EnrollmentCard } from './components/EnrollmentCard';
 
 export function MyExamsScreen({ navigation }: RouteProps<'MyExams'>): ReactElement {

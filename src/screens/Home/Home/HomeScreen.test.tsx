@@ -137,7 +137,7 @@ describe('the forecast', () => {
 
     await renderRoute(app, 'Main');
 
-    expect(screen.getByText(/^All subjects need at least 60% each/)).toBeOnTheScreen();
+    expect(screen.getByText(/^All subjects are forecast below the 60%/)).toBeOnTheScreen();
   });
 });
 
@@ -166,6 +166,18 @@ describe('shortcuts', () => {
     await pressWhenEnabled(name);
 
     expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
+  });
+
+  it("offers another exam's running mock", async () => {
+    const app = await launchTestApp({
+      isPro: true,
+      exams: [buildExam(), buildExam({ id: 'let' })],
+    });
+    await app.store.dispatch(startTest({ examId: 'let', kind: 'mock' }));
+
+    await renderRoute(app, 'Main');
+
+    expect(screen.getByText('LET · 30 min left')).toBeOnTheScreen();
   });
 
   it("opens the report of today's mock", async () => {

@@ -14,7 +14,7 @@ import { selectMaxCustomSetCount } from '../../../store/customSets/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
 import { startCustomSet } from '../../../store/practice/queueThunks';
 import { useTheme } from '../../../theme';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { BookmarkCard } from './components/BookmarkCard';
 import { DownloadStatus } from './components/DownloadStatus';
 import { useBookmarkedItems } from './hooks/useBookmarkedItems';

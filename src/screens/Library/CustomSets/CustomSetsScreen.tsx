@@ -10,7 +10,7 @@ import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectActiveCustomSets } from '../../../store/customSets/selectors';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { CustomSetCard } from './components/CustomSetCard';
 
 export function CustomSetsScreen({ navigation }: RouteProps<'CustomSets'>): ReactElement {

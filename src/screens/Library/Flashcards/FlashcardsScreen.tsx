@@ -13,7 +13,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { usePullToSync } from '../../../hooks/usePullToSync';
 import type { RouteProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { FlashcardPreview } from './components/FlashcardPreview';
 import { StudyButtons } from './components/StudyButtons';
 import { useFlashcardEntries } from './hooks/useFlashcardEntries';

@@ -8,7 +8,7 @@ import { GraduationArt } from '../../../components/organisms/illustrations/Gradu
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { useManageSubscription } from '../../../hooks/useManageSubscription';
 import { useProStatusText } from '../../../hooks/useProStatusText';
-import { BenefitList } from '../../shared/BenefitList';
+import { BenefitList } from '../../common/BenefitList';
 
 export function ProConfirmation({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);

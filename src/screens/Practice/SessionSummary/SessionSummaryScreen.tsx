@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
+import { DoubleTapGuard } from '../../../components/atoms/DoubleTapGuard';
 import { Row } from '../../../components/atoms/Row';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
@@ -11,8 +12,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { isCertain, listMistakes } from '../../../store/practice/runResults';
 import { selectPracticeRun } from '../../../store/practice/selectors';
-import { SyncBanner } from '../../shared/SyncBanner';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
+import { SyncBanner } from '../../common/SyncBanner';
 import { DomainChanges } from './components/DomainChanges';
 import { GradeCounts } from './components/GradeCounts';
 import { NextActions } from './components/NextActions';

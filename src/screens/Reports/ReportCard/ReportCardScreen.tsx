@@ -9,7 +9,7 @@ import type { ReportCardTab } from '../../../navigation/routes/reportRoutes';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { HistoryTab } from './components/history/HistoryTab';
 import { LockedTab } from './components/LockedTab';
 import { MasteryTab } from './components/mastery/MasteryTab';

@@ -24,7 +24,7 @@ import type { Item } from '../../../services/api/types';
 import { selectHiddenKeyReason } from '../../../store/practice/selectors';
 import { createStyles, type Tone, useTheme } from '../../../theme';
 import { formatAnswer, formatCorrectAnswer } from '../../../utils/formatAnswer';
-import { HiddenKeyNotice } from '../../shared/HiddenKeyNotice';
+import { HiddenKeyNotice } from '../../common/HiddenKeyNotice';
 
 interface AnswerCardProps {
   title: string;

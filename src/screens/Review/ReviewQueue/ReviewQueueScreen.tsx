@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { startReview } from '../../../store/practice/queueThunks';
 import { selectReviewQueue } from '../../../store/progress/selectors';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { DueList } from './components/DueList';
 import { DueSummaryCard } from './components/DueSummaryCard';
 import { EmptyQueue } from './components/EmptyQueue';

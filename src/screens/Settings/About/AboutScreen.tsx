@@ -11,7 +11,7 @@ import { ListRow } from '../../../components/molecules/ListRow';
 import { NavyScreen } from '../../../components/templates/NavyScreen';
 import { useServices } from '../../../hooks/useServices';
 import type { RouteProps } from '../../../navigation/types';
-import { LegalRow } from '../../shared/LegalRow';
+import { LegalRow } from '../../common/LegalRow';
 
 const DISCLOSURES = [
   { name: 'written', icon: Bot, tone: 'tutor' },

@@ -13,7 +13,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsOffline } from '../../../store/sync/selectors';
-import { QueryFallback } from '../../shared/QueryFallback';
+import { QueryFallback } from '../../common/QueryFallback';
 import { PasskeyRow } from './components/PasskeyRow';
 
 export function PasskeysScreen({ navigation }: RouteProps<'Passkeys'>): ReactElement {

@@ -17,7 +17,7 @@ import type { RouteProps } from '../../../navigation/types';
 import { selectUser } from '../../../store/account/selectors';
 import { updateProfile } from '../../../store/account/thunks';
 import { settingsChanged } from '../../../store/settings/slice';
-import { LegalRow } from '../../shared/LegalRow';
+import { LegalRow } from '../../common/LegalRow';
 
 const COMMITMENTS = [
   { name: 'training', icon: BotOff },

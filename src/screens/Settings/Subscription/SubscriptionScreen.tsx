@@ -15,8 +15,8 @@ import { useStorePurchase } from '../../../hooks/useStorePurchase';
 import type { RouteProps } from '../../../navigation/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { useTheme } from '../../../theme';
-import { BenefitList } from '../../shared/BenefitList';
-import { PurchaseNotice } from '../../shared/PurchaseNotice';
+import { BenefitList } from '../../common/BenefitList';
+import { PurchaseNotice } from '../../common/PurchaseNotice';
 import { CurrentPlanCard } from './components/CurrentPlanCard';
 
 export function SubscriptionScreen({ navigation }: RouteProps<'Subscription'>): ReactElement {

@@ -17,7 +17,7 @@ import type { RouteProps } from '../../../navigation/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
 import { selectOpenTestRun } from '../../../store/testRuns/selectors';
-import { SyncBanner } from '../../shared/SyncBanner';
+import { SyncBanner } from '../../common/SyncBanner';
 import { FullMockCard } from './components/FullMockCard';
 import { PaperRow } from './components/PaperRow';
 import { RunningMockCard } from './components/RunningMockCard';

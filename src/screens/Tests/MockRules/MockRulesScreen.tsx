@@ -14,7 +14,7 @@ import type { Exam } from '../../../services/api/types';
 import { selectIsPro } from '../../../store/account/selectors';
 import { selectActiveExam } from '../../../store/exams/selectors';
 import { selectOpenTestRun } from '../../../store/testRuns/selectors';
-import { getPaperName } from '../../shared/examParts';
+import { getPaperName } from '../../common/examParts';
 import { StartTestButton } from '../components/StartTestButton';
 import { TestBriefing } from '../components/TestBriefing';
 import { useStartTest } from '../hooks/useStartTest';

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
@@ -36,6 +36,15 @@ describe('the diagnostic runner', () => {
     await pressWhenEnabled('Previous question');
 
     expect(screen.getByRole('radio', { name: /Levothyroxine/ })).toBeChecked();
+  });
+
+  it('disables Next just after a tap, so that a double tap skips no question', async () => {
+    await renderRunner('diagnostic');
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
 
   it('uploads the drafts when paused', async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../../hooks/useStore';
 import { getErrorCode } from '../../../services/api/apiError';
 import { synchronize } from '../../../store/sync/thunks';
-import { QueryFallback, type QueryFallbackProps } from '../../shared/QueryFallback';
+import { QueryFallback, type QueryFallbackProps } from '../../common/QueryFallback';
 
 export function TutorFallback({
   query,

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
+import { formatNumber } from '../../../../utils/formatNumber';
 import { Text } from '../../../atoms/Text';
-import { formatNumber } from '../formatNumber';
 import type { CalculatorState } from './calculatorState';
 import { evaluateExpression, type ExpressionToken } from './evaluateExpression';
 

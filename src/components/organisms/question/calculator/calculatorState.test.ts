@@ -1,4 +1,4 @@
-import { formatNumber } from '../formatNumber';
+import { formatNumber } from '../../../../utils/formatNumber';
 import { applyCalculatorKey, INITIAL_CALCULATOR_STATE } from './calculatorState';
 import { evaluateExpression } from './evaluateExpression';
 

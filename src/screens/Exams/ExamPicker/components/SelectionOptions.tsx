@@ -12,7 +12,7 @@ import type { NewEnrollment } from '../../../../services/api/enrollmentsApi';
 import type { Exam } from '../../../../services/api/types';
 import { selectLocalDate } from '../../../../store/clock/selectors';
 import { createStyles } from '../../../../theme';
-import { ExamDateSheet } from '../../../shared/ExamDateSheet';
+import { ExamDateSheet } from '../../../common/ExamDateSheet';
 import { formatExamDate } from '../../formatExamDate';
 
 interface SelectionOptionsProps {

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { selectLocalDate } from '../../../../store/clock/selectors';
 import type { EnrolledExam } from '../../../../store/exams/selectors';
 import { activeExamChanged } from '../../../../store/exams/slice';
-import { useExamDateEditor } from '../../../shared/useExamDateEditor';
+import { useExamDateEditor } from '../../../common/useExamDateEditor';
 import { formatExamDate } from '../../formatExamDate';
 import { DownloadRow } from './DownloadRow';
 import { EnrollmentHeading } from './EnrollmentHeading';

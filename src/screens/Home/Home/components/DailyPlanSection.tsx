@@ -14,7 +14,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { startAdaptivePractice } from '../../../../store/practice/adaptiveThunks';
 import { selectDailyPlan, selectRemainingAllowance } from '../../../../store/progress/selectors';
-import { useExamDateEditor } from '../../../shared/useExamDateEditor';
+import { useExamDateEditor } from '../../../common/useExamDateEditor';
 import { useHomeLayout } from '../hooks/useHomeLayout';
 import { DailyCounter } from './DailyCounter';
 import { ExamCountdown } from './ExamCountdown';

@@ -9,18 +9,19 @@ import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { formatDuration } from '../../../../i18n/formatters';
 import { selectNow } from '../../../../store/clock/selectors';
-import { selectActiveExam } from '../../../../store/exams/selectors';
-import { selectOpenTestRun } from '../../../../store/testRuns/selectors';
+import { selectOpenTestRuns } from '../../../../store/testRuns/selectors';
 import { computeRemainingMs } from '../../../../store/testRuns/testRun';
 import { selectMockSubmittedToday } from '../selectors';
 
-/** Leads to the running mock, or to the report of the one submitted today on this phone. */
+/** Leads to a running mock of any exam, or to the report of the one submitted today on this phone. */
 export function MockShortcut(): ReactElement | null {
   const { t } = useTranslation('home', { keyPrefix: 'tests' });
   const navigation = useRootNavigation();
-  const exam = useAppSelector(selectActiveExam);
+  const examsById = useAppSelector(state => state.exams.examsById);
   const now = useAppSelector(selectNow);
-  const run = useAppSelector(state => selectOpenTestRun(state, exam.id, 'mock'));
+  const run = useAppSelector(state =>
+    selectOpenTestRuns(state).find(({ session }) => session.kind === 'mock'),
+  );
   const submittedMock = useAppSelector(selectMockSubmittedToday);
 
   if (run) {
@@ -30,7 +31,10 @@ export function MockShortcut(): ReactElement | null {
           icon={Timer}
           iconTone="danger"
           title={t('continueMock')}
-          subtitle={t('timeLeft', { time: formatDuration(computeRemainingMs(run, now)) })}
+          subtitle={t('timeLeft', {
+            exam: examsById[run.session.examId]?.shortName,
+            time: formatDuration(computeRemainingMs(run, now)),
+          })}
           onPress={() => navigation.navigate('MockRunner', { sessionId: run.session.id })}
         />
       </ListGroup>

@@ -5,7 +5,7 @@ import type { ReadinessForecast } from '../../../../../engine/src/index.ts';
 import { Callout } from '../../../../components/molecules/Callout';
 import { formatPercent } from '../../../../i18n/formatters';
 import type { Exam } from '../../../../services/api/types';
-import { getSectionName } from '../../../shared/examParts';
+import { getSectionName } from '../../../common/examParts';
 
 interface SectionMinimumNoticeProps {
   exam: Exam;

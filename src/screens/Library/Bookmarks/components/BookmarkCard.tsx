@@ -5,7 +5,7 @@ import { Badge } from '../../../../components/atoms/Badge';
 import { useAppSelector } from '../../../../hooks/useStore';
 import type { Item } from '../../../../services/api/types';
 import type { RootState } from '../../../../store/types';
-import { QuestionCard } from '../../../shared/QuestionCard';
+import { QuestionCard } from '../../../common/QuestionCard';
 
 const STATUS_TONES = { unseen: 'info', missed: 'danger', correct: 'success' } as const;
 

@@ -11,7 +11,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { formatInterval } from '../../../../i18n/formatters';
 import type { Tone } from '../../../../theme';
-import { DomainBadge } from '../../../shared/DomainBadge';
+import { DomainBadge } from '../../../common/DomainBadge';
 import type { FlashcardEntry } from '../hooks/useFlashcardEntries';
 
 /** Keeps paragraphs and list entries apart on one line. */

@@ -14,7 +14,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import type { FlashcardStep } from '../../../../store/practice/types';
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../../theme';
-import { DomainBadge } from '../../../shared/DomainBadge';
+import { DomainBadge } from '../../../common/DomainBadge';
 import { FlashcardBackText, FlashcardFrontText } from './FlashcardText';
 
 interface FlashcardFaceProps {

@@ -2,13 +2,13 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/atoms/Button';
+import { DoubleTapGuard } from '../../../../components/atoms/DoubleTapGuard';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { Footer } from '../../../../components/organisms/Footer';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { advancePractice } from '../../../../store/practice/stepThunks';
 import type { FlashcardStep } from '../../../../store/practice/types';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { GradeButtons } from './GradeButtons';
 
 /** The same in every state, so that the card keeps its size while it flips. */

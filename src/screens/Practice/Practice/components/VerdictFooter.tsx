@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MS_PER_DAY } from '../../../../../engine/src/index.ts';
 import { Button } from '../../../../components/atoms/Button';
+import { DoubleTapGuard } from '../../../../components/atoms/DoubleTapGuard';
 import { FadeInView } from '../../../../components/atoms/FadeInView';
 import { Icon } from '../../../../components/atoms/Icon';
 import { Row } from '../../../../components/atoms/Row';
@@ -18,7 +19,6 @@ import { selectNow } from '../../../../store/clock/selectors';
 import { advancePractice } from '../../../../store/practice/stepThunks';
 import type { QuestionOutcome } from '../../../../store/practice/types';
 import { AskTutorButton } from '../../components/AskTutorButton';
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 
 interface VerdictFooterProps {
   item: Item;

@@ -10,8 +10,8 @@ import { PassageCard } from '../../../../components/organisms/question/PassageCa
 import type { Item } from '../../../../services/api/types';
 import type { HiddenKeyReason } from '../../../../store/practice/selectors';
 import { useTheme } from '../../../../theme';
-import { DomainBadge } from '../../../shared/DomainBadge';
-import { HiddenKeyNotice } from '../../../shared/HiddenKeyNotice';
+import { DomainBadge } from '../../../common/DomainBadge';
+import { HiddenKeyNotice } from '../../../common/HiddenKeyNotice';
 import { ReportProblemButton } from '../../components/ReportProblemButton';
 
 interface QuestionPreviewProps {

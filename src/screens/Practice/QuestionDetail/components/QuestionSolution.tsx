@@ -7,7 +7,7 @@ import { gradeAnswer } from '../../../../../engine/src/index.ts';
 import { Badge } from '../../../../components/atoms/Badge';
 import { QuestionView } from '../../../../components/organisms/question/QuestionView';
 import type { PracticeParamList } from '../../../../navigation/routes/practiceRoutes';
-import { DomainBadge } from '../../../shared/DomainBadge';
+import { DomainBadge } from '../../../common/DomainBadge';
 import { RationaleActions } from '../../components/RationaleActions';
 
 function VerdictBadge({ isCorrect }: { isCorrect: boolean }): ReactElement {

@@ -14,7 +14,7 @@ import { convertMarkdownToText } from '../../../../components/organisms/markdown
 import { isCertain } from '../../../../store/practice/runResults';
 import type { AnsweredStep } from '../../../../store/practice/types';
 import { formatAnswer, formatCorrectAnswer } from '../../../../utils/formatAnswer';
-import { QuestionCard } from '../../../shared/QuestionCard';
+import { QuestionCard } from '../../../common/QuestionCard';
 
 function AnswerLine({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactElement {
   const tone = isCorrect ? 'success' : 'danger';

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveExam, selectHasEnrollment } from '../../../../store/exams/selectors';
 import type { TestKind } from '../../../../store/testRuns/types';
 import { getBandTone } from '../../../../theme';
-import { getDomainName } from '../../../shared/examParts';
+import { getDomainName } from '../../../common/examParts';
 import { PracticeDomainButton } from '../../components/PracticeDomainButton';
 import type { TestReport } from '../hooks/useTestReport';
 

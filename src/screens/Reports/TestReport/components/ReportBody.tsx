@@ -9,7 +9,7 @@ import { CardList } from '../../../../components/organisms/CardList';
 import { StateView } from '../../../../components/organisms/StateView';
 import type { TestKind } from '../../../../store/testRuns/types';
 import { createStyles } from '../../../../theme';
-import { getDomainName } from '../../../shared/examParts';
+import { getDomainName } from '../../../common/examParts';
 import { AnswerCard } from '../../components/AnswerCard';
 import type { TestReport } from '../hooks/useTestReport';
 import { groupReviewedItems, type ItemFilter } from '../reviewedItems';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DomainScoreRow } from '../../../../components/molecules/DomainScoreRow';
-import { getDomainName, getSectionName, hasOneDomainPerSection } from '../../../shared/examParts';
+import { getDomainName, getSectionName, hasOneDomainPerSection } from '../../../common/examParts';
 import { ScoreRowsCard } from '../../components/ScoreRowsCard';
 import type { TestReport } from '../hooks/useTestReport';
 

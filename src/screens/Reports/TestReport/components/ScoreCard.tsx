@@ -46,6 +46,7 @@ export function ScoreCard(report: TestReport): ReactElement {
       />
       <ExamScore result={result} />
       <ScoreNotes {...report} />
+      {estimatedScore !== null && <Text variant="footnote">{t('estimatedNote')}</Text>}
     </Card>
   );
 }

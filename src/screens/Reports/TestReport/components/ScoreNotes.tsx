@@ -6,7 +6,7 @@ import { Text } from '../../../../components/atoms/Text';
 import { Callout } from '../../../../components/molecules/Callout';
 import { getBandCaption, getLoweredBandMessage } from '../../../../i18n/bandText';
 import { formatPercent } from '../../../../i18n/formatters';
-import { getSectionName } from '../../../shared/examParts';
+import { getSectionName } from '../../../common/examParts';
 import type { TestReport } from '../hooks/useTestReport';
 
 /** The facts that qualify a test's score or band. */

@@ -15,7 +15,7 @@ import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { LineChart } from '../../../../components/organisms/charts/LineChart';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { formatInterval, formatPercent } from '../../../../i18n/formatters';
-import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
+import { selectRefittedProgress } from '../../../../store/progress/selectors';
 
 /** The bottom of the chart, which leaves room under the due line. */
 const MIN_CHARTED_RETRIEVABILITY = 0.76;
@@ -23,7 +23,7 @@ const MIN_CHARTED_RETRIEVABILITY = 0.76;
 export function ForgettingCurveCard(): ReactElement {
   const { t } = useTranslation('review', { keyPrefix: 'curve' });
   const { baseStabilityDays, fittedReviewCount, totalReviewCount } = useAppSelector(
-    state => selectActiveEnrolledExam(state).progress.summary,
+    state => selectRefittedProgress(state).summary,
   );
   const { points, reviewDays } = buildForgettingCurve(baseStabilityDays);
   const [firstReviewDay = 0] = reviewDays;

@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../../hooks/useStore';
 import type { Exam } from '../../../../services/api/types';
 import { selectOpenTestRun } from '../../../../store/testRuns/selectors';
 import { listTestAnswers } from '../../../../store/testRuns/testRun';
-import { getPaperName } from '../../../shared/examParts';
+import { getPaperName } from '../../../common/examParts';
 import { MockTimer } from '../../components/MockTimer';
 
 export function RunningMockCard({ exam }: { exam: Exam }): ReactElement | null {

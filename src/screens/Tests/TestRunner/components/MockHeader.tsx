@@ -11,7 +11,7 @@ import { Header } from '../../../../components/organisms/Header';
 import { useAppDispatch } from '../../../../hooks/useStore';
 import { testFlagToggled } from '../../../../store/testRuns/slice';
 import { useTheme } from '../../../../theme';
-import { getPaperName } from '../../../shared/examParts';
+import { getPaperName } from '../../../common/examParts';
 import { MockTimer } from '../../components/MockTimer';
 import type { RunnerState } from '../runnerState';
 

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/atoms/Button';
+import { DoubleTapGuard } from '../../../../components/atoms/DoubleTapGuard';
 import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 
@@ -40,16 +41,17 @@ export function RunnerFooter({
         background="neutral"
         onPress={onOpenNavigator}
       />
-      {itemIndex === itemCount - 1 ? (
-        <Button isFlexible label={t('runner.finish')} icon={Check} onPress={onFinish} />
-      ) : (
-        <Button
-          isFlexible
-          label={t('common:next')}
-          trailingIcon={ArrowRight}
-          onPress={() => onShowItem(itemIndex + 1)}
-        />
-      )}
+      <DoubleTapGuard key={itemIndex} style={{ flex: 1 }}>
+        {itemIndex === itemCount - 1 ? (
+          <Button label={t('runner.finish')} icon={Check} onPress={onFinish} />
+        ) : (
+          <Button
+            label={t('common:next')}
+            trailingIcon={ArrowRight}
+            onPress={() => onShowItem(itemIndex + 1)}
+          />
+        )}
+      </DoubleTapGuard>
     </Row>
   );
 }

@@ -15,7 +15,7 @@ import { getErrorMessage } from '../../../../i18n/getErrorMessage';
 import { selectActiveExam } from '../../../../store/exams/selectors';
 import { selectIsOffline } from '../../../../store/sync/selectors';
 import { useTheme } from '../../../../theme';
-import { PagedList } from '../../../shared/PagedList';
+import { PagedList } from '../../../common/PagedList';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { TutorFallback } from '../../components/TutorFallback';
 import { useTutorQuota } from '../../hooks/useTutorQuota';

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../../../hooks/useStore';
 import { formatDate, formatPercent } from '../../../../../i18n/formatters';
 import { selectActiveEnrolledExam } from '../../../../../store/exams/selectors';
 import { selectReadiness } from '../../../../../store/progress/selectors';
-import { getDomainName, hasOneDomainPerSection } from '../../../../shared/examParts';
+import { getDomainName, hasOneDomainPerSection } from '../../../../common/examParts';
 import { PracticeDomainButton } from '../../../components/PracticeDomainButton';
 import { ScoreRowsCard } from '../../../components/ScoreRowsCard';
 import { EstimatedScoreCard } from './EstimatedScoreCard';

@@ -15,7 +15,7 @@ import { formatDate, formatPercent } from '../../../../../i18n/formatters';
 import type { MockSummary } from '../../../../../services/api/reportsApi';
 import type { Exam } from '../../../../../services/api/types';
 import { getBandTone } from '../../../../../theme';
-import { getPaperName } from '../../../../shared/examParts';
+import { getPaperName } from '../../../../common/examParts';
 
 export function MockRow({ exam, mock }: { exam: Exam; mock: MockSummary }): ReactElement {
   const { t } = useTranslation(['reports', 'common']);

@@ -12,7 +12,7 @@ import { useRootNavigation } from '../../../../../hooks/useRootNavigation';
 import { useAppSelector } from '../../../../../hooks/useStore';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
 import { useTheme } from '../../../../../theme';
-import { QueryFallback } from '../../../../shared/QueryFallback';
+import { QueryFallback } from '../../../../common/QueryFallback';
 import { ReportSkeleton } from '../../../components/ReportSkeleton';
 import { usePaywallOnRefusal } from '../../hooks/usePaywallOnRefusal';
 import { FullMockChart } from './FullMockChart';

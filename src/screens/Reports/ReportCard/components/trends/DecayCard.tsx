@@ -14,7 +14,7 @@ import { useAppSelector } from '../../../../../hooks/useStore';
 import { selectLocalDate, selectNow } from '../../../../../store/clock/selectors';
 import { selectActiveEnrolledExam } from '../../../../../store/exams/selectors';
 import { selectReadiness } from '../../../../../store/progress/selectors';
-import { getDomainName } from '../../../../shared/examParts';
+import { getDomainName } from '../../../../common/examParts';
 import { PracticeDomainButton } from '../../../components/PracticeDomainButton';
 
 const HORIZON_DAY_COUNTS = [7, 14, 30];

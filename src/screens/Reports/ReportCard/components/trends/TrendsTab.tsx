@@ -9,7 +9,7 @@ import { useStartPracticeAction } from '../../../../../hooks/useStartPracticeAct
 import { useAppSelector } from '../../../../../hooks/useStore';
 import type { Trends } from '../../../../../services/api/reportsApi';
 import { selectActiveExam } from '../../../../../store/exams/selectors';
-import { QueryFallback } from '../../../../shared/QueryFallback';
+import { QueryFallback } from '../../../../common/QueryFallback';
 import { ReportSkeleton } from '../../../components/ReportSkeleton';
 import { usePaywallOnRefusal } from '../../hooks/usePaywallOnRefusal';
 import { ActivityCard } from './ActivityCard';

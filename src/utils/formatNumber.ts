@@ -7,3 +7,9 @@ export function formatNumber(value: number): string {
     : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
   return String(roundedValue).replace(/e\+?/, '×10^').replace(/-/g, '−');
 }
+
+/** "75 mL/hr", "7%" or "30°". */
+export function formatQuantity(value: number, unit: string | null): string {
+  const separator = unit && unit !== '%' && unit !== '°' ? ' ' : '';
+  return formatNumber(value) + separator + (unit ?? '');
+}

@@ -1,10 +1,13 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Ignores presses just after mounting, for controls that replace the one that was pressed. */
-export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
+export function DoubleTapGuard({
+  style,
+  children,
+}: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const [isDisabled, setIsDisabled] = useState(true);
 
   useEffect(() => {
@@ -16,7 +19,7 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
     <View
       role="group"
       aria-disabled={isDisabled}
-      style={{ pointerEvents: isDisabled ? 'none' : 'auto' }}
+      style={[style, { pointerEvents: isDisabled ? 'none' : 'auto' }]}
     >
       {children}
     </View>
