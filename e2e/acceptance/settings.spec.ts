@@ -38,6 +38,8 @@ test('deleting the account returns to Welcome and revokes the token', async ({ p
 
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete for good').click();
+  // This learner was signed in through the API, so Welcome starts with its disclaimer.
+  await getButton(page, 'Accept and continue').click();
 
   await expect(getButton(page, 'Continue with e-mail')).toBeVisible();
   await expect(readFromApi(page, learner, '/me')).rejects.toThrow('401');
