@@ -77,6 +77,7 @@ test('a mock survives a restart, finishes offline and uploads on reconnect', asy
   await getButton(page, /^Continue your mock/).click();
 
   await submitFromNavigator(page);
+  await expect(page.getByRole('dialog', { name: 'Questions' })).toBeHidden();
   await expect(page.getByRole('radio', { name: 'Unanswered 97' })).toBeAttached();
   await setAirplaneMode(page, false);
 

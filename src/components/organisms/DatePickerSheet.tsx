@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar } from 'react-native-calendars';
 
 import type { LocalDate } from '../../../engine/src/index.ts';
 import { Button } from '../atoms/Button';
-import { CalendarDay } from './calendar/CalendarDay';
-import { CalendarHeader } from './calendar/CalendarHeader';
+import { Calendar } from './calendar/Calendar';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
-
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-/** The height of a six-week month, so that the arrows stay in position from month to month. */
-const CALENDAR_STYLE = { minHeight: 360, paddingLeft: 0, paddingRight: 0 };
 
 interface DatePickerSheetProps extends SheetVisibilityProps {
   title: string;
@@ -33,7 +27,6 @@ export function DatePickerSheet({
   ...sheetProps
 }: DatePickerSheetProps): ReactElement {
   const { t } = useTranslation('common');
-  const isValueSelectable = value !== null && (minDate === undefined || value >= minDate);
 
   function selectDate(date: LocalDate | null): void {
     onChange(date);
@@ -51,18 +44,7 @@ export function DatePickerSheet({
         />
       }
     >
-      <Calendar
-        current={isValueSelectable ? value : (minDate ?? maxDate)}
-        minDate={minDate}
-        maxDate={maxDate}
-        markedDates={value === null ? {} : { [value]: { selected: true } }}
-        onDayPress={day => selectDate(day.dateString)}
-        customHeader={CalendarHeader}
-        dayComponent={CalendarDay}
-        hideExtraDays
-        theme={CALENDAR_THEME}
-        style={CALENDAR_STYLE}
-      />
+      <Calendar value={value} minDate={minDate} maxDate={maxDate} onSelect={selectDate} />
     </Sheet>
   );
 }

@@ -1,45 +1,38 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { Pressable } from '../../atoms/Pressable';
 import { Text } from '../../atoms/Text';
 
-/** The props that react-native-calendars passes to `dayComponent`. */
 interface CalendarDayProps {
-  date?: DateData;
-  state?: string;
-  marking?: { selected?: boolean };
-  onPress?: (date: DateData) => void;
+  date: Date;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
 }
 
 export function CalendarDay({
   date,
-  state,
-  marking,
+  isSelected,
+  isDisabled,
   onPress,
-}: CalendarDayProps): ReactElement | null {
+}: CalendarDayProps): ReactElement {
   const styles = useStyles();
-  if (!date) {
-    return null;
-  }
-  const isSelected = marking?.selected === true;
-  const isDisabled = state === 'disabled';
   return (
     <Pressable
-      label={format(parseISO(date.dateString), 'MMMM d, yyyy')}
+      label={format(date, 'MMMM d, yyyy')}
       aria-selected={isSelected}
       isDisabled={isDisabled}
-      onPress={() => onPress?.(date)}
+      onPress={onPress}
       style={styles.target}
     >
       <View
         style={[
           styles.day,
-          state === 'today' && styles.today,
+          isToday(date) && styles.today,
           isSelected && styles.selected,
           isDisabled && styles.disabled,
         ]}
@@ -49,7 +42,7 @@ export function CalendarDay({
           tone={isSelected ? 'onSelection' : 'heading'}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {date.day}
+          {date.getDate()}
         </Text>
       </View>
     </Pressable>

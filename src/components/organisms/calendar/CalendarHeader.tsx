@@ -10,13 +10,12 @@ import { Row } from '../../atoms/Row';
 import { Stack } from '../../atoms/Stack';
 import { Text } from '../../atoms/Text';
 
-/** The props that react-native-calendars passes to `customHeader`. */
 interface CalendarHeaderProps {
-  month: Pick<Date, 'getFullYear' | 'getMonth'>;
-  addMonth: (monthCount: number) => void;
+  month: Date;
+  onAddMonths: (monthCount: number) => void;
 }
 
-export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactElement {
+export function CalendarHeader({ month, onAddMonths }: CalendarHeaderProps): ReactElement {
   const { t } = useTranslation('common');
   return (
     <Stack gap="sm">
@@ -25,7 +24,7 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactE
           icon={ChevronLeft}
           background="neutral"
           label={t('datePicker.previousMonth')}
-          onPress={() => addMonth(-1)}
+          onPress={() => onAddMonths(-1)}
         />
         <Text
           variant="heading"
@@ -34,13 +33,13 @@ export function CalendarHeader({ month, addMonth }: CalendarHeaderProps): ReactE
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={{ flex: 1 }}
         >
-          {format(new Date(month.getFullYear(), month.getMonth()), 'MMMM yyyy')}
+          {format(month, 'MMMM yyyy')}
         </Text>
         <IconButton
           icon={ChevronRight}
           background="neutral"
           label={t('datePicker.nextMonth')}
-          onPress={() => addMonth(1)}
+          onPress={() => onAddMonths(1)}
         />
       </Row>
       <Row aria-hidden gap="none">
