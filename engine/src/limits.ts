@@ -13,6 +13,7 @@ export const MAX_UPLOAD_BATCH_SIZE = 100;
 export const MAX_ITEM_LOOKUP_COUNT = 50;
 export const MAX_ANSWER_DURATION_MS = 3_600_000;
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 // Text lengths, in UTF-16 code units.
 export const MAX_CUSTOM_SET_NAME_LENGTH = 60;

@@ -1,6 +1,7 @@
 import { createHmac } from 'node:crypto';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../engine/src/index.ts';
 import { ApiError } from '../common/api-error.ts';
 import { CLOCK, type Clock } from '../common/clock.ts';
 import { serializeError } from '../common/serialize-error.ts';
@@ -12,7 +13,6 @@ import { MAILER, type Mailer, type MailMessage } from './mailer.ts';
 import { SIGN_IN_CODE_GENERATOR, type SignInCodeGenerator } from './sign-in-code-generator.ts';
 import { SignInCodesRepository } from './sign-in-codes.repository.ts';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 function buildCodeMessage(email: string, code: string): MailMessage {
@@ -21,7 +21,7 @@ function buildCodeMessage(email: string, code: string): MailMessage {
     subject: `${code} is your Handa sign-in code`,
     text: [
       `Your Handa sign-in code is ${code}.`,
-      `It works once and expires in ${CODE_LIFETIME_MINUTES} minutes.`,
+      `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`,
       'If you did not ask for it, you can ignore this message.',
     ].join('\n\n'),
   };
@@ -46,7 +46,7 @@ export class SignInService {
     await this.codesRepository.saveCode({
       ...this.hashCredentials(email, code),
       attemptCount: 0,
-      expiresAt: addMinutes(this.clock.now(), CODE_LIFETIME_MINUTES).toISOString(),
+      expiresAt: addMinutes(this.clock.now(), SIGN_IN_CODE_LIFETIME_MINUTES).toISOString(),
     });
     try {
       await this.mailer.sendMail(buildCodeMessage(email, code));

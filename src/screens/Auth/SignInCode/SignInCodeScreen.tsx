@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SIGN_IN_CODE_LENGTH } from '../../../../engine/src/index.ts';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '../../../../engine/src/index.ts';
 import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Row';
 import { Callout } from '../../../components/molecules/Callout';
@@ -59,7 +62,11 @@ export function SignInCodeScreen({ navigation, route }: RouteProps<'SignInCode'>
   return (
     <SignInForm
       title={t('title')}
-      subtitle={t('subtitle', { count: SIGN_IN_CODE_LENGTH, email })}
+      subtitle={t('subtitle', {
+        count: SIGN_IN_CODE_LENGTH,
+        lifetimeMinutes: SIGN_IN_CODE_LIFETIME_MINUTES,
+        email,
+      })}
       submitButton={{
         label: t('submit'),
         isDisabled: code.length < SIGN_IN_CODE_LENGTH,
