@@ -44,3 +44,17 @@ test('deleting the account returns to Welcome and revokes the token', async ({ p
   await expect(getButton(page, 'Continue with e-mail')).toBeVisible();
   await expect(readFromApi(page, learner, '/me')).rejects.toThrow('401');
 });
+
+test('a deletion whose response is lost still ends on Welcome as deleted', async ({ page }) => {
+  await openAsNewLearner(page, { historyDayCount: 0 });
+  await openSetting(page, 'Delete account');
+  await page.route('**/api/me', async route => {
+    const response = await route.fetch();
+    await (route.request().method() === 'DELETE' ? route.abort() : route.fulfill({ response }));
+  });
+
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete for good').click();
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+});

@@ -119,4 +119,7 @@ test('deletion', async ({ page }) => {
   await captureWithText(page, 'What gets erased', 'delete');
   await getButton(page, 'Delete my account').click();
   await captureWithText(page, 'Delete for good', 'delete-confirm');
+  await getButton(page, 'Delete for good').click();
+  await getButton(page, 'Accept and continue').click();
+  await captureWithText(page, 'Your account was deleted.', 'deleted');
 });

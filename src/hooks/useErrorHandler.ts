@@ -18,7 +18,8 @@ export function useErrorHandler(
 
   return error => {
     const code = getErrorCode(error);
-    if (code === 'cancelled') {
+    // After a 401, Welcome says why the learner was signed out.
+    if (code === 'cancelled' || code === 'unauthorized') {
       return;
     }
     if (code === 'pro_required' || code === 'daily_limit_reached') {

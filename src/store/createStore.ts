@@ -2,7 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 
 import type { Services } from '../services/types';
 import { createSerialTask } from '../utils/createSerialTask';
-import { expireSignIn } from './auth/thunks';
+import { handleUnauthorized } from './auth/thunks';
 import { refillUpcomingItems } from './itemCache/thunks';
 import { uploadPendingEntries } from './outbox/thunks';
 import { createPersistor } from './persistence/createPersistor';
@@ -35,6 +35,6 @@ export function createStore(services: Services): AppStore {
       }).prepend(createSyncMiddleware()),
   });
 
-  services.apiClient.onUnauthorized(() => void store.dispatch(expireSignIn()));
+  services.apiClient.onUnauthorized(() => void store.dispatch(handleUnauthorized()));
   return store;
 }

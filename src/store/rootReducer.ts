@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { accountSlice } from './account/slice';
+import { accountDeletionSlice } from './accountDeletion/slice';
 import { storedStateLoaded, userStateCleared } from './actions';
 import { authSlice } from './auth/slice';
 import { bookmarksSlice } from './bookmarks/slice';
@@ -22,6 +23,7 @@ import { tutorSlice } from './tutor/slice';
 
 const combinedReducer = combineSlices(
   accountSlice,
+  accountDeletionSlice,
   authSlice,
   bookmarksSlice,
   clockSlice,

@@ -4,11 +4,11 @@ import { userStateCleared } from '../actions';
 
 interface AuthState {
   status: 'loading' | 'storageError' | 'signedOut' | 'signedIn';
-  /** Whether the server ended the last sign-in, so that Welcome can say why it is shown. */
-  hasSignInExpired: boolean;
+  /** Why the server ended the last sign-in, so that Welcome can say why it is shown. */
+  signOutReason: 'expired' | 'accountDeleted' | null;
 }
 
-const initialState: AuthState = { status: 'loading', hasSignInExpired: false };
+const initialState: AuthState = { status: 'loading', signOutReason: null };
 
 export const authSlice = createSlice({
   name: 'auth',
@@ -16,10 +16,13 @@ export const authSlice = createSlice({
   reducers: {
     signedIn(state) {
       state.status = 'signedIn';
-      state.hasSignInExpired = false;
+      state.signOutReason = null;
     },
     signInExpired(state) {
-      state.hasSignInExpired = true;
+      state.signOutReason = 'expired';
+    },
+    accountDeleted(state) {
+      state.signOutReason = 'accountDeleted';
     },
     storageReadFailed(state) {
       state.status = 'storageError';
@@ -32,4 +35,4 @@ export const authSlice = createSlice({
   },
 });
 
-export const { signedIn, signInExpired, storageReadFailed } = authSlice.actions;
+export const { accountDeleted, signedIn, signInExpired, storageReadFailed } = authSlice.actions;

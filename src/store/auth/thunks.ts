@@ -5,7 +5,7 @@ import { userStateCleared } from '../actions';
 import { updateClock } from '../clock/thunks';
 import { DEVICE_DATABASE_NAME, getUserDatabaseName } from '../persistence/storageFormats';
 import type { AppThunk } from '../types';
-import { signedIn, signInExpired, storageReadFailed } from './slice';
+import { accountDeleted, signedIn, signInExpired, storageReadFailed } from './slice';
 
 /** Loads the device's settings and the signed-in user's state. Needs no connection. */
 export function loadStoredState(): AppThunk<Promise<void>> {
@@ -59,18 +59,24 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
-export function expireSignIn(): AppThunk<Promise<void>> {
-  return async dispatch => {
-    dispatch(signInExpired());
-    await dispatch(unloadUser());
-  };
-}
-
 /** Signs out and erases what the phone stores for `userId`, after the account was deleted. */
 export function eraseLocalUserData(userId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { fileExporter, openStorage }) => {
+    dispatch(accountDeleted());
     await dispatch(unloadUser());
     await openStorage(getUserDatabaseName(userId)).clear();
     await fileExporter.deleteExportedFiles();
+  };
+}
+
+export function handleUnauthorized(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { account, accountDeletion } = getState();
+    if (account.user && accountDeletion.isUnconfirmed) {
+      await dispatch(eraseLocalUserData(account.user.id));
+      return;
+    }
+    dispatch(signInExpired());
+    await dispatch(unloadUser());
   };
 }

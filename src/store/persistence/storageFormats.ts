@@ -16,6 +16,7 @@ export function getUserDatabaseName(userId: string): string {
 export const USER_STORAGE_FORMAT: StorageFormat = {
   splitDepths: {
     account: 0,
+    accountDeletion: 0,
     bookmarks: 1,
     customSets: 1,
     exams: 2,

@@ -1,7 +1,10 @@
 import { deleteAccount, exportAccount } from '../../services/api/accountDataApi';
 import { selectUser } from '../account/selectors';
+import { refreshUser } from '../account/thunks';
+import { deletionRequested } from '../accountDeletion/slice';
 import { eraseLocalUserData } from '../auth/thunks';
 import { selectLocalDate } from '../clock/selectors';
+import { synchronize } from '../sync/thunks';
 import type { AppThunk } from '../types';
 
 const JSON_INDENT_WIDTH = 2;
@@ -23,7 +26,17 @@ export function shareAccountExport(): AppThunk<Promise<void>> {
 export function deleteAccountAndLocalData(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { apiClient }) => {
     const userId = selectUser(getState()).id;
-    await deleteAccount(apiClient);
+    // This proves that the token is valid, so a later 401 means deletion and not expiry.
+    await dispatch(refreshUser());
+    dispatch(deletionRequested());
+    try {
+      await deleteAccount(apiClient);
+    } catch (error) {
+      // A sync that began before the request can have cleared the record. A new one finds the outcome.
+      dispatch(deletionRequested());
+      void dispatch(synchronize());
+      throw error;
+    }
     await dispatch(eraseLocalUserData(userId));
   };
 }

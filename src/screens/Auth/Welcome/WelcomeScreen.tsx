@@ -28,7 +28,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const hasSignInExpired = useAppSelector(state => state.auth.hasSignInExpired);
+  const signOutReason = useAppSelector(state => state.auth.signOutReason);
   const { signInWithPasskey, isPending, isSupported } = usePasskeySignIn();
   const { runAfterAcceptance, sheetProps } = useDisclaimerGate();
 
@@ -44,11 +44,11 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
               {t('common:appName')}
             </Text>
           </Row>
-          {hasSignInExpired && (
+          {signOutReason && (
             <Callout
-              tone="warning"
-              title={t('welcome.expiredTitle')}
-              message={t('welcome.expiredMessage')}
+              tone={signOutReason === 'expired' ? 'warning' : 'success'}
+              title={t(`welcome.${signOutReason}.title`)}
+              message={t(`welcome.${signOutReason}.message`)}
             />
           )}
           <WelcomeArt />

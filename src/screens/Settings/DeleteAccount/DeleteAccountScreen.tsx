@@ -15,7 +15,6 @@ import { Text } from '../../../components/atoms/Text';
 import { Callout } from '../../../components/molecules/Callout';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ConfirmDialog } from '../../../components/organisms/ConfirmDialog';
-import { useToast } from '../../../components/organisms/toast/useToast';
 import { Screen } from '../../../components/templates/Screen';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useManageSubscription } from '../../../hooks/useManageSubscription';
@@ -38,13 +37,11 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
   const { spacing } = useTheme();
   const dispatch = useAppDispatch();
   const handleError = useErrorHandler();
-  const { showToast } = useToast();
   const { email } = useAppSelector(selectUser);
   const manageSubscription = useManageSubscription();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const deletion = useMutation({
     mutationFn: () => dispatch(deleteAccountAndLocalData()),
-    onSuccess: () => showToast({ tone: 'success', message: t('done') }),
     onError: handleError,
   });
 
