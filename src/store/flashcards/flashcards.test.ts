@@ -130,6 +130,19 @@ describe('undoing a grade', () => {
     expect(getFirstCard().stabilityDays).toBe(36);
   });
 
+  it('lets a second grade replace the one that ended the run', async () => {
+    const { account, store } = await startTwoCardRun();
+    store.dispatch(gradeFlashcard('good'));
+    store.dispatch(gradeFlashcard('easy'));
+    await store.dispatch(synchronize());
+    store.dispatch(undoLastGrade());
+
+    store.dispatch(gradeFlashcard('hard'));
+    await store.dispatch(synchronize());
+
+    expect(account.events).toMatchObject([{ grade: 'good' }, { grade: 'hard' }]);
+  });
+
   it('removes the repeat that "again" queued', async () => {
     const { store, getRun } = await startTwoCardRun();
     store.dispatch(gradeFlashcard('again'));

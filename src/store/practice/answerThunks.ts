@@ -101,7 +101,7 @@ export function gradeFlashcard(grade: Grade): AppThunk {
   };
 }
 
-/** Reverts the latest flashcard grade and shows that card again. */
+/** Reverts the latest flashcard grade and shows that card again, even if the grade ended the run. */
 export function undoLastGrade(): AppThunk {
   return (dispatch, getState) => {
     const { run } = getState().practice;

@@ -45,7 +45,10 @@ export const practiceSlice = createSlice({
       }
       run.ending = payload;
       run.step = null;
-      run.gradeUndo = null;
+      // A learner who ends the run had the chance to undo on the step after the grade.
+      if (payload.reason === 'endedByLearner') {
+        run.gradeUndo = null;
+      }
     },
     stepShown({ run }, { payload }: PayloadAction<{ step: PracticeStep; queueIndex: number }>) {
       if (run) {
@@ -93,6 +96,7 @@ export const practiceSlice = createSlice({
       run.step = { ...run.gradeUndo.step, id: newStepId };
       run.queueIndex = run.gradeUndo.queueIndex;
       run.gradeUndo = null;
+      run.ending = null;
     },
   },
   extraReducers: builder => {

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchTestApp } from '../../../../test/launchTestApp';
+import { addFlashcard } from '../../../../test/libraryActions';
 import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { answerQuestion, practiceQuestions, WRONG_DRAFT } from '../../../../test/studyActions';
+import { gradeFlashcard } from '../../../store/practice/answerThunks';
+import { startFlashcards } from '../../../store/practice/queueThunks';
 import { confidenceChanged } from '../../../store/practice/slice';
 import { endPractice } from '../../../store/practice/stepThunks';
 
@@ -50,4 +53,15 @@ it('is replaced by the next run', async () => {
 
   await screen.findByRole('button', { name: 'Check answer' });
   expect(navigation.getRootState().routes).toMatchObject([{ name: 'Main' }, { name: 'Practice' }]);
+});
+
+it('returns to the flashcard whose grade ended the run', async () => {
+  const app = await launchTestApp();
+  await app.store.dispatch(startFlashcards([addFlashcard(app).id]));
+  app.store.dispatch(gradeFlashcard('easy'));
+  await renderRoute(app, 'SessionSummary');
+
+  await pressWhenEnabled('Undo last grade');
+
+  expect(await screen.findByRole('button', { name: 'Front: Heparin antidote' })).toBeOnTheScreen();
 });

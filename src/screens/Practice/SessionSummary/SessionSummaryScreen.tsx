@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
-import { DoubleTapGuard } from '../../../components/atoms/DoubleTapGuard';
 import { Row } from '../../../components/atoms/Row';
 import { ListGroup } from '../../../components/molecules/ListGroup';
 import { ListRow } from '../../../components/molecules/ListRow';
@@ -26,7 +25,7 @@ export function SessionSummaryScreen({
   navigation,
 }: RouteProps<'SessionSummary'>): ReactElement | null {
   const { t } = useTranslation(['practice', 'common']);
-  // "Keep practicing" replaces the store's run before this screen has left.
+  // "Keep practicing" and "Undo last grade" change the store's run before this screen has left.
   const [run] = useState(useAppSelector(selectPracticeRun));
   if (!run?.ending) {
     return null;
@@ -37,20 +36,18 @@ export function SessionSummaryScreen({
   const openMistakes = (): void => navigation.navigate('SessionMistakes', { mistakes });
 
   const footer = (
-    <DoubleTapGuard>
-      <Row>
-        {mistakes.length > 0 && (
-          <Button
-            isFlexible
-            variant="outline"
-            label={t('summary.reviewMistakes')}
-            onPress={openMistakes}
-            style={{ minWidth: MIN_REVIEW_BUTTON_WIDTH_DP }}
-          />
-        )}
-        <Button isFlexible label={t('common:done')} onPress={navigation.goBack} />
-      </Row>
-    </DoubleTapGuard>
+    <Row>
+      {mistakes.length > 0 && (
+        <Button
+          isFlexible
+          variant="outline"
+          label={t('summary.reviewMistakes')}
+          onPress={openMistakes}
+          style={{ minWidth: MIN_REVIEW_BUTTON_WIDTH_DP }}
+        />
+      )}
+      <Button isFlexible label={t('common:done')} onPress={navigation.goBack} />
+    </Row>
   );
 
   return (
@@ -62,7 +59,7 @@ export function SessionSummaryScreen({
     >
       <RunStatistics run={run} endedAt={run.ending.endedAt} />
       {run.answers.length > 0 && <DomainChanges run={run} />}
-      {run.grades.length > 0 && <GradeCounts grades={run.grades} />}
+      {run.grades.length > 0 && <GradeCounts run={run} />}
       {certainMistakeCount > 0 && (
         <ListGroup>
           <ListRow

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Grade } from '../../../../../engine/src/index.ts';
 import { Card } from '../../../../components/atoms/Card';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
+import type { PracticeRun } from '../../../../store/practice/types';
 import { createStyles, MAX_COMPACT_FONT_SCALE, useTheme } from '../../../../theme';
 import { GRADE_TONES } from '../../gradeTones';
+import { UndoGradeButton } from './UndoGradeButton';
 
-export function GradeCounts({ grades }: { grades: Grade[] }): ReactElement {
+export function GradeCounts({ run }: { run: PracticeRun }): ReactElement {
   const { t } = useTranslation('practice');
   const { tones } = useTheme();
   const styles = useStyles();
@@ -20,7 +21,7 @@ export function GradeCounts({ grades }: { grades: Grade[] }): ReactElement {
       <Row>
         {GRADE_TONES.map(({ grade, tone }) => {
           const gradeName = t(`grade.${grade}`);
-          const cardCount = grades.filter(givenGrade => givenGrade === grade).length;
+          const cardCount = run.grades.filter(givenGrade => givenGrade === grade).length;
           return (
             <View
               key={grade}
@@ -38,6 +39,7 @@ export function GradeCounts({ grades }: { grades: Grade[] }): ReactElement {
           );
         })}
       </Row>
+      <UndoGradeButton sessionId={run.sessionId} />
     </Card>
   );
 }
