@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, Suspense } from 'react';
 
 import { ScreenFocusContext } from '../components/templates/ScreenFocusContext';
+import { NavigationTapGuard } from './NavigationTapGuard';
 import { RootStack } from './RootStack';
 
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
@@ -10,6 +11,7 @@ function ScreenFocusProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ScreenFocusContext value={useIsFocused()}>
       <Suspense>{children}</Suspense>
+      <NavigationTapGuard />
     </ScreenFocusContext>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Ignores presses just after mounting, for controls that replace the one that was pressed. */
 export function DoubleTapGuard({
