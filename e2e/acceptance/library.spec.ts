@@ -49,3 +49,32 @@ test('a custom set is saved, run to its summary and offered again', async ({ pag
 
   await expect(getButton(page, 'Start Quick five')).toBeEnabled();
 });
+
+test('a double tap on Save does not press the button of the list beneath', async ({ page }) => {
+  await openAsNewLearner(page, { examIds: ['pnle'] });
+  await openMenuEntry(page, 'Flashcards');
+  await getButton(page, 'Create a flashcard').click();
+  await page.getByRole('textbox', { name: 'Front' }).fill('Heparin antidote');
+  await page.getByRole('textbox', { name: 'Back' }).fill('Protamine sulfate');
+
+  await getButton(page, 'Save').dblclick({ delay: 50 });
+
+  await getButton(page, /^Heparin antidote/).click();
+  await expect(page.getByRole('heading', { name: 'Edit flashcard' })).toBeVisible();
+});
+
+test('a toast sits just above the footer, clear of the first row', async ({ page }) => {
+  await openAsNewLearner(page, { examIds: ['pnle'] });
+  await openMenuEntry(page, 'Custom sets');
+  await getButton(page, 'Build a set').click();
+  await page.getByRole('textbox').fill('Weekend drill');
+
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'New set').hover();
+  const toastBox = await page.getByRole('status').boundingBox();
+  const footerButtonBox = await getButton(page, 'New set').boundingBox();
+  const gap = Number(footerButtonBox?.y) - Number(toastBox?.y) - Number(toastBox?.height);
+  expect(gap).toBeGreaterThan(0);
+  expect(gap).toBeLessThan(48);
+});

@@ -119,6 +119,8 @@ test('flashcard list and run', async ({ page }) => {
   await captureWithButton(page, 'Delete flashcard', 'editor-edit');
   await getButton(page, 'Delete flashcard').click();
   await captureScreen(page, 'library/editor-delete');
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'library/flashcards-toast');
 });
 
 test('bookmarks', async ({ page }) => {

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE, type Tone, useTheme } from '../../theme';
 import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
+import { ToastClearance } from './toast/ToastClearance';
 
 interface FooterProps {
   tone?: Tone;
@@ -27,6 +28,7 @@ export function Footer({
         { backgroundColor: tones[tone].surface, paddingBottom: insets.bottom },
       ]}
     >
+      <ToastClearance />
       <View style={styles.content}>
         <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>{children}</FontScaleLimitContext>
       </View>

@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
 import { Button } from '../../atoms/Button';
@@ -16,12 +15,18 @@ import type { ToastOptions } from './ToastContext';
 const TONE_ICONS = { success: CircleCheck, danger: CircleAlert, info: Info };
 
 interface ToastProps extends ToastOptions {
+  /** The height, in dp, of what the toast must stay above. */
+  bottomOffset: number;
   onDismiss: () => void;
 }
 
-/** Sits under the header, where it covers neither the navigation, the footer nor the keyboard. */
-export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function Toast({
+  message,
+  tone = 'success',
+  action,
+  bottomOffset,
+  onDismiss,
+}: ToastProps): ReactElement {
   const styles = useStyles();
 
   function handleActionPress(): void {
@@ -30,7 +35,7 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
   }
 
   return (
-    <View style={[styles.container, action && styles.interactive, { top: insets.top }]}>
+    <View style={[styles.container, action && styles.interactive, { marginBottom: bottomOffset }]}>
       <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
         <FadeInView style={styles.toast}>
           <IconTile icon={TONE_ICONS[tone]} tone={tone} size="small" />
@@ -54,10 +59,8 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
 
 const useStyles = createStyles(({ brand, colors, radii, sizes, spacing }) => ({
   container: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    marginTop: 68,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },

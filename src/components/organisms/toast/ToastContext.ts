@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type Dispatch, type SetStateAction } from 'react';
 
 export interface ToastOptions {
   message: string;
@@ -11,3 +11,9 @@ export interface ToastController {
 }
 
 export const ToastContext = createContext<ToastController | null>(null);
+
+/** Updates the heights, in dp and by id, of the footers on the screen. */
+export type SetFooterHeights = Dispatch<SetStateAction<Record<string, number>>>;
+
+/** Null while no toast is shown. */
+export const ToastClearanceContext = createContext<SetFooterHeights | null>(null);

@@ -1,15 +1,19 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast } from './Toast';
-import { ToastContext, type ToastOptions } from './ToastContext';
+import { ToastClearanceContext, ToastContext, type ToastOptions } from './ToastContext';
 
 const SHORT_DURATION_MS = 3_500;
 const LONG_DURATION_MS = 7_000;
 
-/** Shows one toast at a time, above `children`. A new toast replaces the current one. */
+/** Shows one toast at a time, above the footer and the keyboard. A new one replaces the current one. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [footerHeights, setFooterHeights] = useState<Record<string, number>>({});
+  const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(insets.bottom, ...Object.values(footerHeights));
   const controller = useMemo(() => ({ showToast: setToast }), []);
 
   useEffect(() => {
@@ -25,8 +29,25 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={controller}>
-      {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      <ToastClearanceContext value={toast && setFooterHeights}>{children}</ToastClearanceContext>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.layer}
+      >
+        {toast && (
+          <Toast
+            key={toast.message}
+            {...toast}
+            bottomOffset={bottomOffset}
+            onDismiss={() => setToast(null)}
+          />
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
