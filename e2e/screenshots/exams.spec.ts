@@ -2,9 +2,10 @@ import type { Route } from '@playwright/test';
 
 import { getButton, openMenuEntry } from '../support/actions';
 import { captureScreen } from '../support/captureScreen';
-import { setAirplaneMode } from '../support/device';
+import { restartApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openAsNewLearner } from '../support/learners';
+import { startFullMock } from '../support/testActions';
 
 test('Exam Picker', async ({ page }) => {
   await openAsNewLearner(page, { examIds: [] });
@@ -78,6 +79,15 @@ test('My Exams of a free learner', async ({ page }) => {
   await getButton(page, 'Remove').click();
   await expect(page.getByText('No exams yet')).toBeVisible();
   await captureScreen(page, 'exams/my-exams-empty');
+});
+
+test('removal of an exam with a running mock', async ({ page }) => {
+  await openAsNewLearner(page, { examIds: ['pnle'], isPro: true });
+  await startFullMock(page);
+  await restartApp(page);
+  await openMenuEntry(page, 'My exams');
+  await getButton(page, 'Remove PNLE').click();
+  await captureScreen(page, 'exams/my-exams-remove-running-mock');
 });
 
 test('the download of an exam', async ({ page }) => {

@@ -5,6 +5,7 @@ import { launchTestApp } from '../../../../test/launchTestApp';
 import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { completeTest } from '../../../../test/studyActions';
+import { launchWithTest } from '../../../../test/testRunActions';
 
 it('returns to Home on the exam that was switched to', async () => {
   const exams = [buildExam(), buildExam({ id: 'let' })];
@@ -34,6 +35,21 @@ it('leads back to the Exam Picker after the last exam is removed', async () => {
 
   expect(await screen.findByText('What are you preparing for?')).toBeOnTheScreen();
 });
+
+it.each([
+  { examName: 'PNLE', expectedCount: 1 },
+  { examName: 'LET', expectedCount: 0 },
+])(
+  'warns $expectedCount times of a running PNLE mock before removing $examName',
+  async ({ examName, expectedCount }) => {
+    const exams = [buildExam(), buildExam({ id: 'let' })];
+    await renderRoute(await launchWithTest('mock', { exams }), 'MyExams');
+
+    await pressWhenEnabled(`Remove ${examName}`);
+
+    expect(screen.queryAllByText(/mock is still running\.\s*$/)).toHaveLength(expectedCount);
+  },
+);
 
 it('opens the result of a finished diagnostic', async () => {
   const app = await launchTestApp();

@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,14 @@ import { IconButton } from '../../../../components/atoms/IconButton';
 import { Row } from '../../../../components/atoms/Row';
 import { Stack } from '../../../../components/atoms/Stack';
 import { Text } from '../../../../components/atoms/Text';
+import { Callout } from '../../../../components/molecules/Callout';
 import { ExamIconTile } from '../../../../components/molecules/ExamIconTile';
 import { ConfirmDialog } from '../../../../components/organisms/ConfirmDialog';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { type EnrolledExam, selectActiveExam } from '../../../../store/exams/selectors';
 import { activeExamChanged } from '../../../../store/exams/slice';
+import { selectOpenTestRun } from '../../../../store/testRuns/selectors';
 import { useTheme } from '../../../../theme';
 import { useRemoveEnrollment } from '../hooks/useRemoveEnrollment';
 
@@ -28,6 +31,9 @@ export function EnrollmentHeading({
   const navigation = useRootNavigation();
   const { spacing } = useTheme();
   const isActive = useAppSelector(state => selectActiveExam(state).id === exam.id);
+  const hasRunningMock = useAppSelector(
+    state => selectOpenTestRun(state, exam.id, 'mock') !== undefined,
+  );
   const removal = useRemoveEnrollment();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const examName = { exam: exam.shortName };
@@ -76,7 +82,16 @@ export function EnrollmentHeading({
         isLoading={removal.isPending}
         onConfirm={() => removal.mutate(enrollment, { onError: () => setIsDialogOpen(false) })}
         onCancel={() => setIsDialogOpen(false)}
-      />
+      >
+        {hasRunningMock && (
+          <Callout
+            tone="warning"
+            icon={Timer}
+            title={t('runningMockTitle', examName)}
+            message={t('runningMockMessage')}
+          />
+        )}
+      </ConfirmDialog>
     </Stack>
   );
 }
