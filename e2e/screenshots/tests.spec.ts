@@ -21,8 +21,12 @@ test('diagnostic', async ({ page }) => {
   await answerTestQuestions(page, 22);
   await enterAnyAnswer(page);
   await captureScreen(page, 'tests/diagnostic-runner');
+  await getButton(page, 'Report a problem').click();
+  await captureScreen(page, 'tests/diagnostic-report');
+  await getButton(page, 'Close').click();
   await submitFromNavigator(page);
   await captureScreen(page, 'tests/diagnostic-result');
+  await page.getByRole('radio', { name: /^Wrong/ }).click();
   await captureScreen(
     page,
     'tests/diagnostic-result-questions',

@@ -25,7 +25,7 @@ export async function answerTestQuestions(page: Page, questionCount: number) {
 export async function submitFromNavigator(page: Page) {
   await getButton(page, 'All questions').click();
   await getButton(page, /^Submit (diagnostic|this paper)$/).click();
-  await getButton(page, 'Submit').click();
+  await getButton(page, /^Submit( anyway)?$/).click();
   await page.getByRole('heading', { name: 'Your score' }).waitFor();
 }
 

@@ -11,6 +11,7 @@ import { IconTile } from '../atoms/IconTile';
 import { Stack } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { useHasLargeText } from '../atoms/useHasLargeText';
+import type { Action } from '../molecules/Action';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -20,6 +21,8 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** A better choice than confirming. It becomes the main button, above the other two. */
+  recommendedAction?: Action;
   icon?: LucideIcon;
   isDestructive?: boolean;
   isLoading?: boolean;
@@ -34,6 +37,7 @@ export function ConfirmDialog({
   cancelLabel,
   onConfirm,
   onCancel,
+  recommendedAction,
   icon,
   isDestructive = false,
   isLoading = false,
@@ -46,6 +50,8 @@ export function ConfirmDialog({
   if (!isOpen) {
     return null;
   }
+
+  const confirmVariant = recommendedAction ? 'outline' : 'primary';
 
   function handleRequestClose(): void {
     if (!isLoading) {
@@ -83,15 +89,16 @@ export function ConfirmDialog({
               </Text>
               {children}
               <Stack gap="sm" style={styles.actions}>
+                {recommendedAction && <Button {...recommendedAction} />}
                 <Button
                   label={confirmLabel}
-                  variant={isDestructive ? 'danger' : 'primary'}
+                  variant={isDestructive ? 'danger' : confirmVariant}
                   isLoading={isLoading}
                   onPress={onConfirm}
                 />
                 <Button
                   label={cancelLabel ?? t('cancel')}
-                  variant="outline"
+                  variant={recommendedAction ? 'link' : 'outline'}
                   isDisabled={isLoading}
                   onPress={onCancel}
                 />

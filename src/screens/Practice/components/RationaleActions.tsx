@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/atoms/Chip';
 import { useRootNavigation } from '../../../hooks/useRootNavigation';
 import type { Item } from '../../../services/api/types';
+import { ReportProblemButton } from '../../common/ReportProblemButton';
 import { buildFlashcardContent } from '../buildFlashcardContent';
-import { ReportProblemButton } from './ReportProblemButton';
 
 export function RationaleActions({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation('practice');

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { answerTestItems } from '../../../../test/studyActions';
-import { launchWithTest, MINUTE_MS } from '../../../../test/testRunActions';
+import { getTestRun, launchWithTest, MINUTE_MS } from '../../../../test/testRunActions';
 import * as questionViewModule from '../../../components/organisms/question/QuestionView';
 import { enforceMockDeadlines } from '../../../store/testRuns/submissionThunks';
 import type { TestKind } from '../../../store/testRuns/types';
@@ -109,6 +109,17 @@ describe('the mock runner', () => {
     );
   });
 
+  it('leads from the submit dialog to the first unanswered question', async () => {
+    await renderRunner('mock', 2);
+    await pressWhenEnabled('Next');
+    await pressWhenEnabled('All questions');
+    await pressWhenEnabled('Submit this paper');
+
+    await pressWhenEnabled('Answer them now');
+
+    expect(await screen.findByText(/\b3 of 25$/)).toBeOnTheScreen();
+  });
+
   it('states the unanswered count before submitting', async () => {
     await renderRunner('mock', 21);
     await pressWhenEnabled('All questions');
@@ -118,5 +129,29 @@ describe('the mock runner', () => {
     expect(
       await screen.findByText('4 questions are unanswered and will count as wrong.'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe.each(['diagnostic', 'mock'] as const)('in a %s', kind => {
+  it('a problem report names the current question', async () => {
+    const app = await renderRunner(kind, 2);
+    await pressWhenEnabled('Report a problem');
+    await pressWhenEnabled("There's a typo", 'radio');
+
+    await pressWhenEnabled('Send report');
+
+    const itemId = getTestRun(app, app.sessionId).items[2]?.id;
+    await waitFor(() =>
+      expect(app.account.itemReports).toMatchObject([{ itemId, reason: 'typo' }]),
+    );
+  });
+
+  it('the report sheet does not show the key', async () => {
+    await renderRunner(kind);
+
+    await pressWhenEnabled('Report a problem');
+
+    expect(await screen.findByLabelText("What's wrong with this question?")).toBeOnTheScreen();
+    expect(screen.queryByText(/Calcium gluconate|parathyroid/)).not.toBeOnTheScreen();
   });
 });

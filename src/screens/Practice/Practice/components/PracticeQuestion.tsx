@@ -9,8 +9,8 @@ import type { Item } from '../../../../services/api/types';
 import { selectDomainsById } from '../../../../store/exams/selectors';
 import { draftChanged } from '../../../../store/practice/slice';
 import type { QuestionStep } from '../../../../store/practice/types';
+import { ReportProblemButton } from '../../../common/ReportProblemButton';
 import { RationaleActions } from '../../components/RationaleActions';
-import { ReportProblemButton } from '../../components/ReportProblemButton';
 import { QuestionTags } from './QuestionTags';
 
 interface PracticeQuestionProps extends QuestionViewProps {

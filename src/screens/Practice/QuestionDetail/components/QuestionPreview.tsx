@@ -12,7 +12,7 @@ import type { HiddenKeyReason } from '../../../../store/practice/selectors';
 import { useTheme } from '../../../../theme';
 import { DomainBadge } from '../../../common/DomainBadge';
 import { HiddenKeyNotice } from '../../../common/HiddenKeyNotice';
-import { ReportProblemButton } from '../../components/ReportProblemButton';
+import { ReportProblemButton } from '../../../common/ReportProblemButton';
 
 interface QuestionPreviewProps {
   item: Item;

@@ -12,22 +12,35 @@ interface SubmitDialogProps {
   isOpen: boolean;
   kind: TestKind;
   statuses: ItemStatus[];
+  onShowItem: (itemIndex: number) => void;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function SubmitDialog({ kind, statuses, ...dialogProps }: SubmitDialogProps): ReactElement {
+export function SubmitDialog({
+  kind,
+  statuses,
+  onShowItem,
+  ...dialogProps
+}: SubmitDialogProps): ReactElement {
   const { t } = useTranslation('tests', { keyPrefix: 'submitDialog' });
   const unansweredCount = statuses.filter(status => !status.isAnswered).length;
   const flaggedCount = statuses.filter(status => status.isFlagged).length;
+  const firstUnanswered = statuses.find(status => !status.isAnswered);
+  const answerAction = firstUnanswered && {
+    label: t('answerRemaining', { count: unansweredCount }),
+    onPress: () => onShowItem(firstUnanswered.itemIndex),
+  };
+
   return (
     <ConfirmDialog
       {...dialogProps}
       icon={ClipboardCheck}
       title={t('title')}
       message={unansweredCount > 0 ? t('unanswered', { count: unansweredCount }) : t('complete')}
-      confirmLabel={t('confirm')}
-      cancelLabel={t('cancel')}
+      recommendedAction={answerAction}
+      confirmLabel={t(unansweredCount > 0 ? 'confirmIncomplete' : 'confirm')}
+      cancelLabel={unansweredCount > 0 ? undefined : t('cancel')}
     >
       {kind === 'diagnostic' && unansweredCount > 0 && (
         <Callout tone="warning" title={t('onceTitle')} message={t('onceMessage')} />

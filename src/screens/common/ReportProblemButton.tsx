@@ -1,15 +1,15 @@
-import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/atoms/Button';
-import { Chip } from '../../../components/atoms/Chip';
-import { ReportSheet } from '../../../components/organisms/ReportSheet';
-import { useToast } from '../../../components/organisms/toast/useToast';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import type { Item } from '../../../services/api/types';
-import { reportItem } from '../../../store/practice/reportThunks';
-import { selectIsServerReachable } from '../../../store/sync/selectors';
+import { Button } from '../../components/atoms/Button';
+import { Chip } from '../../components/atoms/Chip';
+import { ReportSheet } from '../../components/organisms/ReportSheet';
+import { useToast } from '../../components/organisms/toast/useToast';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { Item } from '../../services/api/types';
+import { reportItem } from '../../store/practice/reportThunks';
+import { selectIsServerReachable } from '../../store/sync/selectors';
 
 const REASONS = ['wrongKey', 'unclear', 'typo', 'outdated', 'other'] as const;
 
@@ -27,7 +27,11 @@ export function ReportProblemButton({
   const { showToast } = useToast();
   const isServerReachable = useAppSelector(selectIsServerReachable);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const action = { icon: Flag, label: t('actions.report'), onPress: () => setIsSheetOpen(true) };
+  const action = {
+    icon: MessageSquareWarning,
+    label: t('actions.report'),
+    onPress: () => setIsSheetOpen(true),
+  };
 
   function sendReport(reason: (typeof REASONS)[number], comment: string): void {
     dispatch(reportItem(item, { reason, comment }));
