@@ -67,6 +67,17 @@ describe('the daily plan', () => {
     expect(screen.getByText(/150 unseen questions takes about 43 answers a day/)).toBeOnTheScreen();
   });
 
+  it('relates the planned reviews to all that are due', async () => {
+    const app = await launchTestApp();
+    await completeTest(app, 'diagnostic', WRONG_DRAFT);
+    app.clock.advanceTime(30 * MS_PER_DAY);
+    app.store.dispatch(updateClock());
+
+    await renderRoute(app, 'Main');
+
+    expect(screen.getByText("Today's plan takes 6 of your 60 due reviews.")).toBeOnTheScreen();
+  });
+
   it('says when the goal is met', async () => {
     const app = await launchTestApp({ isPro: true });
     await practiceQuestions(app, 20);
@@ -108,9 +119,23 @@ describe('the forecast', () => {
     expect(screen.getByText('22 answers to go')).toBeOnTheScreen();
   });
 
+  it('asks for the submission of a paused diagnostic instead of more answers', async () => {
+    const app = await launchTestApp();
+    const { id } = await app.store.dispatch(startTest({ examId: 'pnle', kind: 'diagnostic' }));
+    answerTestItems(app, id, 40);
+
+    await renderRoute(app, 'Main');
+
+    expect(screen.getByText(/toward your forecast once you submit them/)).toBeOnTheScreen();
+    expect(screen.queryByText(/answers to go/)).not.toBeOnTheScreen();
+  });
+
   it.each([
-    { overrides: {}, expectedText: '5% chance to pass' },
-    { overrides: { benchmarkName: 'Readiness' }, expectedText: '5% chance to reach the benchmark' },
+    { overrides: {}, expectedText: 'Under 5% chance to pass' },
+    {
+      overrides: { benchmarkName: 'Readiness' },
+      expectedText: 'Under 5% chance to reach the benchmark',
+    },
     { overrides: { thresholdBasis: 'estimate' as const }, expectedText: /Handa's estimate/ },
   ])('reads $expectedText after a failed diagnostic', async ({ overrides, expectedText }) => {
     const app = await launchTestApp({ exams: [buildExam(overrides)] });

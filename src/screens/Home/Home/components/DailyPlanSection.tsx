@@ -13,7 +13,11 @@ import { useStartPractice } from '../../../../hooks/useStartPractice';
 import { useAppSelector } from '../../../../hooks/useStore';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
 import { startAdaptivePractice } from '../../../../store/practice/adaptiveThunks';
-import { selectDailyPlan, selectRemainingAllowance } from '../../../../store/progress/selectors';
+import {
+  selectDailyPlan,
+  selectRemainingAllowance,
+  selectReviewQueue,
+} from '../../../../store/progress/selectors';
 import { useExamDateEditor } from '../../../common/useExamDateEditor';
 import { useHomeLayout } from '../hooks/useHomeLayout';
 import { DailyCounter } from './DailyCounter';
@@ -27,6 +31,7 @@ export function DailyPlanSection(): ReactElement {
   const { exam, enrollment } = useAppSelector(selectActiveEnrolledExam);
   const plan = useAppSelector(selectDailyPlan);
   const isCapReached = useAppSelector(state => selectRemainingAllowance(state) === 0);
+  const dueCount = useAppSelector(state => selectReviewQueue(state).length);
   const { startPractice, isStarting } = useStartPractice();
   const { dateSheet, openDateSheet, isSaving } = useExamDateEditor(exam, enrollment);
   const { hasLargeText } = useHomeLayout();
@@ -48,6 +53,11 @@ export function DailyPlanSection(): ReactElement {
           </Stack>
           <DailyCounter plan={plan} />
         </Row>
+        {plan.remainingReviewCount > 0 && plan.remainingReviewCount < dueCount && (
+          <Text variant="caption" tone="onNavyMuted">
+            {t('reviewShare', { plannedCount: plan.remainingReviewCount, dueCount })}
+          </Text>
+        )}
         {isCapReached && (
           <Text variant="caption" tone="onNavyMuted">
             {t('capReached', { count: FREE_DAILY_ANSWER_LIMIT })}

@@ -12,7 +12,7 @@ import { MissingForecast } from './MissingForecast';
 
 export function ForecastCard(): ReactElement {
   const { t } = useTranslation('home', { keyPrefix: 'forecast' });
-  const { exam, progress } = useAppSelector(selectActiveEnrolledExam);
+  const { exam, enrollment, progress } = useAppSelector(selectActiveEnrolledExam);
   const { forecast, band, loweredReason } = useAppSelector(selectReadiness);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -32,7 +32,11 @@ export function ForecastCard(): ReactElement {
             loweredReason={loweredReason}
           />
         ) : (
-          <MissingForecast domains={exam.domains} forecastState={progress.summary.forecast} />
+          <MissingForecast
+            domains={exam.domains}
+            forecastState={progress.summary.forecast}
+            isDiagnosticOpen={enrollment.diagnosticState === 'inProgress'}
+          />
         )}
       </Card>
       <HowItWorksSheet exam={exam} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

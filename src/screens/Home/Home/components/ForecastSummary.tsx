@@ -17,6 +17,7 @@ import {
 import { formatPercent } from '../../../../i18n/formatters';
 import type { Exam } from '../../../../services/api/types';
 import { convertToPercent } from '../../../../utils/convertToPercent';
+import { formatPassChance } from '../formatPassChance';
 import { formatWeeklyChange } from '../formatWeeklyChange';
 import { selectWeeklyChange } from '../selectors';
 import { SectionMinimumNotice } from './SectionMinimumNotice';
@@ -36,7 +37,7 @@ export function ForecastSummary({
   const weeklyChangeText = formatWeeklyChange(useAppSelector(selectWeeklyChange)?.forecastScore);
   const { score, lowerBound, upperBound } = forecast;
   const chanceText = t(exam.benchmarkName === null ? 'chanceToPass' : 'chanceToReach', {
-    chance: formatPercent(forecast.displayedPassProbability),
+    chance: formatPassChance(forecast),
   });
   const bandMessage = getForecastBandMessage({ band, loweredReason }, score, exam.bandCuts);
   const bandCaption = getBandCaption(exam);

@@ -14,10 +14,16 @@ import type { Domain } from '../../../../services/api/types';
 interface MissingForecastProps {
   domains: Domain[];
   forecastState: ForecastState;
+  /** An open diagnostic's answers are not yet in `forecastState`, so no count is shown. */
+  isDiagnosticOpen: boolean;
 }
 
 /** Says how many first attempts the forecast still needs, and in which domains. */
-export function MissingForecast({ domains, forecastState }: MissingForecastProps): ReactElement {
+export function MissingForecast({
+  domains,
+  forecastState,
+  isDiagnosticOpen,
+}: MissingForecastProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const hasLargeText = useHasLargeText();
   const { domainIds, firstAttemptCounts } = forecastState;
@@ -30,17 +36,26 @@ export function MissingForecast({ domains, forecastState }: MissingForecastProps
   const requiredCount = domains.length * MIN_BAND_ATTEMPT_COUNT;
   const missingCount = deficits.reduce((sum, { count }) => sum + count, 0);
 
+  const explanation = (
+    <Row gap="md">
+      {!hasLargeText && <Illustration name="chart" size={76} />}
+      <Stack gap="xs" isFlexible>
+        <Text variant="heading">{t('common:notEnoughData')}</Text>
+        <Text variant="caption">
+          {isDiagnosticOpen
+            ? t('forecast.openDiagnostic')
+            : t('forecast.missingMessage', { count: MIN_BAND_ATTEMPT_COUNT })}
+        </Text>
+      </Stack>
+    </Row>
+  );
+  if (isDiagnosticOpen) {
+    return explanation;
+  }
+
   return (
     <>
-      <Row gap="md">
-        {!hasLargeText && <Illustration name="chart" size={76} />}
-        <Stack gap="xs" isFlexible>
-          <Text variant="heading">{t('common:notEnoughData')}</Text>
-          <Text variant="caption">
-            {t('forecast.missingMessage', { count: MIN_BAND_ATTEMPT_COUNT })}
-          </Text>
-        </Stack>
-      </Row>
+      {explanation}
       <Stack gap="sm">
         <ProgressBar
           label={t('forecast.missingProgress')}
