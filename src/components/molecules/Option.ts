@@ -3,6 +3,8 @@ export interface Option<Value extends string> {
   label: string;
   /** Shown under the label in an option sheet. */
   description?: string;
+  /** Shows a lock in a segmented control, for an option that needs Pro. */
+  isLocked?: boolean;
 }
 
 export interface SingleSelectProps<Value extends string> {

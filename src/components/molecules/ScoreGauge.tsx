@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextStyle, View } from 'react-native';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
 import { convertToPercent } from '../../utils/convertToPercent';
+import { FontScaleLimitContext } from '../atoms/FontScaleLimitContext';
 import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
-import { useCompactFontScale } from '../atoms/useCompactFontScale';
+import { useLayoutSize } from '../atoms/useLayoutSize';
 import { computeGaugeAxisStart } from './computeGaugeAxisStart';
 
 const AXIS_END = 100;
-/** An axis label is hidden when the pass mark is within this percentage of the track's end. */
-const LABEL_CLEARANCE_PERCENT = 26;
-const MARK_LABEL_WIDTH_PERCENT = 50;
+/** The room for the label of the axis start. */
+const START_LABEL_WIDTH_DP = 28;
 
 /** Scores are fractions from 0 to 1. */
 interface ScoreGaugeProps {
@@ -31,6 +31,7 @@ export function ScoreGauge({
 }: ScoreGaugeProps): ReactElement {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const [markLabelWidth, measureMarkLabel] = useLayoutSize('width');
   const value = convertToPercent(score);
   const low = convertToPercent(range?.low ?? score);
   const high = convertToPercent(range?.high ?? score);
@@ -40,8 +41,14 @@ export function ScoreGauge({
   const axisStart = computeGaugeAxisStart([value, low, mark]);
   const getOffset = (percent: number): number =>
     ((percent - axisStart) / (AXIS_END - axisStart)) * 100;
-  const clearance = LABEL_CLEARANCE_PERCENT * useCompactFontScale();
   const markOffset = getOffset(mark);
+  // This centers the mark's label under the mark, and shifts it inward near either end.
+  const startLabelStyle: TextStyle = {
+    width: `${markOffset}%`,
+    minWidth: START_LABEL_WIDTH_DP + markLabelWidth / 2,
+    marginRight: -markLabelWidth / 2,
+    flexShrink: 1,
+  };
   const summary = range
     ? t('gauge.summaryWithRange', { value, low, high, markLabel })
     : t('gauge.summary', { value, markLabel });
@@ -55,23 +62,24 @@ export function ScoreGauge({
         <View style={[styles.mark, { left: `${markOffset}%` }]} />
         <View style={[styles.dot, { left: `${getOffset(value)}%` }]} />
       </View>
-      <Row justify="space-between">
-        <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {markOffset > clearance && axisStart}
-        </Text>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {markOffset < 100 - clearance && AXIS_END}
-        </Text>
-        <Text
-          variant="captionStrong"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={[styles.markLabel, { left: `${markOffset - MARK_LABEL_WIDTH_PERCENT / 2}%` }]}
-        >
-          {markLabel}
-        </Text>
-      </Row>
+      <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
+        <Row gap="none">
+          <Text variant="caption" style={startLabelStyle}>
+            {axisStart}
+          </Text>
+          <Text
+            variant="captionStrong"
+            numberOfLines={1}
+            onLayout={measureMarkLabel}
+            style={styles.markLabel}
+          >
+            {markLabel}
+          </Text>
+          <Text variant="caption" align="right" style={styles.endLabel}>
+            {AXIS_END}
+          </Text>
+        </Row>
+      </FontScaleLimitContext>
     </View>
   );
 }
@@ -110,5 +118,6 @@ const useStyles = createStyles(({ colors, radii, spacing, tones }) => ({
     borderColor: colors.card,
     backgroundColor: tones.info.solid,
   },
-  markLabel: { position: 'absolute', width: `${MARK_LABEL_WIDTH_PERCENT}%` },
+  markLabel: { flexShrink: 0 },
+  endLabel: { flexGrow: 1, flexShrink: 0, paddingLeft: spacing.sm },
 }));

@@ -1,7 +1,10 @@
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../theme';
+import { Icon } from '../atoms/Icon';
 import { Pressable } from '../atoms/Pressable';
 import { Text } from '../atoms/Text';
 import { useHasLargeText } from '../atoms/useHasLargeText';
@@ -19,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactElement {
+  const { t } = useTranslation('common');
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const isTabList = role === 'tab';
@@ -26,6 +30,7 @@ export function SegmentedControl<Value extends string>({
     <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
+        const tone = isSelected ? 'onSelection' : 'muted';
         const stateProps = isTabList
           ? { 'aria-selected': isSelected }
           : { 'aria-checked': isSelected };
@@ -34,6 +39,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role={role}
             label={option.label}
+            accessibilityHint={option.isLocked ? t('needsPro') : undefined}
             onPress={() => onChange(option.value)}
             style={styles.target}
             {...stateProps}
@@ -45,11 +51,13 @@ export function SegmentedControl<Value extends string>({
                 isSelected && styles.selected,
               ]}
             >
+              {option.isLocked && <Icon icon={Lock} size={12} tone={tone} />}
               <Text
                 variant="captionStrong"
-                tone={isSelected ? 'onSelection' : 'muted'}
+                tone={tone}
                 align="center"
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={styles.label}
               >
                 {option.label}
               </Text>
@@ -72,11 +80,15 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    gap: 3,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
+  label: { flexShrink: 1 },
   narrowSegment: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.selection },
 }));

@@ -39,6 +39,25 @@ describe('Mastery', () => {
 
     expect(screen.getAllByText('Not enough data')).toHaveLength(5);
   });
+
+  it('starts practice in the subject whose row is pressed', async () => {
+    const app = await launchApp();
+    await openTab(app, 'Mastery');
+
+    await pressWhenEnabled(/^Mother and Child, Not enough data/);
+
+    await screen.findByRole('button', { name: 'Check answer' });
+    expect(app.store.getState().practice.run?.focusDomainId).toBe('pnle-d2');
+  });
+});
+
+it.each([
+  { isPro: false, expectedCount: 2 },
+  { isPro: true, expectedCount: 0 },
+])('locks $expectedCount tabs when isPro is $isPro', async ({ isPro, expectedCount }) => {
+  await openTab(await launchApp({ isPro }), 'Mastery');
+
+  expect(screen.queryAllByHintText('Needs Pro')).toHaveLength(expectedCount);
 });
 
 describe.each([

@@ -38,9 +38,11 @@ export function ReportCardScreen({ navigation, route }: RouteProps<'ReportCard'>
   const isPro = useAppSelector(selectIsPro);
   const [tab, setTab] = useState(route.params?.tab ?? 'mastery');
 
+  const isTabLocked = (value: ReportCardTab): boolean => !isPro && PRO_TABS.includes(value);
+
   function selectTab(selectedTab: ReportCardTab): void {
     setTab(selectedTab);
-    if (!isPro && PRO_TABS.includes(selectedTab)) {
+    if (isTabLocked(selectedTab)) {
       navigation.navigate('Paywall', { reason: 'reportCard' });
     }
   }
@@ -57,7 +59,11 @@ export function ReportCardScreen({ navigation, route }: RouteProps<'ReportCard'>
         <SegmentedControl
           role="tab"
           label={t('title')}
-          options={TABS.map(value => ({ value, label: t(`tabs.${value}`) }))}
+          options={TABS.map(value => ({
+            value,
+            label: t(`tabs.${value}`),
+            isLocked: isTabLocked(value),
+          }))}
           value={tab}
           onChange={selectTab}
         />

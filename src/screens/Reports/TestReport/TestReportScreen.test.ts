@@ -126,3 +126,13 @@ it('hides the keys of questions that are in a running test', async () => {
 
   expect(screen.queryAllByText(/Calcium gluconate|parathyroid/)).toHaveLength(0);
 });
+
+it('says that the Wrong filter includes unanswered questions', async () => {
+  await renderReport();
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Wrong 5' }));
+
+  expect(
+    screen.getByText('Includes 1 unanswered question, which counts as wrong.'),
+  ).toBeOnTheScreen();
+});

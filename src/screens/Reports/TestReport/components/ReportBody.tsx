@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Stack } from '../../../../components/atoms/Stack';
+import { Text } from '../../../../components/atoms/Text';
 import { ChipGroup } from '../../../../components/molecules/ChipGroup';
 import { SectionHeader } from '../../../../components/molecules/SectionHeader';
 import { CardList } from '../../../../components/organisms/CardList';
@@ -32,6 +33,7 @@ export function ReportBody({ kind, report }: { kind: TestKind; report: TestRepor
   const [filter, setFilter] = useState<ItemFilter>('all');
   const { exam, session, items } = report;
   const rowsByFilter = useMemo(() => groupReviewedItems(session, items), [session, items]);
+  const unansweredCount = rowsByFilter.unanswered.length;
   const filterOptions = FILTERS_BY_KIND[kind].map(value => ({
     value,
     label: t(`filters.${value}`, { count: rowsByFilter[value].length }),
@@ -53,6 +55,9 @@ export function ReportBody({ kind, report }: { kind: TestKind; report: TestRepor
           onChange={setFilter}
           isScrollable
         />
+        {filter === 'wrong' && unansweredCount > 0 && (
+          <Text variant="caption">{t('wrongIncludesUnanswered', { count: unansweredCount })}</Text>
+        )}
       </Stack>
     </Stack>
   );
