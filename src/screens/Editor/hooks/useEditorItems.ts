@@ -1,6 +1,4 @@
 import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -26,12 +24,8 @@ import {
   updateItemStatus,
 } from '../../../services/api/editorApi';
 import type { Schemas } from '../../../services/api/types';
-import {
-  EDITOR_KEY,
-  joinPages,
-  type PagedEntries,
-  useInvalidateEditorQueries,
-} from './editorCache';
+import { EDITOR_KEY, useInvalidateEditorQueries } from './editorCache';
+import { type PagedEntriesQuery, usePagedEntries } from './usePagedEntries';
 
 interface SaveItemRequest extends Omit<Schemas['CreateItemRequest'], 'examId'> {
   /** The version that the edit is based on. Absent for a new item. */
@@ -43,18 +37,13 @@ export interface StatusChange {
   status: 'published' | 'retired';
 }
 
-export function useItemList(
-  filter: ItemFilter,
-): UseInfiniteQueryResult<PagedEntries<ItemListEntry>> {
+export function useItemList(filter: ItemFilter): PagedEntriesQuery<ItemListEntry> {
   const { apiClient } = useServices();
-  return useInfiniteQuery({
-    queryKey: [EDITOR_KEY, 'items', filter],
-    queryFn: ({ pageParam: offset }) => listItems(apiClient, { ...filter, offset }),
-    initialPageParam: 0,
-    getNextPageParam: page => page.nextOffset,
-    select: ({ pages }) => joinPages(pages, page => page.items),
-    gcTime: 0,
-  });
+  return usePagedEntries(
+    ['items', filter],
+    offset => listItems(apiClient, { ...filter, offset }),
+    page => page.items,
+  );
 }
 
 export function useFetchItemIds(): UseMutationResult<string[], unknown, ItemFilter> {

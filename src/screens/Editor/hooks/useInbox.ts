@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useMutation,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useServices } from '../../../hooks/useServices';
@@ -13,25 +8,16 @@ import {
   listInboxReports,
   updateInboxReport,
 } from '../../../services/api/editorApi';
-import {
-  EDITOR_KEY,
-  joinPages,
-  type PagedEntries,
-  useInvalidateEditorQueries,
-} from './editorCache';
+import { useInvalidateEditorQueries } from './editorCache';
+import { type PagedEntriesQuery, usePagedEntries } from './usePagedEntries';
 
-export function useInboxReports(
-  filter: InboxFilter,
-): UseInfiniteQueryResult<PagedEntries<InboxReport>> {
+export function useInboxReports(filter: InboxFilter): PagedEntriesQuery<InboxReport> {
   const { apiClient } = useServices();
-  return useInfiniteQuery({
-    queryKey: [EDITOR_KEY, 'reports', filter],
-    queryFn: ({ pageParam: offset }) => listInboxReports(apiClient, { ...filter, offset }),
-    initialPageParam: 0,
-    getNextPageParam: page => page.nextOffset,
-    select: ({ pages }) => joinPages(pages, page => page.reports),
-    gcTime: 0,
-  });
+  return usePagedEntries(
+    ['reports', filter],
+    offset => listInboxReports(apiClient, { ...filter, offset }),
+    page => page.reports,
+  );
 }
 
 /** Resolves an open report, or reopens a resolved one. */
