@@ -157,7 +157,7 @@ test('editor blueprint and spreadsheets', async ({ page }) => {
     { ...newRow, correctKeys: 'E' },
     { ...newRow, stem: '2-Jan' },
   ]);
-  await captureWith(page, page.getByText('Row 2 · correctKeys'), 'import-errors');
+  await captureWith(page, page.getByText('Row 2 · Correct choices'), 'import-errors');
   const { items } = await readFromApi(
     page,
     editor,

@@ -11,7 +11,7 @@ import { openAsNewLearner, readFromApi } from './learners';
 /** These tests change this exam's content, so no other test depends on it. */
 export const EDITED_EXAM_ID = 'cmsrn';
 
-const CSV_HEADER = 'externalId,exam,domain,stem,choiceA,choiceB,correctKeys,rationale';
+const CSV_HEADER = 'Question ID,Exam,Subject,Question,Choice A,Choice B,Correct choices,Rationale';
 
 export function createExternalId() {
   return `cmsrn-${randomUUID().slice(0, 8)}`;

@@ -1,3 +1,4 @@
+import { getElement } from './collections.ts';
 import { computeSum } from './math.ts';
 import type { ValidationIssue } from './types.ts';
 
@@ -6,7 +7,12 @@ const BAND_CUT_COUNT = 3;
 const WEIGHT_SUM_TOLERANCE = 0.00005;
 
 export type BlueprintIssueCode =
-  'out_of_range' | 'weights_must_total_one' | 'three_cuts_required' | 'cuts_must_ascend';
+  | 'out_of_range'
+  | 'weights_must_total_one'
+  | 'three_cuts_required'
+  | 'cuts_must_ascend'
+  | 'bottom_cut_above_threshold'
+  | 'top_cut_below_threshold';
 
 type BlueprintIssue = ValidationIssue<BlueprintIssueCode>;
 
@@ -50,11 +56,28 @@ function validateBandCuts(bandCuts: readonly number[]): BlueprintIssue[] {
   return issues;
 }
 
+/** A passing score must not be `wellBelow`, and a failing one must not be `likelyPassing`. */
+function validateThresholdBand({ passThreshold, bandCuts }: EditableBlueprint): BlueprintIssue[] {
+  const topIndex = BAND_CUT_COUNT - 1;
+  if (getElement(bandCuts, 0) > passThreshold) {
+    return [{ path: ['bandCuts', 0], code: 'bottom_cut_above_threshold' }];
+  }
+  if (getElement(bandCuts, topIndex) < passThreshold) {
+    return [{ path: ['bandCuts', topIndex], code: 'top_cut_below_threshold' }];
+  }
+  return [];
+}
+
+function validateScoring(blueprint: EditableBlueprint): BlueprintIssue[] {
+  const cutIssues = validateBandCuts(blueprint.bandCuts);
+  if (!isProperFraction(blueprint.passThreshold)) {
+    return [{ path: ['passThreshold'], code: 'out_of_range' }, ...cutIssues];
+  }
+  return cutIssues.length > 0 ? cutIssues : validateThresholdBand(blueprint);
+}
+
 /** Returns every rule that `blueprint` breaks; an empty list means that it is valid. */
 export function validateBlueprint(blueprint: EditableBlueprint): BlueprintIssue[] {
-  const issues = validateWeights(blueprint.domains.map(domain => domain.blueprintWeight));
-  if (!isProperFraction(blueprint.passThreshold)) {
-    issues.push({ path: ['passThreshold'], code: 'out_of_range' });
-  }
-  return [...issues, ...validateBandCuts(blueprint.bandCuts)];
+  const weights = blueprint.domains.map(domain => domain.blueprintWeight);
+  return [...validateWeights(weights), ...validateScoring(blueprint)];
 }

@@ -32,6 +32,7 @@ export {
   type ForgettingCurve,
 } from './forgettingCurve.ts';
 export { computeGuessRate, gradeAnswer, isAnswerValid } from './grading.ts';
+export { validateDistinctChoices } from './distinctChoices.ts';
 export { validateItemContent, type ItemContent, type ItemIssueCode } from './itemValidation.ts';
 export { computeCorrectProbability, computeDomainMastery, updateTheta } from './mastery.ts';
 export { clampValue } from './math.ts';

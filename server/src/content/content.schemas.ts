@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { validateDistinctChoices } from '../../../engine/src/index.ts';
+import { addEngineIssues } from '../common/add-engine-issues.ts';
 import { examDomainSchema, examSchema, refineBlueprint } from '../exams/exams.schemas.ts';
-import { externalIdSchema } from '../items/items.schemas.ts';
+import { externalIdSchema, itemContentSchema } from '../items/items.schemas.ts';
 
 export const examFileSchema = examSchema
   .omit({ id: true, contentVersion: true, publishedItemCount: true })
@@ -8,7 +10,14 @@ export const examFileSchema = examSchema
   .superRefine(refineBlueprint);
 export type ExamFile = z.infer<typeof examFileSchema>;
 
-/** The fields that only a file has. `itemContentSchema` validates the others. */
+/** The content of a revision that is about to be written, from a content file or an editor. */
+export const newItemContentSchema = itemContentSchema.superRefine((content, context) =>
+  addEngineIssues(context, validateDistinctChoices(content), {
+    duplicate_choice: 'choices must have distinct text',
+  }),
+);
+
+/** The fields that only a file has. `newItemContentSchema` validates the others. */
 const itemEntrySchema = z.looseObject({
   externalId: externalIdSchema,
   difficultyRating: z.enum(['easy', 'medium', 'hard']),

@@ -4,13 +4,13 @@ import path from 'node:path';
 import { z } from 'zod';
 import { AUTHORED_DIFFICULTY } from '../../../engine/src/index.ts';
 import { StartupError } from '../common/startup-error.ts';
-import { itemContentSchema } from '../items/items.schemas.ts';
 import {
   type ExamFile,
   examFileSchema,
   type ItemEntry,
   type ItemFile,
   itemFileSchema,
+  newItemContentSchema,
 } from './content.schemas.ts';
 import type { ItemInput } from './item-writer.service.ts';
 
@@ -84,7 +84,7 @@ function toItemInput(
   return {
     externalId,
     status: 'published',
-    content: parseContent(itemContentSchema, fields, externalId),
+    content: parseContent(newItemContentSchema, fields, externalId),
   };
 }
 

@@ -11,6 +11,8 @@ const BLUEPRINT_ISSUE_MESSAGES: Record<BlueprintIssueCode, string> = {
   weights_must_total_one: 'blueprintWeight values must total 1',
   three_cuts_required: 'bandCuts must have 3 values',
   cuts_must_ascend: 'bandCuts must be in ascending order',
+  bottom_cut_above_threshold: 'The first of bandCuts must be at most passThreshold',
+  top_cut_below_threshold: 'The last of bandCuts must be at least passThreshold',
 };
 
 /** A `superRefine` callback that checks weights, pass threshold and band cuts. */

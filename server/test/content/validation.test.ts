@@ -48,6 +48,12 @@ describe('reading content files', () => {
     ['subset of the choice keys', { items: [{ ...choiceEntry, correctKeys: ['Z'] }] }],
     ['exactly 1 correct key', { items: [{ ...choiceEntry, correctKeys: ['A', 'B'] }] }],
     ['at least 2 entries', { items: [{ ...choiceEntry, choices: choices.slice(0, 1) }] }],
+    [
+      'distinct text',
+      {
+        items: [{ ...choiceEntry, choices: choices.map(choice => ({ ...choice, text: 'Same' })) }],
+      },
+    ],
     ['unknown passageExternalId', { items: [{ ...choiceEntry, passageExternalId: 'absent' }] }],
     ['duplicate externalId item-1', { items: [choiceEntry, choiceEntry] }],
     ['unknown domainCode Z', { domainCode: 'Z' }],

@@ -90,6 +90,14 @@ describe('/exams/:id/blueprint', () => {
     expect(response.body.issues).toMatchObject([{ path: 'bandCuts.1', code: 'cuts_must_ascend' }]);
   });
 
+  it('refuses a pass threshold above the top band cut', async () => {
+    const { saveChanges } = await openBlueprint();
+
+    const response = await saveChanges({ passThreshold: 0.9 });
+
+    expect(response.body.issues).toMatchObject([{ code: 'top_cut_below_threshold' }]);
+  });
+
   it('refuses a save that is based on an older blueprint', async () => {
     const { saveChanges } = await openBlueprint();
     await saveChanges({ passThreshold: 0.7 });
@@ -102,7 +110,7 @@ describe('/exams/:id/blueprint', () => {
     const learner = await createLearner(server, { examId, isPro: true });
     const mock = await submitSession(learner, await startSession(learner, 'mock', { examId }), 15);
 
-    await saveChanges({ bandCuts: [0.1, 0.2, 0.3] }).expect(200);
+    await saveChanges({ passThreshold: 0.25, bandCuts: [0.1, 0.2, 0.3] }).expect(200);
 
     expect((await getSession(learner, mock.id)).session.band).toBe('wellBelow');
   });

@@ -17,6 +17,7 @@ const server = await startTestServer();
 const editor = await createUser(server, { isEditor: true });
 const learner = await createLearner(server, { isPro: true });
 
+const IDENTICAL_CHOICES = ['A', 'B'].map(key => ({ key, text: 'Same', explanation: '' }));
 const NUMERIC: Partial<ItemContent> = {
   type: 'numeric',
   choices: [],
@@ -55,6 +56,7 @@ describe('POST /items', () => {
     [{ correctKeys: ['A', 'B'] }, 'correctKeys', 'exactly_one_key_required'],
     [{ type: 'multi', correctKeys: [] }, 'correctKeys', 'key_required'],
     [{ choices: [{ key: 'A', text: 'Only', explanation: '' }] }, 'choices', 'too_few_choices'],
+    [{ choices: IDENTICAL_CHOICES }, 'choices.1.text', 'duplicate_choice'],
     [{ ...NUMERIC, numericAnswer: null }, 'numericAnswer', 'required'],
     [{ ...NUMERIC, tolerance: -1 }, 'tolerance', 'out_of_range'],
     [{ ...NUMERIC, choices: buildItemContent().choices }, 'choices', 'choices_not_allowed'],
@@ -103,6 +105,14 @@ describe('PUT /items/:id', () => {
     const response = await updateItem(editor, await createItem(editor), { stem: 'Edited' });
 
     expect(response.body).toMatchObject({ revision: 2, content: { stem: 'Edited' } });
+  });
+
+  it('does not save two identical choices', async () => {
+    const response = await updateItem(editor, await createItem(editor), {
+      choices: IDENTICAL_CHOICES,
+    });
+
+    expect(response.body.issues).toMatchObject([{ code: 'duplicate_choice' }]);
   });
 
   it('does not save a key that is not among the choices', async () => {

@@ -80,31 +80,53 @@ describe('a CSV file', () => {
   });
 
   it.each([
-    [{ exam: 'BAR' }, 'exam'],
-    [{ domain: 'Z' }, 'domain'],
-    [{ externalId: '' }, 'externalId'],
-    [{ type: 'essay' }, 'type'],
-    [{ stem: 'A\0B' }, 'stem'],
-    [{ stem: '#NAME?' }, 'stem'],
-    [{ correctKeys: 'E' }, 'correctKeys'],
-    [{ choiceB: '2-Jan' }, 'choiceB'],
-    [{ explanationD: 'No such choice.' }, 'choiceD'],
-    [{ difficulty: 'tough' }, 'difficulty'],
-    [{ passageId: 'p1' }, 'passageText'],
-    [{ ...NUMERIC_CELLS, numericAnswer: '2.500', tolerance: '0,5' }, 'numericAnswer'],
-    [{ ...NUMERIC_CELLS, numericAnswer: '1,500' }, 'numericAnswer'],
-    [{ ...NUMERIC_CELLS, numericAnswer: '50%' }, 'numericAnswer'],
-  ])('with %j is refused at row 3, column %s', async (cells, column) => {
-    await expect(parseFile(`Title\n${buildCsv(buildRow(cells))}`)).rejects.toMatchObject({
-      issues: [{ path: `3.${column}` }],
-    });
-  });
+    [{ exam: 'BAR' }, 'exam', `"BAR" can't be used here. Enter one of`],
+    [{ domain: 'Z' }, 'domain', 'Enter one of A, B, C.'],
+    [{ externalId: '' }, 'externalId', 'This cell is empty. Enter an ID'],
+    [{ type: 'essay' }, 'type', 'Enter single, multi or numeric.'],
+    [{ stem: '' }, 'stem', 'Write the question.'],
+    [{ stem: 'x'.repeat(4_001) }, 'stem', 'This is over 4,000 characters.'],
+    [{ stem: 'A\0B' }, 'stem', 'a hidden character'],
+    [{ stem: '#NAME?' }, 'stem', 'a formula that failed'],
+    [{ rationale: '' }, 'rationale', 'Explain why the answer is right.'],
+    [{ correctKeys: 'E' }, 'correctKeys', "not one of the question's choices"],
+    [{ correctKeys: '' }, 'correctKeys', 'the letter of the one correct choice'],
+    [{ correctKeys: 'A, A' }, 'correctKeys', 'A letter appears twice.'],
+    [{ type: 'multi', correctKeys: '' }, 'correctKeys', 'the letter of every correct choice'],
+    [{ choiceB: '' }, 'choiceB', 'needs 2 to 8 choices'],
+    [{ choiceB: 'Calcium' }, 'choiceB', 'the same as an earlier choice'],
+    [{ choiceB: '2-Jan' }, 'choiceB', 'turned this into a date'],
+    [{ explanationB: 'x'.repeat(1_001) }, 'explanationB', 'over 1,000 characters'],
+    [{ explanationD: 'No such choice.' }, 'Choice D', 'an explanation but no text'],
+    [{ difficulty: 'tough' }, 'difficulty', 'Enter easy, medium, hard or a number.'],
+    [{ difficulty: '5' }, 'difficulty', 'from -4 to 4'],
+    [{ passageId: 'p1' }, 'Passage text', 'No row has the text of this passage.'],
+    [{ passageId: 'p'.repeat(121), passageText: 'Once.' }, 'passageId', 'up to 120 characters'],
+    [{ ...NUMERIC_CELLS, type: 'numeric' }, 'Correct value', 'needs its correct value'],
+    [{ ...NUMERIC_CELLS, numericAnswer: '1', tolerance: '' }, 'tolerance', '0 for an exact answer'],
+    [{ ...NUMERIC_CELLS, numericAnswer: '1', choiceB: 'One' }, 'choiceB', 'has no choices'],
+    [
+      { ...NUMERIC_CELLS, numericAnswer: '2.500', tolerance: '0,5' },
+      'numericAnswer',
+      '2500 or 2,500',
+    ],
+    [{ ...NUMERIC_CELLS, numericAnswer: '1,500' }, 'numericAnswer', '1500 or 1.500'],
+    [{ ...NUMERIC_CELLS, numericAnswer: '50%' }, 'numericAnswer', 'without a unit or % sign'],
+  ])(
+    'with invalid cells %# is refused with the row, column and cause',
+    async (cells, heading, cause) => {
+      await expect(parseFile(`Title\n${buildCsv(buildRow(cells))}`)).rejects.toMatchObject({
+        issues: [{ path: `3.${heading}`, message: expect.stringContaining(cause) }],
+      });
+    },
+  );
 
   it.each([
     ['a repeated externalId', `${CLEAN_CSV}${ROW}`, '3.externalId'],
-    ['a cell beyond the header', `${HEADER}\n${ROW}, and more`, '2.column 10'],
-    ['a missing column', CLEAN_CSV.replace('stem', 'text'), '1.stem'],
-    ['a repeated column', CLEAN_CSV.replace('choiceC', 'choiceB'), '1.choiceB'],
+    ['a cell beyond the header', `${HEADER}\n${ROW}, and more`, '2.Column J'],
+    ['a cell beyond column Z', `${HEADER}\n${ROW}${','.repeat(19)}more`, '2.Column AB'],
+    ['a missing column', CLEAN_CSV.replace('stem', 'text'), '1.Question'],
+    ['a repeated column', CLEAN_CSV.replace('choiceC', 'choiceB'), '1.Choice B'],
   ])('with %s is refused', async (_title, file, path) => {
     await expect(parseFile(file)).rejects.toMatchObject({ issues: [{ path }] });
   });

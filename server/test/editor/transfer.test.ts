@@ -109,6 +109,12 @@ describe('POST /items/import', () => {
   });
 });
 
+it("an export has the item form's labels as headings", async () => {
+  const file = await downloadFile(editor, '/items/export', EXAM_ID, 'csv');
+
+  expect(file.toString()).toContain('Question ID,Exam,Subject,Type,Question,Choice A,');
+});
+
 it('a CSV export marks a formula-like stem as text', async () => {
   await createItem(editor, { content: buildItemContent({ stem: '=1+1' }) });
 

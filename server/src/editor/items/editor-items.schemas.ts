@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateTimeSchema, slugSchema, uuidSchema } from '../../common/common.schemas.ts';
+import { newItemContentSchema } from '../../content/content.schemas.ts';
 import {
   externalIdSchema,
   itemContentSchema,
@@ -64,14 +65,15 @@ export const itemIdListSchema = z.object({ ids: idsSchema }).meta({ id: 'ItemIdL
 export type ItemIdList = z.infer<typeof itemIdListSchema>;
 
 export const createItemSchema = editorItemSchema
-  .pick({ examId: true, externalId: true, status: true, content: true })
+  .pick({ examId: true, externalId: true, status: true })
+  .extend({ content: newItemContentSchema })
   .meta({ id: 'CreateItemRequest' });
 export type CreateItemRequest = z.infer<typeof createItemSchema>;
 
 export const updateItemSchema = z
   .object({
     status: itemStatusSchema,
-    content: itemContentSchema,
+    content: newItemContentSchema,
     expectedRevision: itemRevisionSchema,
     expectedStatus: itemStatusSchema,
   })

@@ -6,7 +6,7 @@ const MAX_LISTED_ISSUE_COUNT = 100;
 /** Editors read `message`, in the app and in the command's output. */
 export interface CellIssue {
   rowNumber: number;
-  column: string;
+  heading: string;
   message: string;
 }
 
@@ -24,7 +24,7 @@ export function createRowCountError(): ApiError {
   return createFileError(`The file has over ${maxRowCount} rows. Split it into smaller files.`);
 }
 
-/** The path of each issue is `<rowNumber>.<column>`. */
+/** The path of each issue is `<rowNumber>.<heading>`. */
 export function createCellIssuesError(issues: CellIssue[]): ApiError {
   const countText = issues.length === 1 ? '1 problem' : `${issues.length} problems`;
   const listText =
@@ -36,6 +36,6 @@ export function createCellIssuesError(issues: CellIssue[]): ApiError {
     `The file has ${countText}.${listText}`,
     issues
       .slice(0, MAX_LISTED_ISSUE_COUNT)
-      .map(({ rowNumber, column, message }) => ({ path: `${rowNumber}.${column}`, message })),
+      .map(({ rowNumber, heading, message }) => ({ path: `${rowNumber}.${heading}`, message })),
   );
 }

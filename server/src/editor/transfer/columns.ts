@@ -32,15 +32,34 @@ export function normalizeName(name: string): string {
   return name.toLowerCase().replace(/[^\p{Letter}\p{Number}]/gu, '');
 }
 
+/** The item form's labels, for the columns whose own name is not one. */
+const HEADING_BY_COLUMN: Partial<Record<Column, string>> = {
+  externalId: 'Question ID',
+  domain: 'Subject',
+  stem: 'Question',
+  correctKeys: 'Correct choices',
+  numericAnswer: 'Correct value',
+  passageId: 'Passage ID',
+  passageTitle: 'Passage title',
+  passageText: 'Passage text',
+};
+
+/** Returns the heading of `column` in an exported file, such as `Choice A` for `choiceA`. */
+export function getHeading(column: Column): string {
+  return (
+    HEADING_BY_COLUMN[column] ??
+    column.charAt(0).toUpperCase() + column.slice(1).replace(/[A-Z]$/, ' $&')
+  );
+}
+
 const COLUMN_BY_NAME = new Map<string, Column>([
   ...COLUMNS.map(column => [normalizeName(column), column] as const),
+  ...COLUMNS.map(column => [normalizeName(getHeading(column)), column] as const),
   ...CHOICE_KEYS.map(key => [normalizeName(`option${key}`), `choice${key}`] as const),
-  ['questionid', 'externalId'],
   ['examcode', 'exam'],
   ['domaincode', 'domain'],
-  ['subject', 'domain'],
-  ['question', 'stem'],
   ['correctkey', 'correctKeys'],
+  ['correctchoice', 'correctKeys'],
   ['passage', 'passageText'],
 ]);
 

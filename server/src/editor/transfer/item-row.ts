@@ -1,6 +1,6 @@
 import type { CellIssue } from '../spreadsheets/file-errors.ts';
 import type { Cell } from '../spreadsheets/sheet.ts';
-import type { Column } from './columns.ts';
+import { type Column, getHeading } from './columns.ts';
 import { type DecimalMark, isAmbiguousNumber, parseNumberText } from './number-text.ts';
 
 const MAX_QUOTED_LENGTH = 40;
@@ -12,22 +12,25 @@ export class ItemRow {
 
   constructor(
     readonly rowNumber: number,
+    private readonly header?: ItemRow,
     private readonly decimalMark: DecimalMark = '.',
   ) {}
 
-  /** Keeps only the first issue of a column, because later ones follow from it. */
-  addIssue(column: string, message: string): void {
-    if (this.issues.some(issue => issue.column === column)) return;
-    this.issues.push({ rowNumber: this.rowNumber, column, message });
+  /**
+   * Names `column` by the file's heading, or by the template's if the file has none.
+   * Keeps only the first issue of a column, because later ones follow from it.
+   */
+  addIssue(column: Column, message: string): void {
+    const heading = this.header?.getText(column) || getHeading(column);
+    if (this.issues.some(issue => issue.heading === heading)) return;
+    this.issues.push({ rowNumber: this.rowNumber, heading, message });
   }
 
   /** Reports that the cell does not hold what `expectation` describes. */
   rejectCell(column: Column, expectation: string): void {
     const text = this.getText(column).slice(0, MAX_QUOTED_LENGTH);
-    this.addIssue(
-      column,
-      `Expected ${expectation}, but ${text ? `found "${text}"` : 'the cell is empty'}.`,
-    );
+    const cause = text ? `"${text}" can't be used here.` : 'This cell is empty.';
+    this.addIssue(column, `${cause} Enter ${expectation}.`);
   }
 
   getText(column: Column): string {
@@ -42,9 +45,9 @@ export class ItemRow {
     if (number !== undefined) return number;
     if (isAmbiguousNumber(text, this.decimalMark)) {
       const digitGroups = text.split(/[.,]/);
-      this.rejectCell(
+      this.addIssue(
         column,
-        `either ${digitGroups.join('')} or ${digitGroups.join(this.decimalMark)}`,
+        `"${text}" could be read two ways. Enter ${digitGroups.join('')} or ${digitGroups.join(this.decimalMark)}.`,
       );
       return null;
     }

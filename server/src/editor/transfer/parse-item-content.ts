@@ -1,6 +1,13 @@
-import { AUTHORED_DIFFICULTY, type ItemType } from '../../../../engine/src/index.ts';
-import { type ItemContent, itemContentSchema } from '../../items/items.schemas.ts';
-import { CHOICE_KEYS, type Column, normalizeName } from './columns.ts';
+import {
+  AUTHORED_DIFFICULTY,
+  type ItemType,
+  validateDistinctChoices,
+  validateItemContent,
+  type ValidationIssue,
+} from '../../../../engine/src/index.ts';
+import type { ItemContent } from '../../items/items.schemas.ts';
+import { CHOICE_KEYS, type Column, findColumn, normalizeName } from './columns.ts';
+import { describeItemIssue } from './describe-item-issue.ts';
 import type { ItemRow } from './item-row.ts';
 
 const DIFFICULTY_BY_NAME = new Map(Object.entries(AUTHORED_DIFFICULTY));
@@ -12,13 +19,6 @@ const TYPE_BY_NAME = new Map<string, ItemType>([
   ['multipleselect', 'multi'],
   ['numeric', 'numeric'],
 ]);
-
-const COLUMN_BY_FIELD_PATH: Record<string, Column> = {
-  choices: 'choiceA',
-  'passage.id': 'passageId',
-  'passage.title': 'passageTitle',
-  'passage.text': 'passageText',
-};
 
 function parseType(row: ItemRow, correctKeys: string[]): ItemType {
   const type = TYPE_BY_NAME.get(normalizeName(row.getText('type')));
@@ -44,12 +44,28 @@ function parseChoices(row: ItemRow): ItemContent['choices'] {
   })).filter(choice => choice.text !== '' || choice.explanation !== '');
 }
 
-function getIssueColumn(path: PropertyKey[], { choices }: ItemContent): string {
+/** An issue of the whole list of choices goes to the first cell that the editor must change. */
+function getChoiceListColumn(row: ItemRow, { type }: ItemContent): Column {
+  const columns = CHOICE_KEYS.map(key => `choice${key}` as const);
+  const mustBeEmpty = type === 'numeric';
+  return columns.find(column => row.cells.has(column) === mustBeEmpty) ?? 'choiceA';
+}
+
+function getIssueColumn(
+  { path }: ValidationIssue<string>,
+  row: ItemRow,
+  content: ItemContent,
+): Column {
   const [field, choiceIndex, choiceField] = path;
-  if (field === 'choices' && typeof choiceIndex === 'number') {
-    return `${choiceField === 'explanation' ? 'explanation' : 'choice'}${choices[choiceIndex]?.key}`;
+  let name = path.join('');
+  if (field === 'choices') {
+    if (typeof choiceIndex !== 'number') return getChoiceListColumn(row, content);
+    const prefix = choiceField === 'explanation' ? 'explanation' : 'choice';
+    name = `${prefix}${content.choices[choiceIndex]?.key}`;
   }
-  return COLUMN_BY_FIELD_PATH[path.join('.')] ?? String(field);
+  const column = findColumn(name);
+  if (!column) throw new Error(`No column corresponds to the issue path ${path.join('.')}`);
+  return column;
 }
 
 /** Builds the content of `row`, and adds an issue to `row` for each rule that it breaks. */
@@ -76,8 +92,9 @@ export function parseItemContent(
     rationale: row.getText('rationale'),
     difficulty: parseDifficulty(row),
   };
-  for (const { path, message } of itemContentSchema.safeParse(content).error?.issues ?? []) {
-    row.addIssue(getIssueColumn(path, content), `${message}.`);
+  for (const issue of [...validateItemContent(content), ...validateDistinctChoices(content)]) {
+    const column = getIssueColumn(issue, row, content);
+    row.addIssue(column, describeItemIssue(issue.code, column));
   }
   return content;
 }

@@ -32,13 +32,16 @@ function createLookup<Entry extends { code: string; name: string; shortName: str
   };
 }
 
+function validateId(row: ItemRow, column: 'externalId' | 'passageId'): void {
+  if (externalIdSchema.safeParse(row.getText(column)).success) return;
+  row.rejectCell(column, `an ID of up to ${externalIdSchema.maxLength} characters`);
+}
+
 function validateExternalIds(rows: ItemRow[]): void {
   const firstRowNumberById = new Map<string, number>();
   for (const row of rows) {
     const externalId = row.getText('externalId');
-    if (!externalIdSchema.safeParse(externalId).success) {
-      row.rejectCell('externalId', `an ID of up to ${externalIdSchema.maxLength} characters`);
-    }
+    validateId(row, 'externalId');
     const firstRowNumber = firstRowNumberById.get(externalId);
     if (firstRowNumber) row.addIssue('externalId', `Row ${firstRowNumber} has the same ID.`);
     else firstRowNumberById.set(externalId, row.rowNumber);
@@ -51,6 +54,7 @@ function parsePassage(row: ItemRow, sourceRow = row): ItemContent['passage'] {
   const title = sourceRow.getText('passageTitle');
   const text = sourceRow.getText('passageText');
   if (id === '' && title === '' && text === '') return null;
+  if (id !== '') validateId(row, 'passageId');
   return { id: id || `passage-${hashJson({ text }).slice(0, PASSAGE_HASH_LENGTH)}`, title, text };
 }
 

@@ -4,7 +4,7 @@ import type { Exam } from '../../exams/exams.schemas.ts';
 import type { ItemContent } from '../../items/items.schemas.ts';
 import type { OutputValue } from '../spreadsheets/sheet.ts';
 import { type SpreadsheetFormat, writeSpreadsheet } from '../spreadsheets/write-spreadsheet.ts';
-import { CHOICE_KEYS, type Column, COLUMNS } from './columns.ts';
+import { CHOICE_KEYS, type Column, COLUMNS, getHeading } from './columns.ts';
 
 type RowValues = Partial<Record<Column, OutputValue>>;
 
@@ -58,7 +58,7 @@ export function writeItemTable(
 ): Promise<Buffer> {
   return writeSpreadsheet(
     format,
-    COLUMNS,
+    COLUMNS.map(getHeading),
     inputs.map(input => buildRow(exam, input)),
   );
 }

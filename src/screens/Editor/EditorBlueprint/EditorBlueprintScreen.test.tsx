@@ -22,6 +22,7 @@ it.each([
   ['Weight of Metabolism', '25', 'Weights must total 100%'],
   ['Near passing from', '50', 'Must exceed the one above'],
   ['Pass mark', '', 'Between 0 and 100'],
+  ['Pass mark', '90', 'At least the pass mark'],
 ])('does not save with %s set to "%s"', async (label, text, expectedMessage) => {
   const { rows } = await editBlueprint(label, text);
 
@@ -32,12 +33,12 @@ it.each([
 });
 
 it("replaces another editor's blueprint after a confirmation", async () => {
-  const { app, rows } = await editBlueprint('Pass mark', '57');
+  const { app, rows } = await editBlueprint('Pass mark', '72.5');
   findExam(app.api, 'pnle').passThreshold = 0.8;
   await pressWhenEnabled('Save');
 
   await pressWhenEnabled('Replace with mine');
 
   await screen.findByText('Blueprint saved');
-  expect(rows.savedBlueprints).toMatchObject([{ passThreshold: 0.57 }]);
+  expect(rows.savedBlueprints).toMatchObject([{ passThreshold: 0.725 }]);
 });

@@ -43,6 +43,17 @@ it('refuses to save once the correct choice is removed', async () => {
   expect(storedItem.revision).toBe(1);
 });
 
+it('refuses to save two identical choices', async () => {
+  const { storedItem } = await renderForm();
+  await typeText('Choice A', 'Calcium');
+  await typeText('Choice B', 'Calcium ');
+
+  await pressWhenEnabled('Save');
+
+  expect(screen.getByText('This is the same as an earlier choice.')).toBeOnTheScreen();
+  expect(storedItem.revision).toBe(1);
+});
+
 it('does not make a new choice correct when it takes the letter of the removed key', async () => {
   await renderForm();
   await pressWhenEnabled('Remove choice B');

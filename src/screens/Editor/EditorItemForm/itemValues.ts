@@ -6,6 +6,7 @@ import {
   type ItemIssueCode,
   MAX_CHOICE_COUNT,
   parseNumericAnswer,
+  validateDistinctChoices,
   validateItemContent,
   type ValidationIssue,
 } from '../../../../engine/src/index.ts';
@@ -123,14 +124,18 @@ export function convertValuesToContent(values: ItemValues): ItemContent {
   };
 }
 
-function getIssueMessage({ path: [field], code }: ValidationIssue<ItemIssueCode>): string {
+function getIssueMessage({
+  path: [field],
+  code,
+}: ValidationIssue<ItemIssueCode | 'duplicate_choice'>): string {
   const t = i18next.getFixedT(null, 'editor', 'itemIssue');
   const isNumberField = field === 'numericAnswer' || field === 'tolerance';
   return t(isNumberField && code === 'required' ? 'number_required' : code);
 }
 
 export const validateItemValues = createIssueResolver<ItemValues>(values => {
-  const issues = validateItemContent(convertValuesToContent(values));
+  const content = convertValuesToContent(values);
+  const issues = [...validateItemContent(content), ...validateDistinctChoices(content)];
   for (const field of ['domainId', 'externalId'] as const) {
     if (values[field].trim() === '') {
       issues.push({ path: [field], code: 'required' });

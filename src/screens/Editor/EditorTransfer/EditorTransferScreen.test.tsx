@@ -53,7 +53,7 @@ it.each([
 );
 
 it('lists an invalid cell by row and column', async () => {
-  const issues = [{ path: '7.stem', message: 'Value is required.' }];
+  const issues = [{ path: '7.Question I.D.', message: 'Row 3 has the same ID.' }];
   const error = new ApiError(422, {
     code: 'invalid_file',
     message: 'The file has 1 problem.',
@@ -62,7 +62,7 @@ it('lists an invalid cell by row and column', async () => {
 
   await pickFile(jest.fn().mockRejectedValue(error));
 
-  expect(await screen.findByText('Row 7 · stem')).toBeOnTheScreen();
+  expect(await screen.findByText('Row 7 · Question I.D.')).toBeOnTheScreen();
 });
 
 it('does not upload a file over the size limit', async () => {

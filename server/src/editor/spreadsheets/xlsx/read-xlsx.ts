@@ -1,22 +1,11 @@
 import { ApiError } from '../../../common/api-error.ts';
+import { parseAddress } from '../cell-address.ts';
 import { createFileError, createRowCountError } from '../file-errors.ts';
 import { MAX_SHEET_ROW_COUNT } from '../limits.ts';
 import type { SheetRow } from '../sheet.ts';
 import { type Archive, openArchive } from './archive.ts';
 import { parseCell, type RawCell, type WorkbookTables } from './parse-cell.ts';
 import { listVisibleSheets, readNumberFormats, readSharedStrings } from './workbook-parts.ts';
-
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-
-/** `C7` is row number 7 and column index 2. */
-function parseAddress(address: string): { rowNumber: number; columnIndex: number } {
-  const letters = address.replace(/\d+$/, '');
-  let columnNumber = 0;
-  for (const letter of letters) {
-    columnNumber = columnNumber * COLUMN_LETTERS.length + COLUMN_LETTERS.indexOf(letter) + 1;
-  }
-  return { rowNumber: Number(address.slice(letters.length)), columnIndex: columnNumber - 1 };
-}
 
 /** A merged range stores its value in the first row only, but applies to each row that it spans. */
 function fillMergedRange(rowByNumber: Map<number, SheetRow>, range: string): void {

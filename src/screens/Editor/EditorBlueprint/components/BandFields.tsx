@@ -14,7 +14,7 @@ const CUT_BANDS = ['borderline', 'nearPassing', 'likelyPassing'] as const;
 
 interface BandFieldsProps {
   control: Control<BlueprintValues>;
-  /** A change to one cut can resolve the error of its neighbor. */
+  /** A change to the pass mark or to one cut can resolve the error of another cut. */
   onEndEditing: () => void;
 }
 
@@ -22,7 +22,12 @@ export function BandFields({ control, onEndEditing }: BandFieldsProps): ReactEle
   const { t } = useTranslation(['editor', 'common']);
   return (
     <ListGroup title={t('blueprint.scoring')} footnote={t('blueprint.bandsFootnote')}>
-      <PercentRow control={control} name="passThreshold" label={t('blueprint.passMark')}>
+      <PercentRow
+        control={control}
+        name="passThreshold"
+        label={t('blueprint.passMark')}
+        onEndEditing={onEndEditing}
+      >
         <Text variant="bodyStrong">{t('blueprint.passMark')}</Text>
         <Text variant="caption">{t('blueprint.passMarkHint')}</Text>
       </PercentRow>

@@ -33,7 +33,8 @@ export function ImportRefusal({ error, maxMegabytes }: ImportRefusalProps): Reac
       <Callout tone="danger" title={describeCause()} message={t('fixRows')} />
       <ListGroup>
         {issues.map(({ path, message }) => {
-          const [rowNumber, column] = path.split('.');
+          const [rowNumber, ...headingParts] = path.split('.');
+          const column = headingParts.join('.');
           return <ListRow key={path} title={t('cell', { rowNumber, column })} subtitle={message} />;
         })}
       </ListGroup>
