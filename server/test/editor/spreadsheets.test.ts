@@ -1,3 +1,4 @@
+import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { parseItemRows } from '../../src/editor/transfer/parse-item-rows.ts';
 import { readItemTable } from '../../src/editor/transfer/read-item-table.ts';
@@ -32,6 +33,9 @@ describe('a CSV file', () => {
     ['blank rows', `\n${HEADER}\n,,,\n\n${ROW}\n\n`],
     ['the heading "CORRECT Key"', CLEAN_CSV.replace('correctKeys', 'CORRECT Key')],
     ['keys as "a, c"', CLEAN_CSV.replace('A C', '"a, c"')],
+    ['keys as "A and C"', CLEAN_CSV.replace('A C', 'A and C')],
+    ['keys as "(a) & c."', CLEAN_CSV.replace('A C', '(a) & c.')],
+    ['the heading "Correct answer"', CLEAN_CSV.replace('correctKeys', 'Correct answer')],
     ['a domain name', CLEAN_CSV.replace(',A,', ',domain a,')],
   ])('with %s gives the same items as the clean file', async (_title, file) => {
     expect(await parseFile(file)).toEqual(await parseFile(CLEAN_CSV));
@@ -50,6 +54,8 @@ describe('a CSV file', () => {
     ['2,5', 2.5],
     ['1,500.5', 1500.5],
     ['1 250,5', 1250.5],
+    ['1.250,75', 1250.75],
+    ['1.250,125', 1250.125],
     ['1.125', 1.125],
     ['-5/2', -2.5],
     ['1E-05', 0.00001],
@@ -66,6 +72,18 @@ describe('a CSV file', () => {
     const file = buildCsv(buildRow({ ...NUMERIC_CELLS, numericAnswer: '1,125', tolerance: '0,5' }));
 
     expect(await parseFile(file)).toMatchObject([{ numericAnswer: 1.125 }]);
+  });
+
+  it.each(['±0.5', '+/- 0.5'])('reads the tolerance %s as 0.5', async tolerance => {
+    const file = buildCsv(buildRow({ ...NUMERIC_CELLS, numericAnswer: '3', tolerance }));
+
+    expect(await parseFile(file)).toMatchObject([{ tolerance: 0.5 }]);
+  });
+
+  it('says that a column is missing when its heading is unknown', async () => {
+    await expect(parseFile(CLEAN_CSV.replace('correctKeys', 'Sagot'))).rejects.toMatchObject({
+      issues: [{ path: '2.Correct choices', message: expect.stringContaining('has no column') }],
+    });
   });
 
   it('shares a passage between rows with its passageId', async () => {
@@ -200,6 +218,12 @@ describe('an XLSX file', () => {
     const file = buildWorkbook(buildSheetXml([buildRow()]), buildSheetXml([buildRow()]));
 
     await expect(parseFile(file)).rejects.toThrow('More than one sheet');
+  });
+
+  it('is told from another ZIP archive, such as an OpenDocument file', async () => {
+    const file = Buffer.from(zipSync({ 'content.xml': strToU8('<document/>') }));
+
+    await expect(parseFile(file)).rejects.toThrow('Save it as "Excel Workbook (.xlsx)"');
   });
 
   it('is refused when it expands past 90 MB', async () => {

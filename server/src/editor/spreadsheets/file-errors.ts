@@ -14,6 +14,12 @@ export function createFileError(message: string): ApiError {
   return new ApiError('invalid_file', message);
 }
 
+export function createFileFormatError(): ApiError {
+  return createFileError(
+    'This kind of file can\'t be read. Save it as "Excel Workbook (.xlsx)" or "CSV UTF-8", without a password.',
+  );
+}
+
 export function createFileSizeError(): ApiError {
   const message = `The file is over ${MAX_FILE_BYTES / BYTES_PER_MEGABYTE} MB. Split it into smaller files.`;
   return new ApiError('payload_too_large', message);

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { createFileError, createRowCountError } from './file-errors.ts';
+import { createFileError, createFileFormatError, createRowCountError } from './file-errors.ts';
 import { MAX_SHEET_ROW_COUNT } from './limits.ts';
 import type { Cell, SheetRow } from './sheet.ts';
 import {
@@ -18,9 +18,7 @@ function decodeText(bytes: Buffer): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw createFileError(
-      'The file is neither XLSX nor UTF-8 text. Save it as "Excel Workbook (.xlsx)" or "CSV UTF-8", without a password.',
-    );
+    throw createFileFormatError();
   }
 }
 

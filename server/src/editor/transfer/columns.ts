@@ -60,6 +60,8 @@ const COLUMN_BY_NAME = new Map<string, Column>([
   ['domaincode', 'domain'],
   ['correctkey', 'correctKeys'],
   ['correctchoice', 'correctKeys'],
+  ['correctanswer', 'correctKeys'],
+  ['answerkey', 'correctKeys'],
   ['passage', 'passageText'],
 ]);
 

@@ -4,6 +4,7 @@ import { type Column, getHeading } from './columns.ts';
 import { type DecimalMark, isAmbiguousNumber, parseNumberText } from './number-text.ts';
 
 const MAX_QUOTED_LENGTH = 40;
+const PLUS_MINUS_PATTERN = /^(±|\+\/-)\s*/;
 
 /** One data row of an imported file, with the issues found in it so far. */
 export class ItemRow {
@@ -22,8 +23,13 @@ export class ItemRow {
    */
   addIssue(column: Column, message: string): void {
     const heading = this.header?.getText(column) || getHeading(column);
+    const isColumnMissing = this.header?.cells.has(column) === false;
     if (this.issues.some(issue => issue.heading === heading)) return;
-    this.issues.push({ rowNumber: this.rowNumber, heading, message });
+    this.issues.push({
+      rowNumber: this.rowNumber,
+      heading,
+      message: isColumnMissing ? `${message} The file has no column with this name yet.` : message,
+    });
   }
 
   /** Reports that the cell does not hold what `expectation` describes. */
@@ -41,8 +47,8 @@ export class ItemRow {
   parseNumber(column: Column, expectation = 'a number without a unit or % sign'): number | null {
     const cell = this.cells.get(column);
     if (!cell) return null;
-    const { text, number } = cell;
-    if (number !== undefined) return number;
+    if (cell.number !== undefined) return cell.number;
+    const text = column === 'tolerance' ? cell.text.replace(PLUS_MINUS_PATTERN, '') : cell.text;
     if (isAmbiguousNumber(text, this.decimalMark)) {
       const digitGroups = text.split(/[.,]/);
       this.addIssue(

@@ -6,6 +6,8 @@ const DECIMAL_POINT_PATTERN = /^[^.]*\.\d+$/;
 /** `1,500` and `1.500` are 1500 or 1.5, depending on the locale that saved the file. */
 const ONE_GROUP_PATTERN = /^[+\-−]?[1-9]\d{0,2}[.,]\d{3}$/;
 const SPACE_SEPARATOR_PATTERN = /(?<=\d)\s(?=\d{3}(?![\d/]))/g;
+/** `1.250,75`. With both marks, the last one is the decimal mark. */
+const POINT_GROUPS_PATTERN = /^[+\-−]?\d{1,3}(\.\d{3})+,\d+$/;
 
 export type DecimalMark = '.' | ',';
 
@@ -23,6 +25,7 @@ export function isAmbiguousNumber(text: string, decimalMark: DecimalMark): boole
 
 /** Returns null unless `text`, which must not be ambiguous, is a decimal or a fraction. */
 export function parseNumberText(text: string): number | null {
+  if (POINT_GROUPS_PATTERN.test(text)) return parseNumberText(text.replaceAll('.', ''));
   const compactText = text.replace(SPACE_SEPARATOR_PATTERN, '');
   const pointText = compactText.replace(',', '.');
   if (ONE_GROUP_PATTERN.test(compactText) || EXPONENT_PATTERN.test(pointText))

@@ -20,6 +20,15 @@ const TYPE_BY_NAME = new Map<string, ItemType>([
   ['numeric', 'numeric'],
 ]);
 
+/** Reads `a, c`, `A and C`, `A/C`, `(B)` and `b.`. */
+function parseCorrectKeys(row: ItemRow): string[] {
+  const words = row
+    .getText('correctKeys')
+    .toUpperCase()
+    .split(/[\s,;|/&.()]+/);
+  return words.filter(word => word !== '' && word !== 'AND');
+}
+
 function parseType(row: ItemRow, correctKeys: string[]): ItemType {
   const type = TYPE_BY_NAME.get(normalizeName(row.getText('type')));
   if (type) return type;
@@ -73,11 +82,7 @@ export function parseItemContent(
   row: ItemRow,
   { domainId, passage }: Pick<ItemContent, 'domainId' | 'passage'>,
 ): ItemContent {
-  const correctKeys =
-    row
-      .getText('correctKeys')
-      .toUpperCase()
-      .match(/[^\s,;|]+/g) ?? [];
+  const correctKeys = parseCorrectKeys(row);
   const content: ItemContent = {
     domainId,
     type: parseType(row, correctKeys),

@@ -1,6 +1,6 @@
 import { ApiError } from '../../../common/api-error.ts';
 import { parseAddress } from '../cell-address.ts';
-import { createFileError, createRowCountError } from '../file-errors.ts';
+import { createFileError, createFileFormatError, createRowCountError } from '../file-errors.ts';
 import { MAX_SHEET_ROW_COUNT } from '../limits.ts';
 import type { SheetRow } from '../sheet.ts';
 import { type Archive, openArchive } from './archive.ts';
@@ -70,8 +70,11 @@ export async function readXlsx(bytes: Buffer): Promise<SheetRow[][]> {
       sharedStrings: await readSharedStrings(archive),
       numberFormats: await readNumberFormats(archive),
     };
+    const entryNames = new Set(await listVisibleSheets(archive));
+    // OpenDocument, Numbers and Word files are ZIP archives too.
+    if (entryNames.size === 0) throw createFileFormatError();
     const sheets: SheetRow[][] = [];
-    for (const entryName of new Set(await listVisibleSheets(archive))) {
+    for (const entryName of entryNames) {
       sheets.push(await readSheet(archive, entryName, tables));
     }
     return sheets;
