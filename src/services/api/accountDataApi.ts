@@ -1,8 +1,10 @@
-import type { ApiClient } from './apiClient';
+import { type ApiClient, TRANSFER_TIMEOUT_MS } from './apiClient';
 import type { Schemas } from './types';
 
 export async function exportAccount({ http }: ApiClient): Promise<Schemas['AccountExport']> {
-  const { data } = await http.get<Schemas['AccountExport']>('/me/export');
+  const { data } = await http.get<Schemas['AccountExport']>('/me/export', {
+    timeout: TRANSFER_TIMEOUT_MS,
+  });
   return data;
 }
 

@@ -1,5 +1,6 @@
 import MockAdapter from 'axios-mock-adapter';
 
+import { exportAccount } from './accountDataApi';
 import { createApiClient } from './apiClient';
 
 function createMockedClient() {
@@ -19,6 +20,15 @@ it('sends the token with a timeout of 15 seconds', async () => {
   expect(server.history.get).toMatchObject([
     { timeout: 15_000, headers: { Authorization: 'Bearer secret' } },
   ]);
+});
+
+it('allows the account export 5 minutes', async () => {
+  const { server, ...client } = createMockedClient();
+  server.onGet().reply(200, {});
+
+  await exportAccount(client);
+
+  expect(server.history.get).toMatchObject([{ timeout: 300_000 }]);
 });
 
 it("rejects with the server's code and issues", async () => {

@@ -3,6 +3,8 @@ import axios, { type AxiosError, type AxiosInstance, type AxiosResponse } from '
 import { ApiError, type ApiErrorBody } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** For a request that moves a whole file: enough for 30 MB at 1 Mbit/s. */
+export const TRANSFER_TIMEOUT_MS = 300_000;
 
 export interface ApiClient {
   /** Every request through this instance rejects with an `ApiError`. */

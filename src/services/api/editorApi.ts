@@ -1,9 +1,6 @@
 import type { PickedFile } from '../deviceTypes';
-import type { ApiClient } from './apiClient';
+import { type ApiClient, TRANSFER_TIMEOUT_MS } from './apiClient';
 import type { Operations, Schemas } from './types';
-
-/** Enough to move 30 MB at 1 Mbit/s and import it. */
-const TRANSFER_TIMEOUT_MS = 300_000;
 
 export type EditorBlueprint = Schemas['Blueprint'];
 export type EditorItem = Schemas['EditorItem'];
