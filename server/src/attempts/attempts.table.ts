@@ -46,6 +46,10 @@ export const attempts = pgTable(
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
     index().on(table.userId, table.examId, table.occurredAt, table.id),
+    // For the history's filter. The other kinds are so common that the index above finds them.
+    index('attempts_rare_session_kind_index')
+      .on(table.userId, table.examId, table.sessionKind, table.occurredAt, table.id)
+      .where(sql`${table.sessionKind} in ('diagnostic', 'mock', 'custom')`),
     index()
       .on(table.itemId)
       .where(sql`${table.isFirstAttempt}`),

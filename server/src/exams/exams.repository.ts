@@ -40,6 +40,11 @@ export class ExamsRepository {
     });
   }
 
+  listContentVersions(): Promise<Pick<Exam, 'id' | 'contentVersion'>[]> {
+    const { id, contentVersion } = exams;
+    return this.database.select({ id, contentVersion }).from(exams).orderBy(id);
+  }
+
   async findContentVersion(examId: string): Promise<number | undefined> {
     const [row] = await this.database
       .select({ contentVersion: exams.contentVersion })

@@ -3,7 +3,7 @@ import { isFlashcardEligible, type ItemSummary } from '../../../engine/src/index
 import { ApiError } from '../common/api-error.ts';
 import { createValidationError } from '../common/validation.pipes.ts';
 import { getSingleRow } from '../database/database.ts';
-import { ItemsRepository } from '../items/items.repository.ts';
+import { type ItemReference, ItemsRepository } from '../items/items.repository.ts';
 import type { Item } from '../items/items.schemas.ts';
 import { ExamsRepository } from './exams.repository.ts';
 import type { Exam, ExamList, ItemIndex } from './exams.schemas.ts';
@@ -44,15 +44,22 @@ function toItemSummary({
 @Injectable()
 export class ExamsService {
   private readonly cacheByExamId = new Map<string, CacheEntry>();
+  private cachedList?: { versionKey: string; list: ExamList };
 
   constructor(
     private readonly examsRepository: ExamsRepository,
     private readonly itemsRepository: ItemsRepository,
   ) {}
 
+  /** The list is cached until the `contentVersion` of any exam changes. */
   async listExams(): Promise<ExamList> {
+    const versionKey = JSON.stringify(await this.examsRepository.listContentVersions());
+    if (this.cachedList?.versionKey === versionKey) return this.cachedList.list;
+
     const exams = await this.examsRepository.listExams();
-    return { exams: exams.filter(exam => exam.publishedItemCount > 0) };
+    const list = { exams: exams.filter(exam => exam.publishedItemCount > 0) };
+    this.cachedList = { versionKey, list };
+    return list;
   }
 
   async getExam(examId: string): Promise<Exam> {
@@ -63,6 +70,18 @@ export class ExamsService {
   async getItemIndex(examId: string): Promise<ItemIndex> {
     const { exam, bank, downloadBytes } = await this.getContent(examId);
     return { contentVersion: exam.contentVersion, downloadBytes, items: bank };
+  }
+
+  /** Returns the given revisions of an exam's items in order, from the cache if all are current. */
+  async findRevisions(examId: string, references: ItemReference[]): Promise<Item[]> {
+    if (references.length === 0) return [];
+    const { itemById } = await this.getContent(examId);
+    const cachedItems = references.flatMap(({ id, revision }) => {
+      const item = itemById.get(id);
+      return item?.revision === revision ? item : [];
+    });
+    if (cachedItems.length === references.length) return cachedItems;
+    return this.itemsRepository.findRevisions(references);
   }
 
   /** Throws a validation error at `path` unless every one of `domainIds` belongs to the exam. */

@@ -1,15 +1,31 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { and, count, desc, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
-import type { LocalDate, ProgressSummary, StudyDay } from '../../../engine/src/index.ts';
+import type {
+  LocalDate,
+  ProgressSummary,
+  SessionKind,
+  StudyDay,
+} from '../../../engine/src/index.ts';
 import { attempts } from '../attempts/attempts.table.ts';
 import { DATABASE, type Database } from '../database/database.ts';
-import { itemColumns } from '../items/items.repository.ts';
-import { itemRevisions, items } from '../items/items.table.ts';
+import type { ItemReference } from '../items/items.repository.ts';
 import { examProgress, studyDays } from '../progress/progress.table.ts';
 import { sessions } from '../sessions/sessions.table.ts';
 import type { HistoryEntry, HistoryQuery, MockSummary, Trends } from './reports.schemas.ts';
 
+type HistoryRow = Omit<HistoryEntry, 'item'> & { item: ItemReference };
+
 const NEWEST_ATTEMPT_FIRST = [desc(attempts.occurredAt), desc(attempts.id)];
+
+/** Is evaluated once, which saves a scan of the log for a kind that the learner never used. */
+function hasSessionOfKind(userId: string, examId: string, kind: SessionKind): SQL {
+  const condition = and(
+    eq(sessions.userId, userId),
+    eq(sessions.examId, examId),
+    eq(sessions.kind, kind),
+  );
+  return sql`exists (select from ${sessions} where ${condition})`;
+}
 
 function buildAttemptCondition(userId: string, query: HistoryQuery): SQL | undefined {
   const { examId, cursor, domainId, result, sessionKind, startTime, endTime } = query;
@@ -20,7 +36,12 @@ function buildAttemptCondition(userId: string, query: HistoryQuery): SQL | undef
   }
   if (domainId) conditions.push(eq(attempts.domainId, domainId));
   if (result) conditions.push(eq(attempts.isCorrect, result === 'correct'));
-  if (sessionKind) conditions.push(eq(attempts.sessionKind, sessionKind));
+  if (sessionKind) {
+    conditions.push(
+      eq(attempts.sessionKind, sessionKind),
+      hasSessionOfKind(userId, examId, sessionKind),
+    );
+  }
   if (startTime) conditions.push(gte(attempts.occurredAt, startTime));
   if (endTime) conditions.push(lt(attempts.occurredAt, endTime));
   return and(...conditions);
@@ -30,25 +51,15 @@ function buildAttemptCondition(userId: string, query: HistoryQuery): SQL | undef
 export class ReportsRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
-  listHistory(userId: string, query: HistoryQuery, limit: number): Promise<HistoryEntry[]> {
-    // The page is cut before the joins, so that only its items are read.
-    const page = this.database
-      .select()
+  listHistory(userId: string, query: HistoryQuery, limit: number): Promise<HistoryRow[]> {
+    const { id, answer, msTaken, occurredAt, sessionKind, isCorrect } = attempts;
+    const item = { id: attempts.itemId, revision: attempts.itemRevision };
+    return this.database
+      .select({ id, answer, msTaken, occurredAt, sessionKind, isCorrect, item })
       .from(attempts)
       .where(buildAttemptCondition(userId, query))
       .orderBy(...NEWEST_ATTEMPT_FIRST)
-      .limit(limit)
-      .as('page');
-    const { id, answer, msTaken, occurredAt, sessionKind, isCorrect } = page;
-    return this.database
-      .select({ id, answer, msTaken, occurredAt, sessionKind, isCorrect, item: itemColumns })
-      .from(page)
-      .innerJoin(items, eq(items.id, page.itemId))
-      .innerJoin(
-        itemRevisions,
-        and(eq(itemRevisions.itemId, page.itemId), eq(itemRevisions.revision, page.itemRevision)),
-      )
-      .orderBy(desc(occurredAt), desc(id));
+      .limit(limit);
   }
 
   /** Counts among the latest `limit` attempts. */
@@ -86,19 +97,29 @@ export class ReportsRepository {
     return row?.summary;
   }
 
-  /** Returns the latest `limit` days of study, oldest first. */
-  async listDays(
-    userId: string,
-    examId: string,
-    limit: number,
-  ): Promise<{ localDate: LocalDate; day: StudyDay }[]> {
+  /** Returns the latest `limit` dates of study, oldest first. */
+  async listStudyDates(userId: string, examId: string, limit: number): Promise<LocalDate[]> {
     const rows = await this.database
-      .select({ localDate: studyDays.localDate, day: studyDays.state })
+      .select({ localDate: studyDays.localDate })
       .from(studyDays)
       .where(and(eq(studyDays.userId, userId), eq(studyDays.examId, examId)))
       .orderBy(desc(studyDays.localDate))
       .limit(limit);
-    return rows.toReversed();
+    return rows.map(row => row.localDate).toReversed();
+  }
+
+  /** Returns the days of study among `dates`, oldest first. */
+  listDays(
+    userId: string,
+    examId: string,
+    dates: LocalDate[],
+  ): Promise<{ localDate: LocalDate; day: StudyDay }[]> {
+    const hasDate = sql`${studyDays.localDate} = any(${sql.param(dates)})`;
+    return this.database
+      .select({ localDate: studyDays.localDate, day: studyDays.state })
+      .from(studyDays)
+      .where(and(eq(studyDays.userId, userId), eq(studyDays.examId, examId), hasDate))
+      .orderBy(studyDays.localDate);
   }
 
   async listSubmittedMocks(userId: string, examId: string): Promise<MockSummary[]> {

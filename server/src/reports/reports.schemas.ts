@@ -61,7 +61,9 @@ export const trendsSchema = z
           masteryByDomainId: z.record(z.string(), z.number()),
         }),
       )
-      .describe('Scores before decay at the end of each day of study, oldest first'),
+      .describe(
+        'Scores before decay at the end of up to 30 of the latest 180 days of study, oldest first',
+      ),
     confidence: z
       .array(
         z.object({
@@ -71,9 +73,11 @@ export const trendsSchema = z
         }),
       )
       .describe('Accuracy of the latest attempts, for each confidence that they include'),
-    activity: z.array(
-      z.object({ localDate: localDateSchema, attemptCount: z.int(), flashcardCount: z.int() }),
-    ),
+    activity: z
+      .array(
+        z.object({ localDate: localDateSchema, attemptCount: z.int(), flashcardCount: z.int() }),
+      )
+      .describe('The 13 weeks that end with the latest day of study'),
   })
   .meta({ id: 'Trends' });
 export type Trends = z.infer<typeof trendsSchema>;

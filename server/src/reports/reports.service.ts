@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { getElement } from '../../../engine/src/collections.ts';
 import { computeScoreTrend } from '../../../engine/src/index.ts';
 import type { AuthUser } from '../auth/auth.decorators.ts';
 import { ApiError } from '../common/api-error.ts';
@@ -11,6 +12,7 @@ import {
   type MockHistory,
   type Trends,
 } from './reports.schemas.ts';
+import { selectActivityDates, selectScoreDates } from './select-trend-dates.ts';
 
 const HISTORY_PAGE_SIZE = 25;
 const MAX_TREND_DAY_COUNT = 180;
@@ -33,26 +35,39 @@ export class ReportsService {
     }
     // One extra row tells whether another page follows.
     const rows = await this.reportsRepository.listHistory(user.id, query, HISTORY_PAGE_SIZE + 1);
-    const entries = rows.slice(0, HISTORY_PAGE_SIZE);
+    const pageRows = rows.slice(0, HISTORY_PAGE_SIZE);
+    const items = await this.examsService.findRevisions(
+      query.examId,
+      pageRows.map(row => row.item),
+    );
+    const entries = pageRows.map((row, index) => ({ ...row, item: getElement(items, index) }));
     const lastEntry = entries.at(-1);
     if (!lastEntry || rows.length === entries.length) return { entries, nextCursor: null };
     return { entries, nextCursor: `${lastEntry.occurredAt}${CURSOR_SEPARATOR}${lastEntry.id}` };
   }
 
   async getTrends(userId: string, examId: string): Promise<Trends> {
-    const [{ exam, bank }, summary, dayRows, confidence] = await Promise.all([
+    const [{ exam, bank }, summary, dates, confidence] = await Promise.all([
       this.examsService.getContent(examId),
       this.reportsRepository.findSummary(userId, examId),
-      this.reportsRepository.listDays(userId, examId, MAX_TREND_DAY_COUNT),
+      this.reportsRepository.listStudyDates(userId, examId, MAX_TREND_DAY_COUNT),
       this.reportsRepository.countByConfidence(userId, examId, MAX_CONFIDENCE_ATTEMPT_COUNT),
     ]);
     if (!summary) throw new ApiError('not_found', `No enrollment in exam ${examId}`);
 
-    const days = Object.fromEntries(dayRows.map(({ localDate, day }) => [localDate, day]));
+    const scoreDates = selectScoreDates(dates);
+    const activityDates = selectActivityDates(dates);
+    const dayRows = await this.reportsRepository.listDays(userId, examId, [
+      ...scoreDates,
+      ...activityDates,
+    ]);
+    const scoreRows = dayRows.filter(row => scoreDates.includes(row.localDate));
+    const activityRows = dayRows.filter(row => activityDates.includes(row.localDate));
+    const days = Object.fromEntries(scoreRows.map(({ localDate, day }) => [localDate, day]));
     return {
       scores: computeScoreTrend({ blueprint: exam, bank, progress: { summary, days } }),
       confidence,
-      activity: dayRows.map(({ localDate, day: { attemptCount, flashcardCount } }) => ({
+      activity: activityRows.map(({ localDate, day: { attemptCount, flashcardCount } }) => ({
         localDate,
         attemptCount,
         flashcardCount,

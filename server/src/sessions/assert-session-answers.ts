@@ -16,11 +16,15 @@ export function assertSessionAnswers(
   };
 
   flagged.forEach((itemId, index) => checkItemId(itemId, `flagged.${index}`));
+  const answerIds = new Set<string>();
+  const answeredItemIds = new Set<string>();
   answers.forEach(({ id, itemId }, index) => {
     checkItemId(itemId, `answers.${index}.itemId`);
-    if (answers.findIndex(other => other.id === id || other.itemId === itemId) < index) {
+    if (answerIds.has(id) || answeredItemIds.has(itemId)) {
       issues.push({ path: `answers.${index}`, message: 'id and itemId must be unique' });
     }
+    answerIds.add(id);
+    answeredItemIds.add(itemId);
   });
   if (issues.length > 0) throw createValidationError(issues);
 }

@@ -3,7 +3,6 @@ import { computeReadiness, scoreTest } from '../../../engine/src/index.ts';
 import type { AttemptUpload } from '../attempts/attempts.schemas.ts';
 import { AttemptsService } from '../attempts/attempts.service.ts';
 import { type ExamContent, ExamsService } from '../exams/exams.service.ts';
-import { ItemsRepository } from '../items/items.repository.ts';
 import type { Item } from '../items/items.schemas.ts';
 import { ProgressRepository } from '../progress/progress.repository.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
@@ -39,7 +38,6 @@ export class SessionScoringService {
   constructor(
     private readonly attemptsService: AttemptsService,
     private readonly examsService: ExamsService,
-    private readonly itemsRepository: ItemsRepository,
     private readonly progressRepository: ProgressRepository,
   ) {}
 
@@ -49,7 +47,7 @@ export class SessionScoringService {
     return {
       ...content,
       sessionId: session.id,
-      items: await this.itemsRepository.findRevisions(session.items),
+      items: await this.examsService.findRevisions(session.examId, session.items),
     };
   }
 

@@ -6,7 +6,7 @@ import type { AuthUser } from '../auth/auth.decorators.ts';
 import { ApiError } from '../common/api-error.ts';
 import { CLOCK, type Clock } from '../common/clock.ts';
 import type { Executor } from '../database/database.ts';
-import { ItemsRepository } from '../items/items.repository.ts';
+import { ExamsService } from '../exams/exams.service.ts';
 import { UserLockService } from '../users/user-lock.service.ts';
 import { assertSessionAnswers } from './assert-session-answers.ts';
 import { SessionScoringService } from './session-scoring.service.ts';
@@ -39,7 +39,7 @@ function isUpdateIgnored(session: SessionRow, request: UpdateSessionRequest): bo
 export class SessionsService {
   constructor(
     private readonly sessionsRepository: SessionsRepository,
-    private readonly itemsRepository: ItemsRepository,
+    private readonly examsService: ExamsService,
     private readonly startService: SessionStartService,
     private readonly scoringService: SessionScoringService,
     private readonly userLockService: UserLockService,
@@ -108,9 +108,7 @@ export class SessionsService {
   }
 
   private async buildDetail(session: SessionRow): Promise<SessionDetail> {
-    const items = isPracticeSession(session.kind)
-      ? []
-      : await this.itemsRepository.findRevisions(session.items);
+    const items = await this.examsService.findRevisions(session.examId, session.items);
     return { session: toSession(session), items, serverTime: this.clock.now().toISOString() };
   }
 }

@@ -16,6 +16,18 @@ describe('GET /exams', () => {
       { id: 'admission', publishedItemCount: 150 },
     ]);
   });
+
+  it('shows a change that another replica made to the cached list', async () => {
+    const readingServer = await startTestServer();
+    const writingServer = await startTestServer({ replicaOf: readingServer });
+    const user = await createUser(readingServer);
+    await user.api.get('/exams').expect(200);
+
+    await saveItem(writingServer);
+
+    const { body } = await user.api.get('/exams');
+    expect(body.exams[0]).toMatchObject({ id: 'nursing', publishedItemCount: 151 });
+  });
 });
 
 describe('GET /exams/:id', () => {

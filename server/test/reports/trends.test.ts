@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { shiftLocalDate } from '../../../engine/src/index.ts';
 import { trendsSchema } from '../../src/reports/reports.schemas.ts';
-import { answerItems, WRONG_ANSWER } from '../support/attempts.ts';
+import { answerItems, buildAttempt, postAttempts, WRONG_ANSWER } from '../support/attempts.ts';
 import { EXAM_ID, OTHER_EXAM_ID } from '../support/fixture-content.ts';
 import { listItems } from '../support/items.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -18,6 +19,18 @@ async function getTrends(user: TestUser) {
   return trendsSchema.parse(response.body);
 }
 
+/** Studies on each of the 100 days from 2026-10-03 to 2027-01-10. */
+async function createDailyLearner() {
+  const learner = await createLearner(server, { isPro: true });
+  const uploads = items
+    .slice(0, 100)
+    .map((item, index) =>
+      buildAttempt(learner, item, { localDate: shiftLocalDate('2026-10-03', index) }),
+    );
+  await postAttempts(learner, uploads);
+  return learner;
+}
+
 describe('trends', () => {
   it('give the mastery at the end of each day of study', async () => {
     const learner = await createLearner(server, { isPro: true });
@@ -30,6 +43,23 @@ describe('trends', () => {
       { localDate: '2027-01-08', masteryByDomainId: { 'nursing-a': expect.closeTo(0.55, 3) } },
       { localDate: '2027-01-10', masteryByDomainId: { 'nursing-a': expect.closeTo(0.594, 3) } },
     ]);
+  });
+
+  it('give 30 scores for a longer history, from its first day to its last', async () => {
+    const { scores } = await getTrends(await createDailyLearner());
+
+    expect(scores).toHaveLength(30);
+    expect([scores.at(0)?.localDate, scores.at(-1)?.localDate]).toEqual([
+      '2026-10-03',
+      '2027-01-10',
+    ]);
+  });
+
+  it('give the activity of every day of the last 13 weeks', async () => {
+    const { activity } = await getTrends(await createDailyLearner());
+
+    expect(activity).toHaveLength(91);
+    expect(activity.at(0)?.localDate).toBe('2026-10-12');
   });
 
   it('count the answers of each day', async () => {

@@ -169,7 +169,10 @@ describe('finishing a mock', () => {
     const { learner, mock, id } = await startMock('retired');
     const session = await submitSession(learner, mock, 21);
 
-    await loadExam(server, buildExamSource({ code: 'RETIRED', bandCuts: [0.8, 0.9, 0.95] }, 0));
+    await loadExam(
+      server,
+      buildExamSource({ code: 'RETIRED', passThreshold: 0.9, bandCuts: [0.8, 0.9, 0.95] }, 0),
+    );
 
     expect(await getSession(learner, id)).toMatchObject({ session, items: mock.items });
   });

@@ -1,0 +1,1 @@
+CREATE INDEX "attempts_rare_session_kind_index" ON "attempts" USING btree ("user_id","exam_id","session_kind","occurred_at","id") WHERE "attempts"."session_kind" in ('diagnostic', 'mock', 'custom');
