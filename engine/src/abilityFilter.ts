@@ -60,13 +60,16 @@ export function ensureDomainIndex(state: ForecastState, domainId: string): numbe
   return state.domainIds.indexOf(domainId);
 }
 
+function addDrift(covariance: number, rowIndex: number, columnIndex: number): number {
+  return covariance + DRIFT_VARIANCE * (rowIndex === columnIndex ? 2 : 1);
+}
+
 /** Mutates `state` with one step of the extended Kalman filter. */
 export function applyFirstAttempt(state: ForecastState, attempt: FirstAttempt): void {
   const domainIndex = ensureDomainIndex(state, attempt.domainId);
-  const covariance = state.covariance.map((row, rowIndex) =>
-    row.map((value, columnIndex) => value + DRIFT_VARIANCE * (rowIndex === columnIndex ? 2 : 1)),
+  const domainRow = getElement(state.covariance, domainIndex).map((value, columnIndex) =>
+    addDrift(value, domainIndex, columnIndex),
   );
-  const domainRow = getElement(covariance, domainIndex);
   const probability = computeCorrectProbability(
     getElement(state.means, domainIndex),
     attempt.difficulty,
@@ -77,9 +80,12 @@ export function applyFirstAttempt(state: ForecastState, attempt: FirstAttempt): 
   const residual = Number(attempt.isCorrect) - probability;
 
   state.means = state.means.map((mean, index) => mean + getElement(gains, index) * residual);
-  state.covariance = covariance.map((row, rowIndex) => {
+  state.covariance = state.covariance.map((row, rowIndex) => {
     const rowFactor = information * getElement(gains, rowIndex);
-    return row.map((value, columnIndex) => value - rowFactor * getElement(domainRow, columnIndex));
+    return row.map(
+      (value, columnIndex) =>
+        addDrift(value, rowIndex, columnIndex) - rowFactor * getElement(domainRow, columnIndex),
+    );
   });
   state.firstAttemptCounts[domainIndex] = getElement(state.firstAttemptCounts, domainIndex) + 1;
 }
