@@ -1,15 +1,22 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { ProgressSummary, StoredReviewCard } from '../../../engine/src/index.ts';
+import { attempts } from '../attempts/attempts.table.ts';
 import { authTokens } from '../auth/auth.table.ts';
 import { DATABASE, type Database, type Transaction } from '../database/database.ts';
 import { passkeys } from '../passkeys/passkeys.table.ts';
-import { examProgress, reviewCards } from '../progress/progress.table.ts';
+import { examProgress, reviewCards, seenItems } from '../progress/progress.table.ts';
 import { purchases } from '../purchases/purchases.table.ts';
 import { users } from '../users/users.table.ts';
 import type { ExportedTable } from './exported-tables.ts';
 
 const PAGE_ROW_COUNT = 200;
+
+/**
+ * These tables gain a row with each answer, and a foreign key would add a query to each insert. They
+ * are written only under the lock of a user who is not deleted.
+ */
+const TABLES_WITHOUT_CASCADE = [attempts, seenItems, reviewCards];
 
 export type ExportedRow = Record<string, unknown>;
 
@@ -75,8 +82,14 @@ export class AccountRepository {
     await transaction.update(purchases).set({ userId: null }).where(eq(purchases.userId, userId));
   }
 
-  /** Every table with a user id cascades from `users`. */
   async purgeDeletedUsers(transaction: Transaction): Promise<void> {
-    await transaction.delete(users).where(isNotNull(users.deletedAt));
+    const purgedUsers = await transaction
+      .delete(users)
+      .where(isNotNull(users.deletedAt))
+      .returning({ id: users.id });
+    const userIds = sql.param(purgedUsers.map(user => user.id));
+    for (const table of TABLES_WITHOUT_CASCADE) {
+      await transaction.delete(table).where(sql`${table.userId} = any(${userIds})`);
+    }
   }
 }

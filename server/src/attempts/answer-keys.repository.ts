@@ -48,14 +48,15 @@ export class AnswerKeysRepository {
     if (this.cache.size > MAX_CACHED_KEY_COUNT) this.cache = new Map();
     const { cache } = this;
 
-    const uncached = references.filter(reference => !cache.has(getCacheKey(reference)));
-    if (uncached.length > 0) {
-      const answerKeys = await runStatement<RevisionAnswerKey>(executor, LIST_ANSWER_KEYS, [
-        uncached.map(reference => reference.itemId),
-        uncached.map(reference => reference.itemRevision),
-      ]);
-      for (const answerKey of answerKeys) cache.set(getCacheKey(answerKey), answerKey);
-    }
+    const cachedKeys = references.map(reference => cache.get(getCacheKey(reference)));
+    const uncached = references.filter((_, index) => !cachedKeys[index]);
+    if (uncached.length === 0) return cachedKeys;
+
+    const answerKeys = await runStatement<RevisionAnswerKey>(executor, LIST_ANSWER_KEYS, [
+      uncached.map(reference => reference.itemId),
+      uncached.map(reference => reference.itemRevision),
+    ]);
+    for (const answerKey of answerKeys) cache.set(getCacheKey(answerKey), answerKey);
     return references.map(reference => cache.get(getCacheKey(reference)));
   }
 }

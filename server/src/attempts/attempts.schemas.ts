@@ -23,7 +23,8 @@ export const attemptUploadSchema = z
   .meta({ id: 'AttemptUpload' });
 export type AttemptUpload = z.infer<typeof attemptUploadSchema>;
 
+// `meta` would return an uncompiled copy, so the id is registered instead.
 export const uploadAttemptsSchema = z
-  .object({ attempts: z.array(attemptUploadSchema).max(MAX_UPLOAD_BATCH_SIZE) })
-  .meta({ id: 'UploadAttemptsRequest' });
+  .compile(z.object({ attempts: z.array(attemptUploadSchema).max(MAX_UPLOAD_BATCH_SIZE) }))
+  .register(z.globalRegistry, { id: 'UploadAttemptsRequest' });
 export type UploadAttemptsRequest = z.infer<typeof uploadAttemptsSchema>;

@@ -1,10 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { CLOCK, type Clock } from '../common/clock.ts';
+import type { Executor } from '../database/database.ts';
 import { StudyLogService } from '../progress/study-log.service.ts';
+import { createUploadBatch, type UploadBatch } from '../progress/upload-batch.ts';
 import type { UploadResults } from '../progress/upload.schemas.ts';
-import { type UserLock, UserLockService } from '../users/user-lock.service.ts';
+import type { UserLock } from '../users/user-lock.service.ts';
 import { AnswerKeysRepository } from './answer-keys.repository.ts';
-import { type AttemptContext, AttemptsRepository } from './attempts.repository.ts';
+import { AttemptsRepository } from './attempts.repository.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
 import { gradeAttempt, type GradingContext } from './grade-attempt.ts';
 
@@ -14,42 +16,34 @@ export class AttemptsService {
     private readonly attemptsRepository: AttemptsRepository,
     private readonly answerKeysRepository: AnswerKeysRepository,
     private readonly studyLogService: StudyLogService,
-    private readonly userLockService: UserLockService,
     @Inject(CLOCK) private readonly clock: Clock,
   ) {}
 
   uploadAttempts(userId: string, uploads: AttemptUpload[]): Promise<UploadResults> {
-    return this.userLockService.runWithLockedState(
-      this.attemptsRepository.buildContextQuery(userId, uploads),
-      (lock, stored: AttemptContext) =>
-        this.storeAttempts(lock, uploads, {
-          stored,
-          source: 'upload',
-          receivedAt: this.clock.now(),
-        }),
+    return this.studyLogService.appendUpload(userId, executor =>
+      this.gradeAttempts(executor, userId, uploads, 'upload'),
     );
   }
 
   /** Records the answers of a diagnostic or a mock. */
   async recordSubmission(lock: UserLock, uploads: AttemptUpload[]): Promise<void> {
-    const stored = await this.attemptsRepository.getContext(lock, uploads);
-    await this.storeAttempts(lock, uploads, {
-      stored,
-      source: 'submission',
-      receivedAt: this.clock.now(),
-    });
+    const batch = await this.gradeAttempts(lock.transaction, lock.userId, uploads, 'submission');
+    await this.studyLogService.appendWithLock(lock, batch);
   }
 
-  private async storeAttempts(
-    lock: UserLock,
+  private async gradeAttempts(
+    executor: Executor,
+    userId: string,
     uploads: AttemptUpload[],
-    context: GradingContext,
-  ): Promise<UploadResults> {
-    const answerKeys = await this.answerKeysRepository.findAnswerKeys(lock.transaction, uploads);
+    source: GradingContext['source'],
+  ): Promise<UploadBatch> {
+    const answerKeys = await this.answerKeysRepository.findAnswerKeys(executor, uploads);
+    const stored = await this.attemptsRepository.getContext(executor, userId, uploads);
+    const context = { stored, source, receivedAt: this.clock.now() };
     const entries = uploads.map((upload, index) => ({
       id: upload.id,
       outcome: gradeAttempt(upload, answerKeys[index], context),
     }));
-    return this.studyLogService.appendEntries(lock, entries, context.stored.exams);
+    return createUploadBatch(stored, entries);
   }
 }

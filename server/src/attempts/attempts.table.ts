@@ -13,12 +13,12 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Answer, Confidence, SessionKind } from '../../../engine/src/index.ts';
 import { isoTimestamp } from '../database/columns.ts';
-import { createUserIdColumn } from '../users/users.table.ts';
 
 export const attempts = pgTable(
   'attempts',
   {
-    userId: createUserIdColumn(),
+    /** No foreign key; see `TABLES_WITHOUT_CASCADE`. */
+    userId: uuid().notNull(),
     id: uuid().notNull(),
     examId: text().notNull(),
     sessionId: uuid().notNull(),

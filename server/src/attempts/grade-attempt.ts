@@ -6,7 +6,7 @@ import {
   MAX_ANSWER_DURATION_MS,
 } from '../../../engine/src/index.ts';
 import { createEventPosition } from '../progress/study-events.ts';
-import type { UploadEntry } from '../progress/study-log.service.ts';
+import type { UploadEntry } from '../progress/upload-batch.ts';
 import type { RevisionAnswerKey } from './answer-keys.repository.ts';
 import type { AttemptContext } from './attempts.repository.ts';
 import type { AttemptUpload } from './attempts.schemas.ts';
@@ -24,7 +24,7 @@ export function gradeAttempt(
   context: GradingContext,
 ): UploadEntry['outcome'] {
   const { id, sessionId, itemId, itemRevision, difficulty, answer, confidence, localDate } = upload;
-  if (context.stored.attemptIds.includes(id)) return 'duplicate';
+  if (context.stored.storedIds.includes(id)) return 'duplicate';
 
   const session = context.stored.sessions.find(candidate => candidate.id === sessionId);
   if (!session) return 'unknown_session';

@@ -25,8 +25,6 @@ async function connectDatabase(config: DatabaseConfig): Promise<Database> {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // Queries that are started together on one connection share a round trip, and run in order.
-    pipeline: true,
   });
   // An `error` event without a listener ends the process. The pool listens to idle clients only.
   const logConnectionError = (error: Error): void => logger.warn(serializeError(error));

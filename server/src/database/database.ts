@@ -4,10 +4,7 @@ import type { Pool, PoolClient, QueryResultRow } from 'pg';
 export const DATABASE = Symbol('DATABASE');
 
 export type Database = NodePgDatabase & { $client: Pool };
-export type Transaction = NodePgDatabase & {
-  $client: PoolClient;
-  pendingWrites: Promise<unknown>[];
-};
+export type Transaction = NodePgDatabase & { $client: PoolClient };
 export type Executor = Database | Transaction;
 
 /** SQL that each connection parses once, under `name`. For hot paths and bulk writes. */
@@ -28,15 +25,9 @@ export function createDatabase(pool: Pool): Database {
 function getTransaction(client: PoolClient): Transaction {
   const existingTransaction = transactionByClient.get(client);
   if (existingTransaction) return existingTransaction;
-  const transaction = Object.assign(drizzle(client, DRIZZLE_CONFIG), { pendingWrites: [] });
+  const transaction = drizzle(client, DRIZZLE_CONFIG);
   transactionByClient.set(client, transaction);
   return transaction;
-}
-
-/** Sends the queries that start in this tick in one packet. The pool's pipeline mode runs them in order. */
-function batchQueries({ connection: { stream } }: PoolClient): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
 }
 
 /**
@@ -46,16 +37,13 @@ function batchQueries({ connection: { stream } }: PoolClient): void {
 export async function runInTransaction<Result>(
   database: Database,
   operation: (transaction: Transaction) => Promise<Result>,
-  beginSql = 'begin',
 ): Promise<Result> {
   const client = await database.$client.connect();
   let isConnectionBroken = false;
   try {
-    const transaction = getTransaction(client);
-    transaction.pendingWrites = [];
-    batchQueries(client);
-    const [, result] = await Promise.all([client.query(beginSql), operation(transaction)]);
-    await Promise.all([...transaction.pendingWrites, client.query('commit')]);
+    await client.query('begin');
+    const result = await operation(getTransaction(client));
+    await client.query('commit');
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => {
@@ -74,22 +62,6 @@ export async function runStatement<Row extends QueryResultRow>(
 ): Promise<Row[]> {
   const { rows } = await executor.$client.query<Row>({ name, text, values });
   return rows;
-}
-
-/**
- * Starts a write without waiting for it, so that it shares a round trip with the next query or the
- * commit. Later queries see its effect, and its failure fails the transaction.
- */
-export function enqueueWrite(
-  transaction: Transaction,
-  statement: Statement,
-  values: (string | number)[],
-): void {
-  batchQueries(transaction.$client);
-  const write = runStatement(transaction, statement, values);
-  // `runInTransaction` reports the failure. Until then it must not count as unhandled.
-  write.catch(() => undefined);
-  transaction.pendingWrites.push(write);
 }
 
 /** Returns the row of a query that always yields one, such as an upsert with `returning`. */

@@ -1,52 +1,71 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { CardSource } from '../../../engine/src/index.ts';
-import { getSingleRow, runStatement, type Statement } from '../database/database.ts';
-import { buildPartialProgressSql, type PartialProgressRow } from '../progress/partial-progress.ts';
+import { BatchedStatement, buildInputsSql } from '../database/batched-statement.ts';
+import { DATABASE, type Database, type Executor, type Statement } from '../database/database.ts';
+import {
+  buildProgressSnapshotSql,
+  type ProgressSnapshot,
+  SNAPSHOT_KEY_COLUMNS_SQL,
+  type SnapshotKeys,
+} from '../progress/progress-snapshot.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
 import type { FlashcardGradeUpload } from './flashcard-grades.schemas.ts';
 import { flashcardGrades, undoneFlashcardGrades } from './flashcard-grades.table.ts';
 
 /** Everything that checking and applying a batch of grades needs. */
-export interface GradeContext {
+export interface GradeContext extends ProgressSnapshot {
   /** Includes the ids of undone grades. */
   storedIds: string[];
   cards: { id: string; examId: string; source: CardSource }[];
-  exams: PartialProgressRow[];
 }
 
-const GET_GRADE_CONTEXT: Statement = {
-  name: 'get_grade_context',
+interface GradeKeys extends SnapshotKeys {
+  gradeIds: string[];
+}
+
+const GET_GRADE_CONTEXTS: Statement = {
+  name: 'get_grade_contexts',
   text: `
-    with cards as (
-      select id, exam_id as "examId", 'flashcard' as source
-      from flashcards where id = any($2) and user_id = $1
-      union all
-      select id, exam_id, 'item' from items where id = any($2)
-    )
     select
       array(
-        select id from flashcard_grades where id = any($4)
+        select id from flashcard_grades where id = any("gradeIds")
         union all
-        select id from undone_flashcard_grades where user_id = $1 and id = any($4)
+        select id from undone_flashcard_grades where user_id = "userId" and id = any("gradeIds")
       ) as "storedIds",
-      (select coalesce(json_agg(cards), '[]') from cards) as cards,
-      ${buildPartialProgressSql('select "examId" from cards')} as exams`,
+      cards,
+      ${buildProgressSnapshotSql('exam_ids')}
+    from (${buildInputsSql(`${SNAPSHOT_KEY_COLUMNS_SQL}, "gradeIds" uuid[]`)}) as keys, lateral (
+      select array_agg("examId") as exam_ids, coalesce(json_agg(card), '[]') as cards
+      from (
+        select id, exam_id as "examId", 'flashcard' as source
+        from flashcards where id = any("cardIds") and user_id = "userId"
+        union all
+        select id, exam_id, 'item' from items where id = any("cardIds")
+      ) as card
+    ) as graded_cards
+    order by ordinality`,
 };
 
 @Injectable()
 export class FlashcardGradesRepository {
-  async getContext(
-    { transaction, userId }: UserLock,
+  private readonly contextStatement: BatchedStatement<GradeKeys, GradeContext>;
+
+  constructor(@Inject(DATABASE) database: Database) {
+    this.contextStatement = new BatchedStatement(database, GET_GRADE_CONTEXTS);
+  }
+
+  getContext(
+    executor: Executor,
+    userId: string,
     uploads: FlashcardGradeUpload[],
   ): Promise<GradeContext> {
-    const rows = await runStatement<GradeContext>(transaction, GET_GRADE_CONTEXT, [
+    return this.contextStatement.run(executor, {
       userId,
-      uploads.map(upload => upload.cardId),
-      uploads.map(upload => upload.localDate),
-      uploads.map(upload => upload.id),
-    ]);
-    return getSingleRow(rows);
+      cardIds: uploads.map(upload => upload.cardId),
+      localDates: uploads.map(upload => upload.localDate),
+      gradeIds: uploads.map(upload => upload.id),
+    });
   }
 
   async findGrade(

@@ -1,8 +1,9 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { CLOCK, type Clock } from '../common/clock.ts';
 import { createEventPosition } from '../progress/study-events.ts';
-import { StudyLogService, type UploadEntry } from '../progress/study-log.service.ts';
+import { StudyLogService } from '../progress/study-log.service.ts';
 import { assertOwner } from '../progress/synced-record.ts';
+import { createUploadBatch, type UploadEntry } from '../progress/upload-batch.ts';
 import type { UploadResults } from '../progress/upload.schemas.ts';
 import { UserLockService } from '../users/user-lock.service.ts';
 import { FlashcardGradesRepository, type GradeContext } from './flashcard-grades.repository.ts';
@@ -35,14 +36,14 @@ export class FlashcardGradesService {
   ) {}
 
   uploadGrades(userId: string, uploads: FlashcardGradeUpload[]): Promise<UploadResults> {
-    return this.userLockService.runWithLock(userId, async lock => {
-      const context = await this.gradesRepository.getContext(lock, uploads);
+    return this.studyLogService.appendUpload(userId, async executor => {
+      const context = await this.gradesRepository.getContext(executor, userId, uploads);
       const receivedAt = this.clock.now();
       const entries = uploads.map(upload => ({
         id: upload.id,
         outcome: checkGrade(upload, context, receivedAt),
       }));
-      return this.studyLogService.appendEntries(lock, entries, context.exams);
+      return createUploadBatch(context, entries);
     });
   }
 

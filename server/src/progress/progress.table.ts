@@ -39,7 +39,8 @@ export const examProgress = pgTable(
 export const seenItems = pgTable(
   'seen_items',
   {
-    userId: createUserIdColumn(),
+    /** No foreign key; see `TABLES_WITHOUT_CASCADE`. */
+    userId: uuid().notNull(),
     itemId: uuid().notNull(),
     examId: text().notNull(),
     state: json().$type<SeenItem>().notNull(),
@@ -54,7 +55,8 @@ export const seenItems = pgTable(
 export const reviewCards = pgTable(
   'review_cards',
   {
-    userId: createUserIdColumn(),
+    /** No foreign key; see `TABLES_WITHOUT_CASCADE`. */
+    userId: uuid().notNull(),
     /** The id of an item or of a flashcard. */
     cardId: uuid().notNull(),
     examId: text().notNull(),

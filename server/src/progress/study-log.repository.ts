@@ -1,11 +1,12 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { and, desc, eq } from 'drizzle-orm';
 import {
   type ExamProgress,
   MAX_FIT_REVIEW_COUNT,
   type StudyEventResult,
 } from '../../../engine/src/index.ts';
-import { enqueueWrite, runStatement } from '../database/database.ts';
+import { BatchedStatement } from '../database/batched-statement.ts';
+import { DATABASE, type Database, type Executor, runStatement } from '../database/database.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
 import type { PartialProgress } from './partial-progress.ts';
 import { studyDays } from './progress.table.ts';
@@ -14,28 +15,57 @@ import {
   LIST_ATTEMPT_EVENTS,
   LIST_GRADE_EVENTS,
   RESET_PROGRESS,
-  SAVE_EVENTS,
+  SAVE_ATTEMPTS,
+  SAVE_GRADES,
 } from './study-log.statements.ts';
 
 const DAY_PAGE_SIZE = 100;
 
+/** A write that sets the user's progress version to `version`, if it is still `expectedVersion`. */
+export interface ConditionalWrite {
+  executor: Executor;
+  userId: string;
+  expectedVersion: number;
+  version: number;
+}
+
+type SaveStatement = BatchedStatement<object, { isSaved: boolean }>;
+
 @Injectable()
 export class StudyLogRepository {
-  saveEvents(
-    lock: UserLock,
-    progress: PartialProgress,
+  private readonly saveAttemptsStatement: SaveStatement;
+  private readonly saveGradesStatement: SaveStatement;
+
+  constructor(@Inject(DATABASE) database: Database) {
+    this.saveAttemptsStatement = new BatchedStatement(database, SAVE_ATTEMPTS);
+    this.saveGradesStatement = new BatchedStatement(database, SAVE_GRADES);
+  }
+
+  /** Returns whether the write took place. `events` must all be of one kind. */
+  async saveEvents(
+    { executor, userId, expectedVersion, version }: ConditionalWrite,
+    { examId, seenItems, cards, days, summary, lastEvent }: PartialProgress,
     events: (NewEvent & Partial<StudyEventResult>)[],
-  ): void {
-    const { examId, seenItems, cards, days, summary, lastEvent } = progress;
-    const position = lastEvent && {
-      id: lastEvent.id,
-      occurredAt: lastEvent.occurredAt,
-      reportedAt: lastEvent.reportedAt,
-    };
-    const documents = [events, seenItems, cards, days, summary, position].map(value =>
-      JSON.stringify(value),
-    );
-    enqueueWrite(lock.transaction, SAVE_EVENTS, [lock.userId, examId, lock.version, ...documents]);
+  ): Promise<boolean> {
+    const statement =
+      events[0]?.kind === 'attempt' ? this.saveAttemptsStatement : this.saveGradesStatement;
+    const { isSaved } = await statement.run(executor, {
+      userId,
+      examId,
+      expectedVersion,
+      version,
+      events,
+      seenItems,
+      cards,
+      days,
+      summary,
+      lastEvent: lastEvent && {
+        id: lastEvent.id,
+        occurredAt: lastEvent.occurredAt,
+        reportedAt: lastEvent.reportedAt,
+      },
+    });
+    return isSaved;
   }
 
   async listEvents({ transaction, userId }: UserLock, examId: string): Promise<LoggedEvent[]> {
@@ -52,14 +82,14 @@ export class StudyLogRepository {
 
   /** Reads days from the latest backwards, until a refit on `localDate` or later has its reviews. */
   async getRefitDays(
-    { transaction, userId }: UserLock,
+    { executor, userId }: ConditionalWrite,
     examId: string,
     localDate: string,
   ): Promise<ExamProgress['days']> {
     const days: ExamProgress['days'] = {};
     let reviewCount = 0;
     for (let offset = 0; reviewCount < MAX_FIT_REVIEW_COUNT; offset += DAY_PAGE_SIZE) {
-      const rows = await transaction
+      const rows = await executor
         .select()
         .from(studyDays)
         .where(and(eq(studyDays.userId, userId), eq(studyDays.examId, examId)))

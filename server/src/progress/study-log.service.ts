@@ -1,55 +1,52 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { applyStudyEvent, isRefitDue, replayStudyEvents } from '../../../engine/src/index.ts';
-import type { UserLock } from '../users/user-lock.service.ts';
-import {
-  type PartialProgress,
-  type PartialProgressRow,
-  toPartialProgress,
-} from './partial-progress.ts';
+import { DATABASE, type Database, type Executor } from '../database/database.ts';
+import { type UserLock, UserLockService } from '../users/user-lock.service.ts';
 import { ProgressRepository } from './progress.repository.ts';
 import { compareEvents, type NewEvent } from './study-events.ts';
-import { StudyLogRepository } from './study-log.repository.ts';
-import type { RejectionReason, UploadResults } from './upload.schemas.ts';
+import { type ConditionalWrite, StudyLogRepository } from './study-log.repository.ts';
+import type { ExamBatch, UploadBatch } from './upload-batch.ts';
+import type { UploadResults } from './upload.schemas.ts';
 
-export interface UploadEntry {
-  id: string;
-  /** The event to store, or why the entry yields none. */
-  outcome: NewEvent | 'duplicate' | RejectionReason;
+/** The holder of the lock has set the version itself. */
+function toConditionalWrite({ transaction, userId, version }: UserLock): ConditionalWrite {
+  return { executor: transaction, userId, expectedVersion: version, version };
+}
+
+function assertSaved(isSaved: boolean, { userId }: UserLock): void {
+  if (!isSaved) throw new Error(`A write was skipped under the lock of user ${userId}`);
 }
 
 /** Keeps each exam's progress equal to the engine's replay of its attempts and flashcard grades. */
 @Injectable()
 export class StudyLogService {
   constructor(
+    @Inject(DATABASE) private readonly database: Database,
     private readonly logRepository: StudyLogRepository,
     private readonly progressRepository: ProgressRepository,
+    private readonly userLockService: UserLockService,
   ) {}
 
-  /** Stores the events among `entries`. `exams` must have been read under the same `lock`. */
-  async appendEntries(
-    lock: UserLock,
-    entries: UploadEntry[],
-    exams: PartialProgressRow[],
+  /** Stores the events of an upload. `checkUpload` runs again, with the lock, if they need it. */
+  async appendUpload(
+    userId: string,
+    checkUpload: (executor: Executor) => Promise<UploadBatch>,
   ): Promise<UploadResults> {
-    const eventById = new Map<string, NewEvent>();
-    const results: UploadResults['results'] = [];
-    for (const { id, outcome } of entries) {
-      if (outcome === 'duplicate' || eventById.has(id)) {
-        results.push({ id, status: 'duplicate', reason: null });
-      } else if (typeof outcome === 'string') {
-        results.push({ id, status: 'rejected', reason: outcome });
-      } else {
-        eventById.set(id, outcome);
-        results.push({ id, status: 'stored', reason: null });
-      }
-    }
+    const batch = await checkUpload(this.database);
+    if (await this.appendOptimistically(userId, batch)) return { results: batch.results };
 
-    const events = [...eventById.values()].sort(compareEvents);
-    for (const row of exams) {
-      const examEvents = events.filter(event => event.examId === row.examId);
-      await this.appendEvents(lock, toPartialProgress(row), examEvents);
+    return this.userLockService.runWithLock(userId, async lock =>
+      this.appendWithLock(lock, await checkUpload(lock.transaction)),
+    );
+  }
+
+  /** `batch` must have been checked under the same `lock`. */
+  async appendWithLock(lock: UserLock, batch: UploadBatch): Promise<UploadResults> {
+    for (const exam of batch.exams) {
+      if (exam.isOutOfOrder) await this.replayLog(lock, exam.progress.examId, exam.events);
+      else assertSaved(await this.appendEvents(toConditionalWrite(lock), exam), lock);
     }
-    return { results };
+    return { results: batch.results };
   }
 
   /** Rebuilds an exam's progress from its stored log together with `newEvents`. */
@@ -66,32 +63,43 @@ export class StudyLogService {
       .map(([event, result]) => ({ id: event.id, ...result }));
 
     await this.logRepository.resetProgress(lock, examId, attemptResults);
-    this.logRepository.saveEvents(
-      lock,
+    const isSaved = await this.logRepository.saveEvents(
+      toConditionalWrite(lock),
       { ...progress, examId, lastEvent: events.at(-1) ?? null },
       newEvents.map(event => ({ ...event, ...resultByEvent.get(event) })),
+    );
+    assertSaved(isSaved, lock);
+  }
+
+  /**
+   * Stores the usual batch, which continues one exam's log, with a single statement. Returns false,
+   * having stored nothing, for any other batch or if the user has written since it was checked.
+   */
+  private async appendOptimistically(
+    userId: string,
+    { version, exams }: UploadBatch,
+  ): Promise<boolean> {
+    const [exam] = exams;
+    if (!exam) return true;
+    if (exams.length > 1 || exam.isOutOfOrder) return false;
+    return this.appendEvents(
+      { executor: this.database, userId, expectedVersion: version, version: version + 1 },
+      exam,
     );
   }
 
   private async appendEvents(
-    lock: UserLock,
-    progress: PartialProgress,
-    sortedEvents: NewEvent[],
-  ): Promise<void> {
-    const [firstEvent] = sortedEvents;
-    if (!firstEvent) return;
-    if (progress.lastEvent && compareEvents(firstEvent, progress.lastEvent) < 0) {
-      return this.replayLog(lock, progress.examId, sortedEvents);
-    }
-
-    const changedDates = new Set(sortedEvents.map(event => event.localDate));
+    write: ConditionalWrite,
+    { progress, events }: ExamBatch,
+  ): Promise<boolean> {
+    const changedDates = new Set(events.map(event => event.localDate));
     const appliedEvents = [];
     let hasEarlierDays = false;
-    for (const event of sortedEvents) {
+    for (const event of events) {
       if (!hasEarlierDays && isRefitDue(progress.summary, event.localDate)) {
         const [earliestDate = event.localDate] = [...changedDates].sort();
         progress.days = {
-          ...(await this.logRepository.getRefitDays(lock, progress.examId, earliestDate)),
+          ...(await this.logRepository.getRefitDays(write, progress.examId, earliestDate)),
           ...progress.days,
         };
         hasEarlierDays = true;
@@ -101,8 +109,8 @@ export class StudyLogService {
     }
 
     const changedDays = Object.entries(progress.days).filter(([date]) => changedDates.has(date));
-    this.logRepository.saveEvents(
-      lock,
+    return this.logRepository.saveEvents(
+      write,
       { ...progress, days: Object.fromEntries(changedDays) },
       appliedEvents,
     );

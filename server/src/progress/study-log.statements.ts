@@ -1,55 +1,85 @@
+import { buildInputsSql } from '../database/batched-statement.ts';
 import type { Statement } from '../database/database.ts';
 
-/** Appends events to the log and stores the progress that results, in one round trip. */
-export const SAVE_EVENTS: Statement = {
-  name: 'save_events',
-  text: `
-    with events as (
-      select *,
-        to_timestamp("occurredAt" / 1000.0) as occurred_at,
-        to_timestamp("reportedAt" / 1000.0) as reported_at
-      from json_to_recordset($4) as (
-        kind text, id uuid, "occurredAt" bigint, "reportedAt" bigint, "localDate" date,
-        "sessionId" uuid, "sessionKind" text, "itemId" uuid, "itemRevision" integer,
-        "domainId" text, difficulty float8, "guessRate" float8, answer jsonb, "isCorrect" boolean,
-        "msTaken" integer, confidence text, "isFirstAttempt" boolean, ability float8,
-        "cardId" uuid, "cardSource" text, grade text
-      )
-    ), new_attempts as (
-      insert into attempts (
-        user_id, exam_id, id, occurred_at, answered_at, local_date, session_id, session_kind,
-        item_id, item_revision, domain_id, difficulty, guess_rate, answer, is_correct,
-        ms_taken, confidence, is_first_attempt, ability
-      )
-      select
-        $1, $2, id, occurred_at, reported_at, "localDate", "sessionId", "sessionKind",
-        "itemId", "itemRevision", "domainId", difficulty, "guessRate", answer, "isCorrect",
-        "msTaken", confidence, "isFirstAttempt", ability
-      from events where kind = 'attempt'
-      on conflict do nothing
-    ), new_grades as (
-      insert into flashcard_grades (
-        user_id, exam_id, id, occurred_at, graded_at, local_date, card_id, card_source, grade
-      )
-      select $1, $2, id, occurred_at, reported_at, "localDate", "cardId", "cardSource", grade
-      from events where kind = 'flashcardGrade'
-      on conflict do nothing
+const UPDATE_ENTRY_SQL = 'do update set state = excluded.state, version = excluded.version';
+
+const WRITE_COLUMNS_SQL = `
+  "userId" uuid, "examId" text, "expectedVersion" integer, version integer,
+  events json, "seenItems" json, cards json, days json, summary json, "lastEvent" json`;
+
+/**
+ * Returns a batched statement that appends each write's events to the log and stores the progress
+ * that results. It locks the user's row first. It skips a write, and yields `isSaved` false, if the
+ * version is not the expected one or another transaction holds the lock: waiting could deadlock.
+ */
+function createSaveStatement(name: string, insertEventsSql: string): Statement {
+  const text = `
+    with writes as (${buildInputsSql(WRITE_COLUMNS_SQL)}), accepted as (
+      update users set progress_version = version
+      from writes, lateral (
+        select id from users
+        where id = "userId" and progress_version = "expectedVersion" and deleted_at is null
+        for no key update skip locked
+      ) as locked_user
+      where users.id = locked_user.id
+      returning writes.*
+    ), new_events as (
+      ${insertEventsSql}
     ), saved_seen_items as (
       insert into seen_items (user_id, exam_id, version, item_id, state)
-      select $1, $2, $3, key::uuid, value from json_each($5)
-      on conflict (user_id, item_id) do update set state = excluded.state, version = $3
+      select "userId", "examId", version, key::uuid, value from accepted, json_each("seenItems")
+      on conflict (user_id, item_id) ${UPDATE_ENTRY_SQL}
     ), saved_cards as (
       insert into review_cards (user_id, exam_id, version, card_id, state)
-      select $1, $2, $3, key::uuid, value from json_each($6)
-      on conflict (user_id, card_id) do update set state = excluded.state, version = $3
+      select "userId", "examId", version, key::uuid, value from accepted, json_each(cards)
+      on conflict (user_id, card_id) ${UPDATE_ENTRY_SQL}
     ), saved_days as (
       insert into study_days (user_id, exam_id, version, local_date, state)
-      select $1, $2, $3, key::date, value from json_each($7)
-      on conflict (user_id, local_date, exam_id) do update set state = excluded.state, version = $3
+      select "userId", "examId", version, key::date, value from accepted, json_each(days)
+      on conflict (user_id, local_date, exam_id) ${UPDATE_ENTRY_SQL}
+    ), saved_summaries as (
+      update exam_progress
+      set version = accepted.version, summary = accepted.summary, last_event = "lastEvent"
+      from accepted where user_id = "userId" and exam_id = "examId"
     )
-    update exam_progress set version = $3, summary = $8, last_event = $9
-    where user_id = $1 and exam_id = $2`,
-};
+    select ordinality = any(array(select ordinality from accepted)) as "isSaved"
+    from writes order by ordinality`;
+  return { name, text };
+}
+
+export const SAVE_ATTEMPTS = createSaveStatement(
+  'save_attempts',
+  `insert into attempts (
+    user_id, exam_id, id, occurred_at, answered_at, local_date, session_id, session_kind,
+    item_id, item_revision, domain_id, difficulty, guess_rate, answer, is_correct,
+    ms_taken, confidence, is_first_attempt, ability
+  )
+  select
+    "userId", "examId", id, to_timestamp("occurredAt" / 1000), to_timestamp("reportedAt" / 1000),
+    "localDate", "sessionId", "sessionKind", "itemId", "itemRevision", "domainId", difficulty,
+    "guessRate", answer, "isCorrect", "msTaken", confidence, "isFirstAttempt", ability
+  from accepted, json_to_recordset(events) as attempt (
+    id uuid, "occurredAt" float8, "reportedAt" float8, "localDate" date, "sessionId" uuid,
+    "sessionKind" text, "itemId" uuid, "itemRevision" integer, "domainId" text, difficulty float8,
+    "guessRate" float8, answer jsonb, "isCorrect" boolean, "msTaken" integer, confidence text,
+    "isFirstAttempt" boolean, ability float8
+  )`,
+);
+
+export const SAVE_GRADES = createSaveStatement(
+  'save_grades',
+  `insert into flashcard_grades (
+    user_id, exam_id, id, occurred_at, graded_at, local_date, card_id, card_source, grade
+  )
+  select
+    "userId", "examId", id, to_timestamp("occurredAt" / 1000), to_timestamp("reportedAt" / 1000),
+    "localDate", "cardId", "cardSource", grade
+  from accepted, json_to_recordset(events) as event (
+    id uuid, "occurredAt" float8, "reportedAt" float8, "localDate" date, "cardId" uuid,
+    "cardSource" text, grade text
+  )
+  on conflict do nothing`,
+);
 
 export const LIST_ATTEMPT_EVENTS: Statement = {
   name: 'list_attempt_events',
