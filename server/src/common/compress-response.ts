@@ -4,8 +4,8 @@ import { negotiate } from '@fastify/accept-negotiator';
 import type { onSendHookHandler } from 'fastify';
 
 const MIN_COMPRESSED_BYTES = 2_048;
-/** For 40 items, level 3 takes about half the time of the default level and yields 5% more bytes. */
-const GZIP_OPTIONS = { level: 3, chunkSize: 32_768 };
+/** For 40 items, level 2 takes about half the time of the default level and yields 8% more bytes. */
+const GZIP_OPTIONS = { level: 2, chunkSize: 32_768 };
 
 /**
  * Compresses a buffered body in one call. `@fastify/compress` builds a stream pipeline for each
