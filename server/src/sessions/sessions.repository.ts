@@ -54,14 +54,14 @@ export class SessionsRepository {
     );
   }
 
+  /** Returns `session` with `changes`, which saves reading up to 500 answers back. */
   async updateSession(
     { transaction }: UserLock,
-    id: string,
-    changes: Partial<SessionFields>,
+    session: SessionRow,
+    changes: Partial<SessionRow>,
   ): Promise<SessionRow> {
-    return getSingleRow(
-      await transaction.update(sessions).set(changes).where(eq(sessions.id, id)).returning(),
-    );
+    await transaction.update(sessions).set(changes).where(eq(sessions.id, session.id));
+    return { ...session, ...changes };
   }
 
   private async findLatestSession(

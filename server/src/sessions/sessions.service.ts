@@ -69,7 +69,11 @@ export class SessionsService {
       const { state, flagged = session.flagged } = request;
       const drafts = mergeTestAnswers(session.answers, request.answers ?? []);
       if (state !== 'submitted') {
-        return this.sessionsRepository.updateSession(lock, id, { state, flagged, answers: drafts });
+        return this.sessionsRepository.updateSession(lock, session, {
+          state,
+          flagged,
+          answers: drafts,
+        });
       }
 
       const answers = drafts.filter(draft => !isAnswerCleared(draft));
@@ -77,7 +81,7 @@ export class SessionsService {
       const result =
         testContent &&
         (await this.scoringService.scoreSubmission(lock, testContent, { answers, submittedAt }));
-      return this.sessionsRepository.updateSession(lock, id, {
+      return this.sessionsRepository.updateSession(lock, session, {
         state,
         flagged,
         answers,
