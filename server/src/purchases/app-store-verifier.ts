@@ -20,10 +20,11 @@ const SANDBOX_DATA_STATUSES = new Set([
   VerificationStatus.INVALID_APP_IDENTIFIER,
 ]);
 
+/** The library then asks the OCSP responder that each certificate names. */
+const SHOULD_CHECK_REVOCATION = true;
+
 interface AppStoreOptions {
   rootCertificate: Buffer;
-  /** Asks Apple's OCSP responder whether a certificate has been revoked. */
-  shouldCheckRevocation: boolean;
   bundleId: string;
   appleId: number;
 }
@@ -66,11 +67,11 @@ export class AppStoreVerifier implements StoreVerifier {
   private readonly productionVerifier: SignedDataVerifier;
   private readonly sandboxVerifier: SignedDataVerifier;
 
-  constructor({ rootCertificate, shouldCheckRevocation, bundleId, appleId }: AppStoreOptions) {
+  constructor({ rootCertificate, bundleId, appleId }: AppStoreOptions) {
     const createVerifier = (environment: Environment): SignedDataVerifier =>
       new SignedDataVerifier(
         [rootCertificate],
-        shouldCheckRevocation,
+        SHOULD_CHECK_REVOCATION,
         environment,
         bundleId,
         appleId,

@@ -50,7 +50,6 @@ export function createPurchaseVerifier(config: Config): PurchaseVerifier {
   return {
     appStore: new AppStoreVerifier({
       rootCertificate,
-      shouldCheckRevocation: true,
       bundleId: config.APP_ID,
       appleId: config.APP_STORE_APPLE_ID,
     }),

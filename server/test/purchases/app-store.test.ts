@@ -36,6 +36,14 @@ async function createSubscriber() {
 }
 
 describe('an App Store receipt', () => {
+  it('is refused when its certificate has been revoked', async () => {
+    const { verifier, signPayload } = await createTestAppStore('revoked');
+
+    const verification = verifier.verifyReceipt(signPayload(buildTransaction(undefined)));
+
+    await expect(verification).rejects.toHaveProperty('code', 'invalid_purchase');
+  });
+
   it.each(['Production', 'Sandbox'])('grants Pro from the %s environment', async environment => {
     const user = await createUser(server);
 
