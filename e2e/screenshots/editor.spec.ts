@@ -138,6 +138,13 @@ test('editor blueprint and spreadsheets', async ({ page }) => {
   const editor = await openEditor(page);
   await getButton(page, /^Blueprint/).click();
   await captureWith(page, page.getByText('Subject weights'), 'blueprint');
+  await getTextbox(page, 'Pass mark').fill('90');
+  await getButton(page, 'Save').click();
+  await captureScreen(
+    page,
+    'editor/blueprint-pass-mark-error',
+    page.getByText('Past score reports'),
+  );
   await page.getByRole('textbox').first().fill('60');
   await getTextbox(page, 'Near passing from').fill('10');
   await getButton(page, 'Save').click();

@@ -10,7 +10,7 @@ import { type ItemWrite, ItemWriterRepository, type StoredItem } from './item-wr
 export interface ItemInput {
   /** Unique within the exam and within one batch. */
   externalId: string;
-  /** Output of `itemContentSchema`, with a `domainId` of the batch's exam. */
+  /** Valid for `newItemContentSchema`, with a `domainId` of the batch's exam. */
   content: ItemContent;
   /** When absent, a stored item keeps its status and a new item is a draft. */
   status?: ItemStatus;

@@ -8,5 +8,6 @@ import { ReportsService } from './reports.service.ts';
   imports: [ExamsModule],
   controllers: [ReportsController],
   providers: [ReportsRepository, ReportsService],
+  exports: [ReportsRepository],
 })
 export class ReportsModule {}

@@ -4,7 +4,8 @@ import { ApiError } from '../common/api-error.ts';
 import { CLOCK, type Clock } from '../common/clock.ts';
 import { type ExamContent, ExamsService } from '../exams/exams.service.ts';
 import type { Item } from '../items/items.schemas.ts';
-import { LearnerStateRepository } from './learner-state.repository.ts';
+import { ReportsRepository } from '../reports/reports.repository.ts';
+import { RunningTestsRepository } from './running-tests.repository.ts';
 import { TutorMessagesRepository } from './tutor-messages.repository.ts';
 import type { TutorPrompt } from './tutor-model.ts';
 import type { ThreadContext } from './tutor-threads.repository.ts';
@@ -19,7 +20,8 @@ export class TutorPromptService {
     private readonly examsService: ExamsService,
     private readonly threadsService: TutorThreadsService,
     private readonly messagesRepository: TutorMessagesRepository,
-    private readonly learnerStateRepository: LearnerStateRepository,
+    private readonly reportsRepository: ReportsRepository,
+    private readonly runningTestsRepository: RunningTestsRepository,
     @Inject(CLOCK) private readonly clock: Clock,
   ) {}
 
@@ -47,7 +49,7 @@ export class TutorPromptService {
 
   private async assertNotInRunningTest(userId: string, item: Item): Promise<void> {
     const now = this.clock.now().toISOString();
-    if (await this.learnerStateRepository.isItemInRunningTest(userId, item, now)) {
+    if (await this.runningTestsRepository.isItemInRunningTest(userId, item, now)) {
       throw new ApiError('test_in_progress', `Item ${item.id} is in a running mock or diagnostic`);
     }
   }
@@ -57,7 +59,7 @@ export class TutorPromptService {
     { exam, bank }: ExamContent,
     domainId?: string,
   ): Promise<TutorPrompt['levels']> {
-    const summary = await this.learnerStateRepository.findSummary(userId, exam.id);
+    const summary = await this.reportsRepository.findSummary(userId, exam.id);
     const now = this.clock.now().getTime();
     const readiness =
       summary && computeReadiness({ blueprint: exam, bank, progress: { summary }, now });

@@ -1,7 +1,8 @@
 import { Module } from '@nestjs/common';
 import { ExamsModule } from '../exams/exams.module.ts';
+import { ReportsModule } from '../reports/reports.module.ts';
 import { UsersModule } from '../users/users.module.ts';
-import { LearnerStateRepository } from './learner-state.repository.ts';
+import { RunningTestsRepository } from './running-tests.repository.ts';
 import { TutorMessagesRepository } from './tutor-messages.repository.ts';
 import { TutorMessagesService } from './tutor-messages.service.ts';
 import { TutorPromptService } from './tutor-prompt.service.ts';
@@ -14,10 +15,10 @@ import { TutorUsageRepository } from './tutor-usage.repository.ts';
 import { TutorController } from './tutor.controller.ts';
 
 @Module({
-  imports: [ExamsModule, UsersModule],
+  imports: [ExamsModule, ReportsModule, UsersModule],
   controllers: [TutorController],
   providers: [
-    LearnerStateRepository,
+    RunningTestsRepository,
     TutorMessagesRepository,
     TutorMessagesService,
     TutorPromptService,
