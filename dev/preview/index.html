@@ -6,9 +6,19 @@
     <title>Handa</title>
     <link rel="icon" href="data:," />
     <style>
+      /* Phones draw missing glyphs, such as Greek letters, in the system font; browsers default to a serif.
+         A family's earlier face supplies the glyphs that its later face lacks. */
+      @font-face {
+        font-family: BricolageGrotesque-Regular;
+        src: local('Arial'), local('DejaVu Sans');
+      }
       @font-face {
         font-family: BricolageGrotesque-Regular;
         src: url('../../assets/fonts/BricolageGrotesque-Regular.ttf');
+      }
+      @font-face {
+        font-family: BricolageGrotesque-Medium;
+        src: local('Arial'), local('DejaVu Sans');
       }
       @font-face {
         font-family: BricolageGrotesque-Medium;
@@ -16,25 +26,19 @@
       }
       @font-face {
         font-family: BricolageGrotesque-Bold;
+        src: local('Arial'), local('DejaVu Sans');
+      }
+      @font-face {
+        font-family: BricolageGrotesque-Bold;
         src: url('../../assets/fonts/BricolageGrotesque-Bold.ttf');
       }
       @font-face {
         font-family: BricolageGrotesque-ExtraBold;
+        src: local('Arial'), local('DejaVu Sans');
+      }
+      @font-face {
+        font-family: BricolageGrotesque-ExtraBold;
         src: url('../../assets/fonts/BricolageGrotesque-ExtraBold.ttf');
-      }
-
-      /* Phones draw missing glyphs, such as Greek letters, in the system font; browsers default to a serif. */
-      [style*='BricolageGrotesque-Regular'] {
-        font-family: BricolageGrotesque-Regular, sans-serif !important;
-      }
-      [style*='BricolageGrotesque-Medium'] {
-        font-family: BricolageGrotesque-Medium, sans-serif !important;
-      }
-      [style*='BricolageGrotesque-Bold'] {
-        font-family: BricolageGrotesque-Bold, sans-serif !important;
-      }
-      [style*='BricolageGrotesque-ExtraBold'] {
-        font-family: BricolageGrotesque-ExtraBold, sans-serif !important;
       }
 
       /* On a phone, text in a row shrinks only with flexShrink, and then below its longest word. */

@@ -1,4 +1,5 @@
 export { createStyles } from './createStyles';
+export { createVariantStyle } from './createVariantStyle';
 export { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, MAX_MEDIUM_FONT_SCALE } from './dimensions';
 export { durationsMs } from './motion';
 export { getTextColor, type TextTone } from './textTones';

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { createStyles, type Tone, useTheme } from '../../theme';
+import { createStyles, createVariantStyle, type Tone } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,10 +14,10 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
-  const { tones } = useTheme();
+  const toneStyle = useToneStyle(tone);
   const styles = useStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].background }, style]}>
+    <View style={[styles.badge, toneStyle, style]}>
       {icon && <Icon icon={icon} size={13} tone={tone} strokeWidth={2.4} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
@@ -25,6 +25,10 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
     </View>
   );
 }
+
+const useToneStyle = createVariantStyle(({ tones }, tone: Tone) => ({
+  backgroundColor: tones[tone].background,
+}));
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   badge: {

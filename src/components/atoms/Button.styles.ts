@@ -29,6 +29,7 @@ export const useStyles = createStyles(({ brand, colors, radii, sizes, spacing, t
     paleLime: { backgroundColor: brand.paleLime },
     danger: { backgroundColor: tones.danger.background },
     link: { minHeight: sizes.touchTarget, paddingHorizontal: 0, gap: 6 },
+    label: { flexShrink: 1 },
     disabled: { backgroundColor: colors.track, borderColor: colors.track },
   };
 });

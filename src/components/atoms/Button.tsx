@@ -89,7 +89,7 @@ export function Button({
         tone={labelTone}
         align="center"
         maxFontSizeMultiplier={isFlexible ? MAX_COMPACT_FONT_SCALE : MAX_MEDIUM_FONT_SCALE}
-        style={{ flexShrink: 1 }}
+        style={styles.label}
       >
         {label}
       </Text>

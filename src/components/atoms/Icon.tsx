@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTextColor, type TextTone, useTheme } from '../../theme';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   tone = 'heading',
@@ -26,4 +26,4 @@ export function Icon({
       <Glyph size={size} color={color} strokeWidth={strokeWidth} fill={isFilled ? color : 'none'} />
     </View>
   );
-}
+});

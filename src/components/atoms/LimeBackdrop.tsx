@@ -1,11 +1,11 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export function LimeBackdrop(): ReactElement {
+export const LimeBackdrop = memo(function LimeBackdrop(): ReactElement {
   const { brand } = useTheme();
   const gradientId = useId();
   return (
@@ -21,4 +21,4 @@ export function LimeBackdrop(): ReactElement {
       </Svg>
     </View>
   );
-}
+});

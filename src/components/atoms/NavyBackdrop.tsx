@@ -1,11 +1,11 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`. */
-export function NavyBackdrop(): ReactElement {
+export const NavyBackdrop = memo(function NavyBackdrop(): ReactElement {
   const { brand, colors } = useTheme();
   const baseId = useId();
   const glowId = useId();
@@ -35,4 +35,4 @@ export function NavyBackdrop(): ReactElement {
       </Svg>
     </View>
   );
-}
+});

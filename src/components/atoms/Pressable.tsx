@@ -1,21 +1,32 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type CSSStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { durationsMs } from '../../theme';
 
-const PRESSED_SCALE = 0.98;
-const PRESSED_OPACITY = 0.72;
+type PressPhase = 'idle' | 'pressed' | 'released';
+
+// A control gets its transition with its first press, so mounting it sets up no animation.
+const PHASE_STYLES: Record<PressPhase, CSSStyle<ViewStyle> | null> = {
+  idle: null,
+  pressed: {
+    opacity: 0.72,
+    transform: [{ scale: 0.98 }],
+    transitionProperty: ['opacity', 'transform'],
+    transitionDuration: 0,
+  },
+  released: {
+    opacity: 1,
+    transform: [{ scale: 1 }],
+    transitionProperty: ['opacity', 'transform'],
+    transitionDuration: durationsMs.fast,
+  },
+};
 
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable);
 
@@ -38,20 +49,17 @@ export function Pressable({
   style,
   ...pressableProps
 }: PressableProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]),
-    transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
-  }));
+  const isMotionReduced = useReducedMotion();
+  const [phase, setPhase] = useState<PressPhase>('idle');
 
   return (
     <AnimatedPressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPressIn={() => pressProgress.set(1)}
-      onPressOut={() => pressProgress.set(withTiming(0, { duration: durationsMs.fast }))}
-      style={[style, pressStyle]}
+      onPressIn={() => setPhase('pressed')}
+      onPressOut={() => setPhase(isMotionReduced ? 'idle' : 'released')}
+      style={[style, PHASE_STYLES[phase]]}
       {...pressableProps}
     />
   );

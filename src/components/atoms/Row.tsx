@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Stack, type StackProps } from './Stack';
 
@@ -17,8 +18,10 @@ export function Row({
     <Stack
       gap={gap}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: shouldWrap ? 'wrap' : 'nowrap' }, style]}
+      style={[styles.row, shouldWrap && styles.wrapping, style]}
       {...stackProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });

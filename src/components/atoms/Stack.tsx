@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { type Theme, useTheme } from '../../theme';
+import { createVariantStyle, type Theme } from '../../theme';
+
+type Gap = keyof Theme['spacing'] | 'none';
 
 export interface StackProps extends ViewProps {
-  gap?: keyof Theme['spacing'] | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: Gap;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the free space of its parent. */
   isFlexible?: boolean;
 }
@@ -19,11 +21,36 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactElement {
-  const { spacing } = useTheme();
-  const layoutStyle: ViewStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View style={[layoutStyle, isFlexible && { flex: 1 }, style]} {...viewProps} />;
+  const gapStyle = useGapStyle(gap);
+  return (
+    <View
+      style={[
+        gapStyle,
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        isFlexible && styles.flexible,
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
 }
+
+const useGapStyle = createVariantStyle(({ spacing }, gap: Gap) => ({
+  gap: gap === 'none' ? 0 : spacing[gap],
+}));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({ flexible: { flex: 1 } });

@@ -1,18 +1,15 @@
 import { type ReactElement, useContext } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
+  createStyles,
+  createVariantStyle,
   getTextColor,
   MAX_COMPACT_FONT_SCALE,
   MAX_FONT_SCALE,
   MAX_MEDIUM_FONT_SCALE,
   type TextTone,
   type TextVariant,
-  useTheme,
 } from '../../theme';
 import { FontScaleLimitContext } from './FontScaleLimitContext';
 
@@ -23,7 +20,6 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   button: MAX_MEDIUM_FONT_SCALE,
   badge: MAX_MEDIUM_FONT_SCALE,
 };
-const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 const DEFAULT_TONES: Record<TextVariant, TextTone> = {
   figure: 'heading',
   display: 'heading',
@@ -61,19 +57,34 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const theme = useTheme();
+  const variantStyles = useVariantStyles();
+  const toneStyle = useToneStyle(tone);
   const fontScaleLimit = useContext(FontScaleLimitContext);
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(maxFontScale, fontScaleLimit)}
       style={[
-        theme.typography[variant],
-        { color: getTextColor(theme, tone), textAlign: align },
-        isTabular && TABULAR_FIGURES,
+        variantStyles[variant],
+        toneStyle,
+        align && styles[align],
+        isTabular && styles.tabular,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const useVariantStyles = createStyles(({ typography }) => typography);
+
+const useToneStyle = createVariantStyle((theme, tone: TextTone) => ({
+  color: getTextColor(theme, tone),
+}));
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
