@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildBank, buildExam } from '../../../../test/builders';
@@ -9,6 +9,7 @@ import { renderRoute } from '../../../../test/renderApp';
 import { answerQuestion, practiceQuestions } from '../../../../test/studyActions';
 import { startAdaptivePractice } from '../../../store/practice/adaptiveThunks';
 import { startFlashcards } from '../../../store/practice/queueThunks';
+import { selectTodayAnswerCount } from '../../../store/progress/selectors';
 
 const NUMERIC_FIELDS = {
   type: 'numeric',
@@ -56,9 +57,32 @@ describe('a question', () => {
 
     await submitChoice(/Potassium chloride/);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Not this time. Back for review in 2 days',
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Not this time. Back for review in 2 days',
+      ),
     );
+  });
+
+  it('shows the verdict before it records the answer', async () => {
+    const { store } = await renderQuestion();
+    await pressWhenEnabled(/Calcium gluconate/, 'radio');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Check answer' }));
+
+    expect(screen.getByRole('heading', { name: 'Correct' })).toBeOnTheScreen();
+    expect(selectTodayAnswerCount(store.getState())).toBe(0);
+    await waitFor(() => expect(selectTodayAnswerCount(store.getState())).toBe(1));
+  });
+
+  it('records an answer whose screen unmounts right after the verdict', async () => {
+    const { store } = await renderQuestion();
+    await pressWhenEnabled(/Calcium gluconate/, 'radio');
+    fireEvent.press(screen.getByRole('button', { name: 'Check answer' }));
+
+    await screen.unmountAsync();
+
+    await waitFor(() => expect(selectTodayAnswerCount(store.getState())).toBe(1));
   });
 
   it('triggers a haptic for the verdict', async () => {
@@ -85,7 +109,7 @@ describe('a question', () => {
 
     await pressWhenEnabled('Check answer');
 
-    expect(screen.getByText('Back for review in 12 days')).toBeOnTheScreen();
+    expect(await screen.findByText('Back for review in 12 days')).toBeOnTheScreen();
   });
 
   it.each([

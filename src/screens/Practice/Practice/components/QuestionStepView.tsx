@@ -7,10 +7,9 @@ import { ScreenScrollView } from '../../../../components/templates/ScreenScrollV
 import type { QuestionStep } from '../../../../store/practice/types';
 import { useTheme } from '../../../../theme';
 import { useQuestionScroll } from '../hooks/useQuestionScroll';
-import { AnswerFooter } from './AnswerFooter';
 import { ConfidenceSheet } from './ConfidenceSheet';
 import { PracticeQuestion } from './PracticeQuestion';
-import { VerdictFooter } from './VerdictFooter';
+import { QuestionFooter } from './QuestionFooter';
 
 /** In a shorter window, a pinned keypad would leave too little room for the stem. */
 const MIN_PINNED_KEYPAD_WINDOW_HEIGHT_DP = 720;
@@ -25,9 +24,8 @@ export function QuestionStepView({ step }: { step: QuestionStep }): ReactElement
     item.type === 'numeric' && height / fontScale >= MIN_PINNED_KEYPAD_WINDOW_HEIGHT_DP;
   const hasInput = draft.selectedKeys.length > 0 || draft.numericText !== '';
 
-  // The selection and the verdict paint first; the sheet and the explanations follow a frame later.
+  // The selection paints first; the sheet follows a frame later.
   const isSheetReady = useDeferredValue(hasInput);
-  const isFeedbackReady = useDeferredValue(outcome !== null);
   const isSheetOpen = hasInput && isSheetReady && !outcome;
 
   return (
@@ -40,25 +38,21 @@ export function QuestionStepView({ step }: { step: QuestionStep }): ReactElement
               reason={step.reason}
               choiceOrder={step.choiceOrder}
               draft={draft}
-              submittedAnswer={isFeedbackReady ? outcome?.answer : undefined}
+              submittedAnswer={outcome?.answer}
               isKeypadHidden={isKeypadPinned}
               onRationaleLayout={handleRationaleLayout}
             />
           </ScreenContent>
-          {!isFeedbackReady && <View style={{ height: Math.max(sheetHeight, sizes.control) }} />}
+          {!outcome && <View style={{ height: Math.max(sheetHeight, sizes.control) }} />}
         </ScreenScrollView>
         {isSheetOpen && <ConfidenceSheet confidence={step.confidence} onLayout={measureSheet} />}
       </View>
-      {outcome ? (
-        <VerdictFooter item={item} outcome={outcome} />
-      ) : (
-        <AnswerFooter
-          step={step}
-          hasKeypad={isKeypadPinned}
-          hasBorder={!isSheetOpen}
-          onKeypadInput={() => scrollRef.current?.scrollToEnd()}
-        />
-      )}
+      <QuestionFooter
+        step={step}
+        hasKeypad={isKeypadPinned}
+        hasBorder={!isSheetOpen}
+        onKeypadInput={() => scrollRef.current?.scrollToEnd()}
+      />
     </>
   );
 }

@@ -14,45 +14,50 @@ import { useAnnouncement } from '../../../../components/atoms/useAnnouncement';
 import { Footer } from '../../../../components/organisms/Footer';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { formatInterval } from '../../../../i18n/formatters';
-import type { Item } from '../../../../services/api/types';
 import { selectNow } from '../../../../store/clock/selectors';
 import { advancePractice } from '../../../../store/practice/stepThunks';
-import type { QuestionOutcome } from '../../../../store/practice/types';
+import type { QuestionStep } from '../../../../store/practice/types';
 import { AskTutorButton } from '../../components/AskTutorButton';
+import type { Verdict } from '../hooks/useAnswerCheck';
 
 interface VerdictFooterProps {
-  item: Item;
-  outcome: QuestionOutcome;
+  /** Its `outcome`, which has the next review, arrives a frame after `verdict`. */
+  step: QuestionStep;
+  verdict: Verdict;
 }
 
-export function VerdictFooter({ item, outcome }: VerdictFooterProps): ReactElement {
+export function VerdictFooter({
+  step: { item, outcome },
+  verdict: { answer, isCorrect },
+}: VerdictFooterProps): ReactElement {
   const { t } = useTranslation(['practice', 'common']);
   const dispatch = useAppDispatch();
-  const { answer, isCorrect, reviewDueAt } = outcome;
-  const interval = useAppSelector(state =>
-    reviewDueAt === null ? null : formatInterval((reviewDueAt - selectNow(state)) / MS_PER_DAY),
-  );
+  const reviewDueAt = outcome?.reviewDueAt ?? null;
+  const now = useAppSelector(selectNow);
+  const interval = reviewDueAt === null ? null : formatInterval((reviewDueAt - now) / MS_PER_DAY);
   const tone = isCorrect ? 'success' : 'danger';
-  const verdict = t(isCorrect ? 'verdict.correct' : 'verdict.wrong');
+  const verdictText = t(isCorrect ? 'verdict.correct' : 'verdict.wrong');
   const nextReviewText = interval === null ? '' : t('verdict.nextReview', { interval });
 
-  useAnnouncement(`${verdict}. ${nextReviewText}`.trim());
+  useAnnouncement(outcome && `${verdictText}. ${nextReviewText}`.trim());
 
   return (
     <Footer tone={tone}>
-      <FadeInView>
-        <Row shouldWrap gap="xs" justify="space-between">
-          <Row>
-            <Icon icon={isCorrect ? CircleCheck : CircleX} size={24} tone={tone} />
-            <Text role="heading" variant="heading" tone={tone}>
-              {verdict}
-            </Text>
-          </Row>
-          <Text variant="caption" tone={tone}>
-            {nextReviewText}
+      <Row shouldWrap gap="xs" justify="space-between">
+        <Row>
+          <Icon icon={isCorrect ? CircleCheck : CircleX} size={24} tone={tone} />
+          <Text role="heading" variant="heading" tone={tone}>
+            {verdictText}
           </Text>
         </Row>
-      </FadeInView>
+        {interval !== null && (
+          <FadeInView>
+            <Text variant="caption" tone={tone}>
+              {nextReviewText}
+            </Text>
+          </FadeInView>
+        )}
+      </Row>
       <DoubleTapGuard>
         <Row>
           <AskTutorButton item={item} answer={answer} />
