@@ -1,5 +1,5 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
-import type { ReactElement } from 'react';
+import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,7 +13,14 @@ import { DrawerProfile } from './DrawerProfile';
 import { SyncStatus } from './SyncStatus';
 import { UpgradeCard } from './UpgradeCard';
 
-export function DrawerContent({ onClose }: { onClose: () => void }): ReactElement {
+interface DrawerContentProps {
+  drawerNavigation: DrawerContentComponentProps['navigation'];
+}
+
+/** Memoized, because the drawer renders again whenever a screen is opened above it. */
+export const DrawerContent = memo(function DrawerContent({
+  drawerNavigation,
+}: DrawerContentProps): ReactElement {
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -21,7 +28,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }): ReactElemen
   const isPro = useAppSelector(selectIsPro);
 
   function openPaywall(): void {
-    onClose();
+    drawerNavigation.closeDrawer();
     navigation.navigate('Paywall', { reason: 'upgrade' });
   }
 
@@ -38,7 +45,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }): ReactElemen
       {isOpen && <StatusBar barStyle="light-content" />}
       <ScrollView contentContainerStyle={styles.content}>
         <DrawerProfile />
-        <DrawerMenu onClose={onClose} />
+        <DrawerMenu onClose={() => drawerNavigation.closeDrawer()} />
         {!isPro && <UpgradeCard onPress={openPaywall} />}
       </ScrollView>
       <View style={styles.status}>
@@ -48,7 +55,7 @@ export function DrawerContent({ onClose }: { onClose: () => void }): ReactElemen
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   content: {

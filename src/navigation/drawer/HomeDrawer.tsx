@@ -13,7 +13,7 @@ const MAX_DRAWER_WIDTH_DP = 316;
 const Drawer = createDrawerNavigator<{ Home: undefined }>();
 
 function renderDrawerContent({ navigation }: DrawerContentComponentProps): ReactElement {
-  return <DrawerContent onClose={() => navigation.closeDrawer()} />;
+  return <DrawerContent drawerNavigation={navigation} />;
 }
 
 export function HomeDrawer(): ReactElement {

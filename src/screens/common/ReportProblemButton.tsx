@@ -1,5 +1,5 @@
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/atoms/Button';
@@ -18,7 +18,7 @@ interface ReportProblemButtonProps {
   variant?: 'chip' | 'link';
 }
 
-export function ReportProblemButton({
+export const ReportProblemButton = memo(function ReportProblemButton({
   item,
   variant = 'chip',
 }: ReportProblemButtonProps): ReactElement {
@@ -26,11 +26,12 @@ export function ReportProblemButton({
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const isServerReachable = useAppSelector(selectIsServerReachable);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The form is mounted on first use, and then stays mounted to keep its draft.
+  const [sheetState, setSheetState] = useState<'unused' | 'open' | 'closed'>('unused');
   const action = {
     icon: MessageSquareWarning,
     label: t('actions.report'),
-    onPress: () => setIsSheetOpen(true),
+    onPress: () => setSheetState('open'),
   };
 
   function sendReport(reason: (typeof REASONS)[number], comment: string): void {
@@ -51,14 +52,16 @@ export function ReportProblemButton({
           style={{ alignSelf: 'flex-start' }}
         />
       )}
-      <ReportSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('actions.report')}
-        reasonLabel={t('report.reasonLabel')}
-        reasons={REASONS.map(value => ({ value, label: t(`report.reason.${value}`) }))}
-        onSubmit={sendReport}
-      />
+      {sheetState !== 'unused' && (
+        <ReportSheet
+          isOpen={sheetState === 'open'}
+          onClose={() => setSheetState('closed')}
+          title={t('actions.report')}
+          reasonLabel={t('report.reasonLabel')}
+          reasons={REASONS.map(value => ({ value, label: t(`report.reason.${value}`) }))}
+          onSubmit={sendReport}
+        />
+      )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { useLayoutSize } from '../../atoms/useLayoutSize';
@@ -11,7 +11,9 @@ interface ChartFrameProps {
 
 /** Measures the available width and exposes the chart to screen readers as one image. */
 export function ChartFrame({ summary, minHeight, renderChart }: ChartFrameProps): ReactElement {
-  const [width, measureWidth] = useLayoutSize('width');
+  const [measuredWidth, measureWidth] = useLayoutSize('width');
+  // A chart is slow to render, so it follows the first frame of its screen.
+  const width = useDeferredValue(measuredWidth);
   return (
     <View
       accessible

@@ -5,6 +5,7 @@ import type { Answer } from '../../../../engine/src/index.ts';
 import { useTheme } from '../../../theme';
 import { type AnswerDraft, EMPTY_ANSWER_DRAFT } from '../../../utils/answerDraft';
 import { Card } from '../../atoms/Card';
+import { Deferred } from '../../atoms/Deferred';
 import { Row } from '../../atoms/Row';
 import { Stack } from '../../atoms/Stack';
 import { Callout } from '../../molecules/Callout';
@@ -88,22 +89,26 @@ export function QuestionView({
             />
           </Card>
         )}
-        {isGraded ? (
+        {isGraded && (
           <RationaleCard
             rationale={item.rationale}
             actions={rationaleActions}
             onLayout={event => onRationaleLayout?.(event.nativeEvent.layout.y)}
           />
-        ) : (
+        )}
+      </Fragment>
+      {!isGraded && (
+        <Deferred>
           <QuestionTools
+            key={item.id}
             {...examTools}
             actions={toolActions}
             canCrossOut={!isNumeric}
             isCrossOutMode={isCrossOutMode}
             onToggleCrossOutMode={() => setCrossOutItemId(isCrossOutMode ? null : item.id)}
           />
-        )}
-      </Fragment>
+        </Deferred>
+      )}
     </Stack>
   );
 }

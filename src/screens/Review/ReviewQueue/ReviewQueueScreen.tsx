@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/atoms/Button';
+import { Deferred } from '../../../components/atoms/Deferred';
 import { Screen } from '../../../components/templates/Screen';
 import { usePullToSync } from '../../../hooks/usePullToSync';
 import { useStartPractice } from '../../../hooks/useStartPractice';
@@ -39,8 +40,10 @@ export function ReviewQueueScreen({ navigation }: RouteProps<'ReviewQueue'>): Re
       }
     >
       {hasDueCards ? <DueSummaryCard queue={queue} /> : <EmptyQueue />}
-      <ForgettingCurveCard />
-      {hasDueCards && <DueList queue={queue} />}
+      <Deferred>
+        <ForgettingCurveCard />
+        {hasDueCards && <DueList queue={queue} />}
+      </Deferred>
     </Screen>
   );
 }

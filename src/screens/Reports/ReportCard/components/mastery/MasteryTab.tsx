@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '../../../../../components/atoms/Deferred';
 import { TabScrollView } from '../../../../../components/templates/TabScrollView';
 import { usePullToSync } from '../../../../../hooks/usePullToSync';
 import { useAppSelector } from '../../../../../hooks/useStore';
@@ -24,23 +25,29 @@ export function MasteryTab(): ReactElement {
   return (
     <TabScrollView {...refreshProps}>
       <EstimatedScoreCard />
-      <ScoreRowsCard title={t('bySubject')} subtitle={t('mastery.practiceHint')} minimum={minimum}>
-        {domains.map(domain => (
-          <MasteryRow
-            key={domain.domainId}
-            name={getDomainName(exam, domain.domainId)}
-            domain={domain}
-            minimum={minimum}
-          />
-        ))}
-        {estimatedScore !== null && weakestDomainId !== undefined && (
-          <PracticeDomainButton
-            label={t('practice', { subject: getDomainName(exam, weakestDomainId) })}
-            domainId={weakestDomainId}
-          />
-        )}
-      </ScoreRowsCard>
-      <StudyTotalsCard days={Object.values(progress.days)} />
+      <Deferred>
+        <ScoreRowsCard
+          title={t('bySubject')}
+          subtitle={t('mastery.practiceHint')}
+          minimum={minimum}
+        >
+          {domains.map(domain => (
+            <MasteryRow
+              key={domain.domainId}
+              name={getDomainName(exam, domain.domainId)}
+              domain={domain}
+              minimum={minimum}
+            />
+          ))}
+          {estimatedScore !== null && weakestDomainId !== undefined && (
+            <PracticeDomainButton
+              label={t('practice', { subject: getDomainName(exam, weakestDomainId) })}
+              domainId={weakestDomainId}
+            />
+          )}
+        </ScoreRowsCard>
+        <StudyTotalsCard days={Object.values(progress.days)} />
+      </Deferred>
     </TabScrollView>
   );
 }
