@@ -47,7 +47,7 @@ export class StudyMaterialService {
         ...flashcard,
       });
     }
-    await this.customSetsService.saveCustomSet(user.id, randomUUID(), {
+    await this.customSetsService.saveCustomSet(user, randomUUID(), {
       ...commonFields,
       name: 'Psych and community drill',
       domainIds: ['pnle-np1', 'pnle-np5'],

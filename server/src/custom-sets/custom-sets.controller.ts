@@ -16,7 +16,7 @@ export class CustomSetsController {
     @Param('id', { schema: uuidSchema }) id: string,
     @Body({ schema: saveCustomSetSchema }) body: SaveCustomSetRequest,
   ): Promise<void> {
-    return this.customSetsService.saveCustomSet(user.id, id, body);
+    return this.customSetsService.saveCustomSet(user, id, body);
   }
 
   @Delete(':id')

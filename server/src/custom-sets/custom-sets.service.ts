@@ -1,9 +1,26 @@
 import { Injectable } from '@nestjs/common';
+import { MAX_FREE_CUSTOM_SET_COUNT } from '../../../engine/src/index.ts';
+import type { AuthUser } from '../auth/auth.decorators.ts';
+import { ApiError } from '../common/api-error.ts';
 import { ExamsService } from '../exams/exams.service.ts';
 import { assertOwner, isEditSuperseded } from '../progress/synced-record.ts';
 import { UserLockService } from '../users/user-lock.service.ts';
 import { CustomSetsRepository } from './custom-sets.repository.ts';
 import type { SaveCustomSetRequest } from './custom-sets.schemas.ts';
+
+/** A set that was made with Pro is accepted after Pro lapses, and keeps its size when it is renamed. */
+function assertCountAllowed(
+  { entitlement: { pro, expiresAt } }: AuthUser,
+  { count, updatedAt }: SaveCustomSetRequest,
+  storedCount = 0,
+): void {
+  if (pro || count <= Math.max(MAX_FREE_CUSTOM_SET_COUNT, storedCount)) return;
+  if (expiresAt !== null && Date.parse(updatedAt) < Date.parse(expiresAt)) return;
+  throw new ApiError(
+    'pro_required',
+    `count must be at most ${MAX_FREE_CUSTOM_SET_COUNT} without Pro, received ${count}`,
+  );
+}
 
 @Injectable()
 export class CustomSetsService {
@@ -13,19 +30,16 @@ export class CustomSetsService {
     private readonly userLockService: UserLockService,
   ) {}
 
-  /**
-   * Accepts any `count` without Pro, because a set built with Pro can arrive after Pro has lapsed.
-   * The free cap applies when a set is run, in `ItemsService.lookUpItems`.
-   */
-  async saveCustomSet(userId: string, id: string, request: SaveCustomSetRequest): Promise<void> {
+  async saveCustomSet(user: AuthUser, id: string, request: SaveCustomSetRequest): Promise<void> {
     await this.examsService.assertDomainsExist(request.examId, request.domainIds, 'domainIds');
 
-    await this.userLockService.runWithLock(userId, async lock => {
+    await this.userLockService.runWithLock(user.id, async lock => {
       const stored = await this.customSetsRepository.findCustomSet(lock, id);
-      assertOwner(stored, userId);
+      assertOwner(stored, user.id);
       if (stored && isEditSuperseded(stored, request.updatedAt)) {
         return this.customSetsRepository.saveCustomSet(lock, stored);
       }
+      assertCountAllowed(user, request, stored?.count);
       return this.customSetsRepository.saveCustomSet(lock, { id, ...request });
     });
   }
