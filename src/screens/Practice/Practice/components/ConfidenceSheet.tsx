@@ -32,6 +32,8 @@ export function ConfidenceSheet({ confidence, onLayout }: ConfidenceSheetProps):
       accessibilityLabel=""
       animationConfigs={ANIMATION_CONFIG}
       enableContentPanningGesture={false}
+      // The padding for over-dragging would be animated, and laid out, for seconds after the rise.
+      overDragResistanceFactor={0}
       handleComponent={null}
       backgroundComponent={null}
     >
