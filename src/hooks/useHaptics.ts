@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import type { HapticEffect } from '../services/deviceTypes';
 import { useServices } from './useServices';
 import { useAppSelector } from './useStore';
@@ -6,9 +8,12 @@ import { useAppSelector } from './useStore';
 export function useHaptics(): (effect: HapticEffect) => void {
   const { haptics } = useServices();
   const isEnabled = useAppSelector(state => state.settings.isHapticsEnabled);
-  return effect => {
-    if (isEnabled) {
-      haptics.triggerEffect(effect);
-    }
-  };
+  return useCallback(
+    effect => {
+      if (isEnabled) {
+        haptics.triggerEffect(effect);
+      }
+    },
+    [haptics, isEnabled],
+  );
 }

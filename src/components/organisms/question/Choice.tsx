@@ -1,7 +1,6 @@
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../atoms/Icon';
@@ -20,6 +19,8 @@ export interface ChoiceAppearance {
 }
 
 interface ChoiceProps extends ChoiceAppearance {
+  /** The accessible name. */
+  label: string;
   /** Shows that a press crosses out or restores the choice. */
   isCrossOutMode: boolean;
   onPress: () => void;
@@ -30,17 +31,17 @@ export function Choice({
   text,
   state,
   isMultiSelect,
+  label,
   isCrossOutMode,
   onPress,
 }: ChoiceProps): ReactElement {
-  const { t } = useTranslation('question');
   const styles = useChoiceStyles();
   const hasLargeText = useHasLargeText();
   const isCrossedOut = state === 'crossedOut';
   return (
     <Pressable
       role={isMultiSelect ? 'checkbox' : 'radio'}
-      label={t(isCrossedOut ? 'choice.crossedOutLabel' : 'choice.label', { letter, text })}
+      label={label}
       aria-checked={state === 'selected'}
       onPress={() => onPress()}
       style={[styles.choice, styles[state], hasLargeText && styles.stacked]}

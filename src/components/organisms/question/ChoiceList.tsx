@@ -54,11 +54,8 @@ export function ChoiceList({
       gap="sm"
     >
       {orderedChoices.map(({ key, text, explanation }, index) => {
-        const appearance = {
-          letter: String.fromCharCode(FIRST_LETTER_CODE + index),
-          text,
-          isMultiSelect,
-        };
+        const letter = String.fromCharCode(FIRST_LETTER_CODE + index);
+        const appearance = { letter, text, isMultiSelect };
         if (isGraded) {
           const state = getGradedChoiceState(
             item.type,
@@ -67,11 +64,16 @@ export function ChoiceList({
           );
           return <GradedChoice key={key} {...appearance} state={state} explanation={explanation} />;
         }
+        const state = getDraftChoiceState(draft, key);
         return (
           <Choice
             key={key}
             {...appearance}
-            state={getDraftChoiceState(draft, key)}
+            state={state}
+            label={t(state === 'crossedOut' ? 'choice.crossedOutLabel' : 'choice.label', {
+              letter,
+              text,
+            })}
             isCrossOutMode={isCrossOutMode}
             onPress={() => handlePress(key)}
           />

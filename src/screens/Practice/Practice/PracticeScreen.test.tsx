@@ -40,9 +40,14 @@ async function renderFlashcards() {
   await renderRoute(app, 'Practice');
 }
 
+async function submitAnswer() {
+  await pressWhenEnabled('Check answer');
+  await screen.findByRole('heading', { name: 'Rationale' });
+}
+
 async function submitChoice(name) {
   await pressWhenEnabled(name, 'radio');
-  await pressWhenEnabled('Check answer');
+  await submitAnswer();
 }
 
 describe('a question', () => {
@@ -57,11 +62,17 @@ describe('a question', () => {
 
     await submitChoice(/Potassium chloride/);
 
-    await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-        'Not this time. Back for review in 2 days',
-      ),
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Not this time. Back for review in 2 days',
     );
+  });
+
+  it('hides the verdict of an answer that is not checked yet', async () => {
+    await renderQuestion();
+
+    await pressWhenEnabled(/Calcium gluconate/, 'radio');
+
+    expect(screen.queryByRole('heading', { name: 'Correct' })).toBeNull();
   });
 
   it('shows the verdict before it records the answer', async () => {
@@ -97,7 +108,7 @@ describe('a question', () => {
     await renderQuestion({ items: buildBank(buildExam(), NUMERIC_FIELDS) });
     await pressWhenEnabled('7');
 
-    await pressWhenEnabled('Check answer');
+    await submitAnswer();
 
     expect(screen.getByRole('heading', { name: 'Correct' })).toBeOnTheScreen();
   });
@@ -107,9 +118,9 @@ describe('a question', () => {
     await pressWhenEnabled(/Calcium gluconate/, 'radio');
     await pressWhenEnabled('Guessing', 'radio');
 
-    await pressWhenEnabled('Check answer');
+    await submitAnswer();
 
-    expect(await screen.findByText('Back for review in 12 days')).toBeOnTheScreen();
+    expect(screen.getByText('Back for review in 12 days')).toBeOnTheScreen();
   });
 
   it.each([

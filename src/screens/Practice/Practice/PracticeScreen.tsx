@@ -8,14 +8,22 @@ import { PracticeHeader } from './components/PracticeHeader';
 import { QuestionStepView } from './components/QuestionStepView';
 import { useRunNavigation } from './hooks/useRunNavigation';
 
-export function PracticeScreen(): ReactElement {
+function CurrentStep(): ReactElement {
   const step = useAppSelector(state => selectPracticeRun(state)?.step);
-  useRunNavigation();
   return (
-    <ScreenFrame>
+    <>
       {step && <PracticeHeader item={step.type === 'question' ? step.item : null} />}
       {step?.type === 'question' && <QuestionStepView step={step} />}
       {step?.type === 'flashcard' && <FlashcardStepView key={step.id} step={step} />}
+    </>
+  );
+}
+
+export function PracticeScreen(): ReactElement {
+  useRunNavigation();
+  return (
+    <ScreenFrame>
+      <CurrentStep />
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/atoms/Button';
@@ -17,7 +17,7 @@ export interface AnswerFooterProps {
   onSubmit: () => void;
 }
 
-export function AnswerFooter({
+export const AnswerFooter = memo(function AnswerFooter({
   step: { item, draft },
   hasKeypad,
   hasBorder,
@@ -42,4 +42,4 @@ export function AnswerFooter({
       />
     </Footer>
   );
-}
+});

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MS_PER_DAY } from '../../../../../engine/src/index.ts';
@@ -21,12 +21,12 @@ import { AskTutorButton } from '../../components/AskTutorButton';
 import type { Verdict } from '../hooks/useAnswerCheck';
 
 interface VerdictFooterProps {
-  /** Its `outcome`, which has the next review, arrives a frame after `verdict`. */
+  /** Its `outcome`, which has the next review, arrives a frame after the footer is shown. */
   step: QuestionStep;
   verdict: Verdict;
 }
 
-export function VerdictFooter({
+export const VerdictFooter = memo(function VerdictFooter({
   step: { item, outcome },
   verdict: { answer, isCorrect },
 }: VerdictFooterProps): ReactElement {
@@ -71,4 +71,4 @@ export function VerdictFooter({
       </DoubleTapGuard>
     </Footer>
   );
-}
+});

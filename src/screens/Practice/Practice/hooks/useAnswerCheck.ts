@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { gradeAnswer } from '../../../../../engine/src/index.ts';
 import { useHaptics } from '../../../../hooks/useHaptics';
@@ -11,33 +11,34 @@ import { runAfterNextFrame } from '../../../../utils/runAfterNextFrame';
 export type Verdict = Pick<QuestionOutcome, 'answer' | 'isCorrect'>;
 
 interface AnswerCheck {
-  /** Null until the answer is submitted. */
+  /** The draft's verdict, known before it is submitted. Null while the draft holds no answer. */
   verdict: Verdict | null;
+  isSubmitted: boolean;
   submitAnswer(): void;
 }
 
 /**
- * Shows the verdict in the frame after the press, and records the answer after that frame.
+ * Reports a submission in the frame after the press, and records the answer after that frame.
  * Recording updates progress, starts the upload and, once a day, refits the forgetting curve.
  */
 export function useAnswerCheck({ item, draft, outcome }: QuestionStep): AnswerCheck {
   const dispatch = useAppDispatch();
   const triggerHaptic = useHaptics();
-  const [unrecordedVerdict, setUnrecordedVerdict] = useState<Verdict | null>(null);
+  const [isRecording, setIsRecording] = useState(false);
 
-  function submitAnswer(): void {
+  const verdict = useMemo(() => {
     const answer = parseAnswerDraft(item.type, draft);
-    if (answer === null) {
-      return;
-    }
-    const isCorrect = gradeAnswer(item, answer);
-    setUnrecordedVerdict({ answer, isCorrect });
-    triggerHaptic(isCorrect ? 'success' : 'error');
+    return answer === null ? null : { answer, isCorrect: gradeAnswer(item, answer) };
+  }, [draft, item]);
+
+  const submitAnswer = useCallback(() => {
+    setIsRecording(true);
+    triggerHaptic(verdict?.isCorrect ? 'success' : 'error');
     runAfterNextFrame(() => {
       dispatch(checkAnswer());
-      setUnrecordedVerdict(null);
+      setIsRecording(false);
     });
-  }
+  }, [dispatch, triggerHaptic, verdict]);
 
-  return { verdict: outcome ?? unrecordedVerdict, submitAnswer };
+  return { verdict, isSubmitted: isRecording || outcome !== null, submitAnswer };
 }
