@@ -21,10 +21,6 @@ export interface AppOptions {
 }
 
 function addHooks(server: FastifyInstance): void {
-  server.addHook('onRoute', route => {
-    route.bodyLimit = route.config?.bodyLimitBytes;
-  });
-
   // Built once: Fastify's helmet plugin builds this middleware again for every request.
   const setSecurityHeaders = helmet();
   server.addHook('onRequest', (request, reply, done) => {

@@ -16,7 +16,7 @@ const PAGE_ROW_COUNT = 200;
  * These tables gain a row with each answer, and a foreign key would add a query to each insert. They
  * are written only under the lock of a user who is not deleted.
  */
-const TABLES_WITHOUT_CASCADE = [attempts, seenItems, reviewCards];
+export const TABLES_WITHOUT_CASCADE = [attempts, seenItems, reviewCards];
 
 export type ExportedRow = Record<string, unknown>;
 

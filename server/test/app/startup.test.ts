@@ -1,9 +1,11 @@
+import { getTableName } from 'drizzle-orm';
 import { describe, expect, inject, it } from 'vitest';
 import {
   getDatabaseName,
   prepareDatabase,
   runWithAdminConnection,
 } from '../../dev/prepare-database.ts';
+import { TABLES_WITHOUT_CASCADE } from '../../src/account/account.repository.ts';
 import { configSchema } from '../../src/config/config.ts';
 import { parseSettings } from '../../src/config/parse-settings.ts';
 import { runInTransaction } from '../../src/database/database.ts';
@@ -50,7 +52,7 @@ describe('the database', () => {
     expect(rows).toEqual([{ runCount: 1 }]);
   });
 
-  it('cascades the deletion of a user to every table with a user_id column', async () => {
+  it('cascades the deletion of a user to every table that the purge does not name', async () => {
     const { rows } = await server.database.execute(`
       select table_name::text from information_schema.columns
       where table_schema = 'public' and column_name = 'user_id'
@@ -58,7 +60,9 @@ describe('the database', () => {
       select conrelid::regclass::text from pg_constraint
       where confrelid = 'users'::regclass and confdeltype = 'c'`);
 
-    expect(rows).toEqual([]);
+    expect(new Set(rows.map(row => row.table_name))).toEqual(
+      new Set(TABLES_WITHOUT_CASCADE.map(getTableName)),
+    );
   });
 
   it('serves requests after a connection is cut during a transaction', async () => {
