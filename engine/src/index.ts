@@ -18,7 +18,7 @@ export {
   MIN_CALIBRATION_RESPONSE_COUNT,
   type CalibrationResponse,
 } from './calibration.ts';
-export { groupByKey } from './collections.ts';
+export { getElement, groupByKey } from './collections.ts';
 export { matchCustomSetItems, type CustomSetMode, type CustomSetSource } from './customSets.ts';
 export { computeDailyPlan, computeStreak, type DailyPlan } from './dailyPlan.ts';
 export { isProActive } from './entitlement.ts';

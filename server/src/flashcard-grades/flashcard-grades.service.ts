@@ -52,7 +52,8 @@ export class FlashcardGradesService {
       const grade = await this.gradesRepository.findGrade(lock, id);
       assertOwner(grade, userId);
       await this.gradesRepository.deleteGrade(lock, id);
-      if (grade) await this.studyLogService.replayLog(lock, grade.examId);
+      if (!grade) return;
+      await this.studyLogService.replayLog(lock, grade.examId, Date.parse(grade.occurredAt));
     });
   }
 }

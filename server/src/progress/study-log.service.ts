@@ -1,5 +1,11 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { applyStudyEvent, isRefitDue, replayStudyEvents } from '../../../engine/src/index.ts';
+import {
+  applyStudyEvent,
+  getElement,
+  isRefitDue,
+  replayStudyEvents,
+  type Timestamp,
+} from '../../../engine/src/index.ts';
 import { DATABASE, type Database, type Executor } from '../database/database.ts';
 import { type UserLock, UserLockService } from '../users/user-lock.service.ts';
 import { ProgressRepository } from './progress.repository.ts';
@@ -43,14 +49,26 @@ export class StudyLogService {
   /** `batch` must have been checked under the same `lock`. */
   async appendWithLock(lock: UserLock, batch: UploadBatch): Promise<UploadResults> {
     for (const exam of batch.exams) {
-      if (exam.isOutOfOrder) await this.replayLog(lock, exam.progress.examId, exam.events);
-      else assertSaved(await this.appendEvents(toConditionalWrite(lock), exam), lock);
+      const { progress, events, isOutOfOrder } = exam;
+      if (isOutOfOrder) {
+        await this.replayLog(lock, progress.examId, getElement(events, 0).occurredAt, events);
+      } else {
+        assertSaved(await this.appendEvents(toConditionalWrite(lock), exam), lock);
+      }
     }
     return { results: batch.results };
   }
 
-  /** Rebuilds an exam's progress from its stored log together with `newEvents`. */
-  async replayLog(lock: UserLock, examId: string, newEvents: NewEvent[] = []): Promise<void> {
+  /**
+   * Rebuilds an exam's progress from its stored log together with `newEvents`. `changedAt` is the
+   * `occurredAt` of the earliest event that is added or was removed.
+   */
+  async replayLog(
+    lock: UserLock,
+    examId: string,
+    changedAt: Timestamp,
+    newEvents: NewEvent[] = [],
+  ): Promise<void> {
     const summary = await this.progressRepository.getSummary(lock, examId);
     const storedEvents = await this.logRepository.listEvents(lock, examId);
     const events = [...storedEvents, ...newEvents].sort(compareEvents);
@@ -59,7 +77,7 @@ export class StudyLogService {
     const progress = replayStudyEvents(summary, []);
     const resultByEvent = new Map(events.map(event => [event, applyStudyEvent(progress, event)]));
     const attemptResults = [...resultByEvent]
-      .filter(([event]) => event.kind === 'attempt')
+      .filter(([event]) => event.kind === 'attempt' && event.occurredAt >= changedAt)
       .map(([event, result]) => ({ id: event.id, ...result }));
 
     await this.logRepository.resetProgress(lock, examId, attemptResults);

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { getElement } from '../../../engine/src/collections.ts';
-import { computeScoreTrend } from '../../../engine/src/index.ts';
+import { computeScoreTrend, getElement } from '../../../engine/src/index.ts';
 import type { AuthUser } from '../auth/auth.decorators.ts';
 import { ApiError } from '../common/api-error.ts';
 import { ExamsService } from '../exams/exams.service.ts';
