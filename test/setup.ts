@@ -1,12 +1,16 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import '../src/i18n';
 
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 /** A screen can take several seconds to render on a busy machine with two cores. */
 const ASYNC_QUERY_TIMEOUT_MS = 30_000;
 
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
+
+// The library's own cleanup first yields to the event loop, where timers update state outside `act`.
+afterEach(cleanupAsync);
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),

@@ -9,6 +9,16 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// The bottom sheet identifies an input with `findNodeHandle`, which react-native-web lacks. It then
+// tries this method, and logs a warning if that is missing too.
+for (const inputClass of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(inputClass.prototype, {
+    getScrollableNode(this: HTMLElement) {
+      return this;
+    },
+  });
+}
+
 // Escape stands in for Android's back button: the latest listener that returns true consumes it.
 const backListeners = new Set<() => boolean | null | undefined>();
 

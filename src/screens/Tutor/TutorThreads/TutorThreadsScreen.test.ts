@@ -38,6 +38,7 @@ it('deletes a thread after confirmation', async () => {
   await pressButton('Delete chat: What is tetany?');
   await pressButton('Delete');
 
+  expect(await screen.findByText('Chat deleted')).toBeOnTheScreen();
   expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
 });
 
