@@ -89,6 +89,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     overflow: 'hidden',
   },
   label: { flexShrink: 1 },
-  narrowSegment: { paddingHorizontal: spacing.xs },
+  narrowSegment: { flexDirection: 'column', gap: 0, paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.selection },
 }));

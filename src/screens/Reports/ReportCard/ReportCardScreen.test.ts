@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import Lock from 'lucide-react-native/icons/lock';
 
 import { addReportRoutes } from '../../../../test/api/reportRoutes';
 import { launchTestApp, type TestApp, type TestAppOptions } from '../../../../test/launchTestApp';
@@ -59,6 +60,22 @@ it.each([
 
   expect(screen.queryAllByHintText('Needs Pro')).toHaveLength(expectedCount);
 });
+
+it.each([
+  { isPro: false, expectedCount: 1 },
+  { isPro: true, expectedCount: 0 },
+])(
+  'shows $expectedCount locks on "Ask tutor" when isPro is $isPro',
+  async ({ isPro, expectedCount }) => {
+    const app = await launchApp({ isPro });
+    await practiceQuestions(app, 1);
+    await openTab(app, 'History');
+
+    const button = await screen.findByRole('button', { name: 'Ask tutor' });
+
+    expect(button.findAllByType(Lock)).toHaveLength(expectedCount);
+  },
+);
 
 describe.each([
   ['Trends', 'Forgetting forecast'],

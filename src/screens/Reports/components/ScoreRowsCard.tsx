@@ -8,25 +8,19 @@ import { formatPercent } from '../../../i18n/formatters';
 
 interface ScoreRowsCardProps {
   title: string;
-  subtitle?: string;
   /** The minimum that the rows mark. */
   minimum: number | null;
   children: ReactNode;
 }
 
-export function ScoreRowsCard({
-  title,
-  subtitle,
-  minimum,
-  children,
-}: ScoreRowsCardProps): ReactElement {
+export function ScoreRowsCard({ title, minimum, children }: ScoreRowsCardProps): ReactElement {
   const { t } = useTranslation('reports');
   const legend = minimum !== null && (
     <Text variant="caption">{t('minimumNote', { minimum: formatPercent(minimum) })}</Text>
   );
   return (
     <Card>
-      <SectionHeader variant="overline" title={title} subtitle={subtitle} trailing={legend} />
+      <SectionHeader variant="overline" title={title} trailing={legend} />
       {children}
     </Card>
   );

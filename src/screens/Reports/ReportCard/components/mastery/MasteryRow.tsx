@@ -1,13 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { DomainReadiness } from '../../../../../../engine/src/index.ts';
 import { Icon } from '../../../../../components/atoms/Icon';
 import { Pressable } from '../../../../../components/atoms/Pressable';
+import { Row } from '../../../../../components/atoms/Row';
 import { Spinner } from '../../../../../components/atoms/Spinner';
+import { Text } from '../../../../../components/atoms/Text';
 import { DomainScoreRow } from '../../../../../components/molecules/DomainScoreRow';
+import { SplitRow } from '../../../../../components/molecules/SplitRow';
 import { useStartPractice } from '../../../../../hooks/useStartPractice';
 import { formatDate, formatPercent } from '../../../../../i18n/formatters';
 import { startDomainPractice } from '../../../../../store/practice/adaptiveThunks';
@@ -51,15 +53,23 @@ export function MasteryRow({ name, domain, minimum }: MasteryRowProps): ReactEle
       onPress={() => startPractice(startDomainPractice(domainId))}
       style={styles.row}
     >
-      <View style={styles.score}>
-        <DomainScoreRow name={name} score={score} band={band} minimum={minimum} caption={caption} />
-      </View>
-      {isStarting ? <Spinner /> : <Icon icon={ChevronRight} size={18} tone="muted" />}
+      <DomainScoreRow name={name} score={score} band={band} minimum={minimum} />
+      <SplitRow
+        trailing={
+          <Row gap="none">
+            <Text variant="captionStrong" tone="link">
+              {t('mastery.practice')}
+            </Text>
+            {isStarting ? <Spinner /> : <Icon icon={ChevronRight} size={16} tone="link" />}
+          </Row>
+        }
+      >
+        <Text variant="caption">{caption}</Text>
+      </SplitRow>
     </Pressable>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginRight: -spacing.xs },
-  score: { flex: 1 },
+  row: { gap: 6, marginBottom: spacing.xs },
 }));

@@ -26,11 +26,7 @@ export function MasteryTab(): ReactElement {
     <TabScrollView {...refreshProps}>
       <EstimatedScoreCard />
       <Deferred>
-        <ScoreRowsCard
-          title={t('bySubject')}
-          subtitle={t('mastery.practiceHint')}
-          minimum={minimum}
-        >
+        <ScoreRowsCard title={t('bySubject')} minimum={minimum}>
           {domains.map(domain => (
             <MasteryRow
               key={domain.domainId}
