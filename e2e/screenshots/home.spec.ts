@@ -83,6 +83,13 @@ test('Home after the exam date', async ({ page }) => {
   await captureScreen(page, 'home/home-date-passed');
 });
 
+test('Home with more due reviews than the plan takes', async ({ page }) => {
+  await page.clock.install({ time: addDays(Date.now(), 20) });
+  await openHome(page, { historyDayCount: 2 });
+  await expect(page.getByText(/due reviews\.$/)).toBeVisible();
+  await captureScreen(page, 'home/home-review-share');
+});
+
 test('Review Queue', async ({ page }) => {
   await openHome(page, { historyDayCount: 14 });
   await getButton(page, 'Review').click();

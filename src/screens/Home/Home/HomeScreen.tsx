@@ -26,8 +26,8 @@ export function HomeScreen(): ReactElement {
       banner={<SyncBanner />}
     >
       <DailyPlanSection />
-      <DiagnosticShortcut />
       <MockShortcut />
+      <DiagnosticShortcut />
       <StudyTiles />
       <ForecastCard />
       <FocusNext />

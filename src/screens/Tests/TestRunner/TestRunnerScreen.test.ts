@@ -115,7 +115,7 @@ describe('the mock runner', () => {
     await pressWhenEnabled('All questions');
     await pressWhenEnabled('Submit this paper');
 
-    await pressWhenEnabled('Answer them now');
+    await pressWhenEnabled('Go to unanswered');
 
     expect(await screen.findByText(/\b3 of 25$/)).toBeOnTheScreen();
   });

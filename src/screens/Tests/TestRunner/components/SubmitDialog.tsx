@@ -28,7 +28,7 @@ export function SubmitDialog({
   const flaggedCount = statuses.filter(status => status.isFlagged).length;
   const firstUnanswered = statuses.find(status => !status.isAnswered);
   const answerAction = firstUnanswered && {
-    label: t('answerRemaining', { count: unansweredCount }),
+    label: t('showUnanswered'),
     onPress: () => onShowItem(firstUnanswered.itemIndex),
   };
 
