@@ -55,3 +55,8 @@ export function formatInterval(intervalDays: number): string {
   }
   return t('month', { count: Math.round(intervalDays / DAYS_PER_MONTH) });
 }
+
+/** Adds a zero-width space before the "@", so that a long address wraps there and not inside a word. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200B@');
+}

@@ -45,7 +45,7 @@ export function DomainScoreRow({
   const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <Row shouldWrap style={styles.labels}>
+      <Row shouldWrap style={[styles.labels, hasLargeText && styles.wideLabels]}>
         <Text
           variant="bodyStrong"
           tone="text"
@@ -91,6 +91,8 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { gap: 6 },
   labels: { rowGap: spacing.xs },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  // A long word can use part of the card's padding.
+  wideLabels: { marginRight: -spacing.sm },
   fullWidth: { flexBasis: '100%' },
   caption: { marginBottom: spacing.xs },
   figures: { maxWidth: '100%' },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles, type TextTone, type Tone } from '../../theme';
 import { IconTile } from '../atoms/IconTile';
+import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
 import { useHasLargeText } from '../atoms/useHasLargeText';
 
@@ -19,7 +20,7 @@ export interface ListRowContentProps {
   leading?: ReactNode;
   /** A badge or value. It moves under the title when the row is too narrow. */
   trailing?: ReactNode;
-  /** A control or indicator that stays at the end of the row. */
+  /** A control or indicator at the end of the row. Large text moves it beside the subtitle. */
   accessory?: ReactNode;
 }
 
@@ -36,6 +37,7 @@ export function ListRowContent({
 }: ListRowContentProps): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const isAccessoryBelowTitle = hasLargeText && Boolean(subtitle);
   return (
     <View style={styles.row}>
       {icon && <IconTile icon={icon} tone={iconTone} />}
@@ -43,18 +45,23 @@ export function ListRowContent({
       <View style={styles.body}>
         {hasLargeText && leading}
         <View style={[styles.labels, hasLargeText && styles.fullWidth]}>
-          <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxLineCount}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" numberOfLines={maxLineCount}>
-              {subtitle}
+          <View style={isAccessoryBelowTitle && styles.wideTitle}>
+            <Text variant="bodyStrong" tone={titleTone} numberOfLines={maxLineCount}>
+              {title}
             </Text>
+          </View>
+          {subtitle ? (
+            <Row gap="md">
+              <Text variant="caption" numberOfLines={maxLineCount} style={styles.subtitle}>
+                {subtitle}
+              </Text>
+              {isAccessoryBelowTitle && accessory}
+            </Row>
           ) : null}
         </View>
         {trailing}
       </View>
-      {accessory}
+      {!isAccessoryBelowTitle && accessory}
     </View>
   );
 }
@@ -77,4 +84,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: 1 },
   fullWidth: { flexBasis: '100%' },
+  // A long word can use part of the card's padding.
+  wideTitle: { marginRight: -spacing.sm },
+  subtitle: { flex: 1 },
 }));

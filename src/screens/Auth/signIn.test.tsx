@@ -40,7 +40,7 @@ describe('the e-mail screen', () => {
 
     await submitEmail(' Bea@Example.com ');
 
-    expect(await screen.findByText(/we sent to bea@example\.com\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/we sent to bea\u200B@example\.com\./)).toBeOnTheScreen();
   });
 
   it('keeps the typed address when the server is unreachable', async () => {

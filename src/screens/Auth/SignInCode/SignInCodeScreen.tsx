@@ -9,6 +9,7 @@ import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Row';
 import { Callout } from '../../../components/molecules/Callout';
 import { useRequestSignInCode, useVerifySignInCode } from '../../../hooks/useCodeSignIn';
+import { formatEmail } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
 import { getErrorCode } from '../../../services/api/apiError';
 import { SignInForm } from '../components/SignInForm';
@@ -65,7 +66,7 @@ export function SignInCodeScreen({ navigation, route }: RouteProps<'SignInCode'>
       subtitle={t('subtitle', {
         count: SIGN_IN_CODE_LENGTH,
         lifetimeMinutes: SIGN_IN_CODE_LIFETIME_MINUTES,
-        email,
+        email: formatEmail(email),
       })}
       submitButton={{
         label: t('submit'),

@@ -39,8 +39,15 @@ interface AnswerCardProps {
 function AnswerLine({ tone, text }: { tone: Tone; text: string }): ReactElement {
   const { tones } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[styles.answerLine, { backgroundColor: tones[tone].background }]}>
+    <View
+      style={[
+        styles.answerLine,
+        hasLargeText && styles.wideAnswerLine,
+        { backgroundColor: tones[tone].background },
+      ]}
+    >
       <MarkdownText variant="note" tone={tone} text={text} />
     </View>
   );
@@ -127,4 +134,5 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.small,
   },
+  wideAnswerLine: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm },
 }));

@@ -19,6 +19,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useManageSubscription } from '../../../hooks/useManageSubscription';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { formatEmail } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
 import { selectUser } from '../../../store/account/selectors';
 import { deleteAccountAndLocalData } from '../../../store/settings/accountThunks';
@@ -68,7 +69,7 @@ export function DeleteAccountScreen({ navigation }: RouteProps<'DeleteAccount'>)
         <Text role="heading" variant="title">
           {t('heading')}
         </Text>
-        <Text tone="muted">{t('message', { email })}</Text>
+        <Text tone="muted">{t('message', { email: formatEmail(email) })}</Text>
       </Stack>
       <Callout
         tone="warning"

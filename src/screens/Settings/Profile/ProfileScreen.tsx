@@ -16,7 +16,7 @@ import { Screen } from '../../../components/templates/Screen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import { formatDate } from '../../../i18n/formatters';
+import { formatDate, formatEmail } from '../../../i18n/formatters';
 import type { RouteProps } from '../../../navigation/types';
 import { selectUser } from '../../../store/account/selectors';
 import { updateProfile } from '../../../store/account/thunks';
@@ -81,7 +81,7 @@ export function ProfileScreen({ navigation }: RouteProps<'Profile'>): ReactEleme
         <ListRow
           icon={Mail}
           iconTone="info"
-          title={email}
+          title={formatEmail(email)}
           subtitle={t('profile.joined', { date: formatDate(createdAt, 'PP') })}
         />
       </ListGroup>

@@ -6,6 +6,7 @@ import { Card } from '../../../components/atoms/Card';
 import { Divider } from '../../../components/atoms/Divider';
 import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
+import { useHasLargeText } from '../../../components/atoms/useHasLargeText';
 import { SectionHeader } from '../../../components/molecules/SectionHeader';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatMinutes } from '../../../i18n/formatters';
@@ -21,10 +22,11 @@ interface TableRowProps {
 
 function TableRow({ name, count, time, variant }: TableRowProps): ReactElement {
   const styles = useStyles();
+  const isStacked = useHasLargeText() && variant === 'body';
   const textProps = { variant, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
   return (
-    <Row accessible gap="xs">
-      <Text {...textProps} style={styles.name}>
+    <Row accessible gap="xs" justify="flex-end" shouldWrap={isStacked}>
+      <Text {...textProps} style={isStacked ? styles.stackedName : styles.name}>
         {name}
       </Text>
       <Text {...textProps} align="right" isTabular>
@@ -67,5 +69,6 @@ export function TestPlanTable({ plan }: { plan: TestPlan }): ReactElement {
 
 const useStyles = createStyles(() => ({
   name: { flex: 1 },
+  stackedName: { width: '100%' },
   time: { width: '32%' },
 }));

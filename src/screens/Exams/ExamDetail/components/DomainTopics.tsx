@@ -9,7 +9,7 @@ import { Icon } from '../../../../components/atoms/Icon';
 import { Pressable } from '../../../../components/atoms/Pressable';
 import { Row } from '../../../../components/atoms/Row';
 import { Text } from '../../../../components/atoms/Text';
-import { SplitRow } from '../../../../components/molecules/SplitRow';
+import { useHasLargeText } from '../../../../components/atoms/useHasLargeText';
 import { formatPercent } from '../../../../i18n/formatters';
 import type { Domain } from '../../../../services/api/types';
 import { createStyles } from '../../../../theme';
@@ -17,6 +17,7 @@ import { createStyles } from '../../../../theme';
 /** A row of the chart's legend that expands to the domain's topics. */
 export function DomainTopics({ domain, color }: { domain: Domain; color: string }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const weightText = formatPercent(domain.blueprintWeight);
 
@@ -29,18 +30,15 @@ export function DomainTopics({ domain, color }: { domain: Domain; color: string 
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}
       >
-        <View style={[styles.swatch, { backgroundColor: color }]} />
-        <SplitRow
-          trailing={
-            <Text variant="bodyStrong" isTabular>
-              {weightText}
-            </Text>
-          }
-          style={styles.labels}
-        >
-          <Text>{domain.name}</Text>
-        </SplitRow>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} tone="muted" />
+        {hasLargeText && <Text>{domain.name}</Text>}
+        <Row>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          {!hasLargeText && <Text style={styles.flexible}>{domain.name}</Text>}
+          <Text variant="bodyStrong" isTabular style={hasLargeText && styles.flexible}>
+            {weightText}
+          </Text>
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} tone="muted" />
+        </Row>
       </Pressable>
       {isExpanded && (
         <Row gap="xs" shouldWrap style={styles.topics}>
@@ -54,14 +52,8 @@ export function DomainTopics({ domain, color }: { domain: Domain; color: string 
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  row: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  row: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },
   swatch: { width: spacing.md, height: spacing.md, borderRadius: spacing.xs },
-  labels: { flex: 1, rowGap: 0 },
+  flexible: { flex: 1 },
   topics: { paddingBottom: spacing.md },
 }));

@@ -33,7 +33,9 @@ export function MockHeader({
   const { session, exam, item, items, currentItemIndex } = run;
   const isFlagged = session.flagged.includes(item.id);
   const positionKey = width / fontScale < MIN_FULL_LABEL_WIDTH_DP ? 'shortPosition' : 'position';
+  const positionText = t(positionKey, { position: currentItemIndex + 1, count: items.length });
 
+  // With large text, no word of a paper's name fits beside the timer.
   return (
     <Header
       variant="navy"
@@ -46,10 +48,10 @@ export function MockHeader({
           numberOfLines={hasLargeText ? 2 : 1}
           ellipsizeMode={hasLargeText ? 'tail' : 'middle'}
         >
-          {getPaperName(exam, session.sectionCode)}
+          {hasLargeText ? positionText : getPaperName(exam, session.sectionCode)}
         </Text>
       }
-      subtitle={t(positionKey, { position: currentItemIndex + 1, count: items.length })}
+      subtitle={hasLargeText ? undefined : positionText}
       onBack={onExit}
       actions={
         <Row style={{ marginLeft: spacing.xs, marginRight: spacing.md }}>
