@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { addTutorRoutes } from './api/tutorRoutes';
 import { launchTestApp, type TestAppOptions } from './launchTestApp';
@@ -11,7 +11,7 @@ export async function launchTutorApp(options: TestAppOptions = {}) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export async function typeMessage(text: string) {
