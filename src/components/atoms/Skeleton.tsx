@@ -1,18 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import type { DimensionValue, StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 import { type Theme, useTheme } from '../../theme';
 
 const PULSE_DURATION_MS = 800;
 const MIN_OPACITY = 0.5;
-const INFINITE_REPEAT_COUNT = -1;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -28,15 +21,20 @@ export function Skeleton({
   style,
 }: SkeletonProps): ReactElement {
   const { colors, radii } = useTheme();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    const fade = withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS });
-    opacity.set(withRepeat(fade, INFINITE_REPEAT_COUNT, true));
-    return () => cancelAnimation(opacity);
-  }, [opacity]);
+  const isMotionReduced = useReducedMotion();
 
   const shapeStyle = { width, height, borderRadius: radii[radius], backgroundColor: colors.track };
-  return <Animated.View aria-hidden style={[shapeStyle, style, pulseStyle]} />;
+  return (
+    <Animated.View aria-hidden style={[shapeStyle, style, !isMotionReduced && styles.pulse]} />
+  );
 }
+
+const styles = css.create({
+  pulse: {
+    animationName: { to: { opacity: MIN_OPACITY } },
+    animationDuration: PULSE_DURATION_MS,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  },
+});
