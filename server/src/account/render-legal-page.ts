@@ -6,10 +6,10 @@ const DOCUMENT_BY_NAME = new Map(Object.entries(documents));
 
 const STYLE_SHEET = `
   body { margin: 0; font: 17px/1.6 system-ui, sans-serif; color: #1c1f2a; background: #f8f9fc }
-  header, main, footer { padding: 24px max(20px, 50% - 340px) }
+  header, main, footer { padding: 24px max(min(20px, 6vw), 50% - 340px) }
   header { color: #c7d2fe; background: #1a2151 }
   header strong { color: #b7e65a }
-  h1 { margin: 16px 0 0; line-height: 1.2; overflow-wrap: anywhere; color: #fff }
+  h1 { margin: 16px 0 0; font-size: min(34px, 8vw); line-height: 1.2; overflow-wrap: anywhere; color: #fff }
   h2 { margin: 28px 0 0; font-size: 20px; color: #1a2151 }
   footer { border-top: 1px solid #e5e8f0 }
   nav { display: flex; flex-wrap: wrap; gap: 8px 24px }
