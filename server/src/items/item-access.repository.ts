@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { ExamProgress, SeenItem } from '../../../engine/src/index.ts';
 import { createDictionary } from '../common/create-dictionary.ts';
+import { BatchedStatement, buildInputsSql } from '../database/batched-statement.ts';
 import {
   DATABASE,
   type Database,
@@ -16,7 +17,8 @@ interface SelectionState extends Pick<ExamProgress, 'summary' | 'seenItems'> {
   practiceCount: number;
 }
 
-interface SelectionRow extends Omit<SelectionState, 'seenItems'> {
+interface SelectionRow extends Omit<SelectionState, 'summary' | 'seenItems'> {
+  summary: SelectionState['summary'] | null;
   seenItems: [string, SeenItem][];
 }
 
@@ -26,29 +28,42 @@ interface LookupState {
   practiceCount: number;
 }
 
-/** Answers that count toward the free cap, across exams, for user $1 on local date $2. */
-const PRACTICE_COUNT_SQL = `
-  select coalesce(sum((state ->> 'practiceCount')::integer), 0)::integer
-  from study_days where user_id = $1 and local_date = $2`;
+interface SelectionKeys {
+  userId: string;
+  examId: string;
+  localDate: string;
+  /** An ISO 8601 time. */
+  now: string;
+}
 
-const FIND_SELECTION_STATE: Statement = {
-  name: 'find_selection_state',
+/** Returns a query for the answers that count toward the free cap, across exams. */
+function buildPracticeCountSql(userIdSql: string, localDateSql: string): string {
+  return `
+    select coalesce(sum((state ->> 'practiceCount')::integer), 0)::integer
+    from study_days where user_id = ${userIdSql} and local_date = ${localDateSql}`;
+}
+
+/** `summary` is null for a user who has never enrolled in the exam. */
+const GET_SELECTION_STATES: Statement = {
+  name: 'get_selection_states',
   text: `
     select
-      exams.content_version as "contentVersion",
-      exam_progress.summary,
+      (select content_version from exams where id = "examId") as "contentVersion",
+      (select summary from exam_progress where user_id = "userId" and exam_id = "examId"),
       (
         select coalesce(json_agg(json_build_array(item_id, state)), '[]')
-        from seen_items where user_id = $1 and exam_id = $3 and version > 0
+        from seen_items where user_id = "userId" and exam_id = "examId" and version > 0
       ) as "seenItems",
       array(
         select item ->> 'id' from sessions, jsonb_array_elements(items) as item
-        where user_id = $1 and exam_id = $3 and kind in ('diagnostic', 'mock')
-          and state in ('active', 'paused') and (ends_at is null or ends_at > $4)
+        where user_id = "userId" and exam_id = "examId" and kind in ('diagnostic', 'mock')
+          and state in ('active', 'paused') and (ends_at is null or ends_at > now)
       ) as "openTestItemIds",
-      (${PRACTICE_COUNT_SQL}) as "practiceCount"
-    from exam_progress join exams on exams.id = exam_progress.exam_id
-    where exam_progress.user_id = $1 and exam_progress.exam_id = $3`,
+      (${buildPracticeCountSql('"userId"', '"localDate"')}) as "practiceCount"
+    from (
+      ${buildInputsSql('"userId" uuid, "examId" text, "localDate" date, now timestamptz')}
+    ) as keys
+    order by ordinality`,
 };
 
 const GET_LOOKUP_STATE: Statement = {
@@ -60,21 +75,22 @@ const GET_LOOKUP_STATE: Statement = {
         union
         select item_id from bookmarks where user_id = $1 and item_id = any($3) and is_bookmarked
       ) as "knownItemIds",
-      (${PRACTICE_COUNT_SQL}) as "practiceCount"`,
+      (${buildPracticeCountSql('$1', '$2')}) as "practiceCount"`,
 };
 
 /** Reads, in one round trip, what decides which items a learner receives. */
 @Injectable()
 export class ItemAccessRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  private readonly selectionStatement: BatchedStatement<SelectionKeys, SelectionRow>;
 
-  async findSelectionState(
-    userId: string,
-    { examId, localDate, now }: { examId: string; localDate: string; now: Date },
-  ): Promise<SelectionState | undefined> {
-    const values = [userId, localDate, examId, now.toISOString()];
-    const [row] = await runStatement<SelectionRow>(this.database, FIND_SELECTION_STATE, values);
-    return row && { ...row, seenItems: createDictionary(row.seenItems) };
+  constructor(@Inject(DATABASE) private readonly database: Database) {
+    this.selectionStatement = new BatchedStatement(database, GET_SELECTION_STATES);
+  }
+
+  async findSelectionState(keys: SelectionKeys): Promise<SelectionState | undefined> {
+    const row = await this.selectionStatement.run(this.database, keys);
+    if (!row.summary) return undefined;
+    return { ...row, summary: row.summary, seenItems: createDictionary(row.seenItems) };
   }
 
   async getLookupState(userId: string, localDate: string, itemIds: string[]): Promise<LookupState> {

@@ -25,10 +25,11 @@ export class ItemsService {
   async getNextItems(user: AuthUser, query: NextItemsQuery): Promise<NextItems> {
     const { examId, localDate = getUtcDate(this.clock), cachedIds = [] } = query;
     const now = this.clock.now();
-    const state = await this.accessRepository.findSelectionState(user.id, {
+    const state = await this.accessRepository.findSelectionState({
+      userId: user.id,
       examId,
       localDate,
-      now,
+      now: now.toISOString(),
     });
     if (!state) throw new ApiError('not_found', `No enrollment in exam ${examId}`);
     if (!user.entitlement.pro && state.practiceCount >= FREE_DAILY_ANSWER_LIMIT) {

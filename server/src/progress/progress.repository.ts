@@ -1,7 +1,8 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq } from 'drizzle-orm';
 import type { ExamProgress, ProgressSummary } from '../../../engine/src/index.ts';
-import { DATABASE, type Database, getSingleRow, runStatement } from '../database/database.ts';
+import { BatchedStatement } from '../database/batched-statement.ts';
+import { DATABASE, type Database, getSingleRow } from '../database/database.ts';
 import type { UserLock } from '../users/user-lock.service.ts';
 import type { ProgressChanges } from './progress.schemas.ts';
 import { GET_PROGRESS_CHANGES } from './progress.statements.ts';
@@ -11,12 +12,14 @@ type StoredChanges = Omit<ProgressChanges, 'serverTime'>;
 
 @Injectable()
 export class ProgressRepository {
-  constructor(@Inject(DATABASE) private readonly database: Database) {}
+  private readonly changesStatement: BatchedStatement<object, StoredChanges>;
 
-  async getChanges(userId: string, cursor: number): Promise<StoredChanges> {
-    return getSingleRow(
-      await runStatement<StoredChanges>(this.database, GET_PROGRESS_CHANGES, [userId, cursor]),
-    );
+  constructor(@Inject(DATABASE) private readonly database: Database) {
+    this.changesStatement = new BatchedStatement(database, GET_PROGRESS_CHANGES);
+  }
+
+  getChanges(userId: string, cursor: number): Promise<StoredChanges> {
+    return this.changesStatement.run(this.database, { userId, since: cursor });
   }
 
   /** Stores `summary` for a new exam. Existing progress is kept, and sent whole at the next sync. */

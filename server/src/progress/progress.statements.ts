@@ -1,3 +1,4 @@
+import { buildInputsSql } from '../database/batched-statement.ts';
 import type { Statement } from '../database/database.ts';
 
 function formatIsoTime(column: string): string {
@@ -7,18 +8,18 @@ function formatIsoTime(column: string): string {
 function selectChangedEntries(table: string, keyColumn: string): string {
   return `(
     select coalesce(json_object_agg(${keyColumn}, state), '{}') from ${table}
-    where user_id = $1 and exam_id = exam_progress.exam_id and version > 0
-      and version > case when exam_progress.reset_version > $2 then 0 else $2 end)`;
+    where user_id = "userId" and exam_id = exam_progress.exam_id and version > 0
+      and version > case when exam_progress.reset_version > since then 0 else since end)`;
 }
 
 function selectChangedRows(table: string, value: string, condition = 'true'): string {
   return `(
     select coalesce(json_agg(${value}), '[]') from ${table}
-    where user_id = $1 and version > $2 and ${condition})`;
+    where user_id = "userId" and version > since and ${condition})`;
 }
 
 const EXAM_JSON = `json_build_object(
-  'examId', exam_id, 'isComplete', reset_version > $2, 'summary', summary,
+  'examId', exam_id, 'isComplete', reset_version > since, 'summary', summary,
   'seenItems', ${selectChangedEntries('seen_items', 'item_id')},
   'cards', ${selectChangedEntries('review_cards', 'card_id')},
   'days', ${selectChangedEntries('study_days', 'local_date')})`;
@@ -36,12 +37,12 @@ const BOOKMARK_JSON = `json_build_object(
   'itemId', item_id, 'examId', (select exam_id from items where items.id = item_id),
   'updatedAt', ${formatIsoTime('updated_at')})`;
 
-/** Everything of user $1 written after version $2. One statement reads it all from one snapshot. */
+/** Everything of a user written after version `since`. One statement reads it all from one snapshot. */
 export const GET_PROGRESS_CHANGES: Statement = {
   name: 'get_progress_changes',
   text: `
     select
-      progress_version as cursor,
+      (select progress_version from users where id = "userId") as cursor,
       ${selectChangedRows('exam_progress', EXAM_JSON)} as exams,
       ${selectChangedRows('flashcards', FLASHCARD_JSON, 'not is_deleted')} as flashcards,
       ${selectChangedRows('flashcards', 'id', 'is_deleted')} as "deletedFlashcardIds",
@@ -49,5 +50,6 @@ export const GET_PROGRESS_CHANGES: Statement = {
       ${selectChangedRows('custom_sets', 'id', 'is_deleted')} as "deletedCustomSetIds",
       ${selectChangedRows('bookmarks', BOOKMARK_JSON, 'is_bookmarked')} as bookmarks,
       ${selectChangedRows('bookmarks', 'item_id', 'not is_bookmarked')} as "deletedBookmarkItemIds"
-    from users where id = $1`,
+    from (${buildInputsSql('"userId" uuid, since integer')}) as keys
+    order by ordinality`,
 };
