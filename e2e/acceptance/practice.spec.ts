@@ -17,7 +17,7 @@ import {
 import { restartApp, setAirplaneMode } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openAsNewLearner, readFromApi } from '../support/learners';
-import { enterCorrectAnswer } from '../support/practice';
+import { enterCorrectAnswer, hasShortChoices, openQuestion } from '../support/practice';
 
 async function readProgress(page: Page, learner: SignInResult): Promise<ExamProgress> {
   return (await readFromApi(page, learner, '/progress?cursor=0')).exams[0];
@@ -107,4 +107,21 @@ test("Android's back action ends the run and shows its summary", async ({ page }
   await page.keyboard.press('Escape');
 
   await expect(page.getByRole('heading', { name: 'Session saved' })).toBeVisible();
+});
+
+test('a choice selected at the bottom stays clear of the confidence sheet', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await openQuestion(page, 'pnle', hasShortChoices);
+  const lastChoice = page.getByLabel(/^D\. /);
+  await lastChoice.evaluate(element => element.scrollIntoView({ block: 'end' }));
+
+  await lastChoice.click();
+
+  await expect
+    .poll(async () => {
+      const choiceBox = await lastChoice.boundingBox();
+      const sheetBox = await page.getByText('How sure?').boundingBox();
+      return Number(sheetBox?.y) - (Number(choiceBox?.y) + Number(choiceBox?.height));
+    })
+    .toBeGreaterThan(0);
 });

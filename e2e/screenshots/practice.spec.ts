@@ -14,25 +14,10 @@ import { openAsNewLearner } from '../support/learners';
 import {
   enterCorrectAnswer,
   enterWrongAnswer,
-  readExamItems,
-  storeBookmarks,
+  hasShortChoices,
+  openQuestion,
   storeRecords,
 } from '../support/practice';
-
-/** Opens a run of the first item of `examId` that satisfies `predicate`. */
-async function openQuestion(page: Page, examId: string, predicate: (item: Item) => boolean) {
-  const learner = await openAsNewLearner(page, { isPro: true, examIds: [examId] });
-  const item = (await readExamItems(page, learner, examId)).find(predicate);
-  if (!item) {
-    throw new Error(`No item of ${examId} satisfies the predicate`);
-  }
-  await storeBookmarks(page, learner, [item]);
-  await restartApp(page);
-  await openMenuEntry(page, 'Bookmarks');
-  await getButton(page, 'Practice these').click();
-  await expect(getButton(page, 'Check answer')).toBeVisible();
-  return item;
-}
 
 async function answerWithCertainty(page: Page, questionCount: number) {
   for (let index = 0; index < questionCount; index += 1) {
@@ -47,10 +32,6 @@ async function answerUntilFlashcard(page: Page) {
   while ((await getButton(page, /^(Check|Show) answer$/).textContent()) === 'Check answer') {
     await answerPracticeQuestions(page, 1);
   }
-}
-
-function hasShortChoices({ type, choices }: Item) {
-  return type === 'single' && choices.every(({ text }) => text.length < 24);
 }
 
 const QUESTION_KINDS = [
@@ -111,6 +92,8 @@ test('question tools', async ({ page }) => {
   await getButton(page, 'Calculator').click();
   await getButton(page, '7').click();
   await getButton(page, '5').click();
+  await getButton(page, 'Divide').click();
+  await getButton(page, '4').click();
   await captureScreen(page, 'practice/calculator-basic');
 });
 

@@ -5,8 +5,9 @@ import type { Page } from '@playwright/test';
 import { MAX_ITEM_LOOKUP_COUNT } from '../../engine/src/index.ts';
 import type { Item, ItemIndex, SignInResult } from '../../src/services/api/types';
 import { splitIntoChunks } from '../../src/utils/splitIntoChunks';
-import { getButton } from './actions';
-import { readFromApi } from './learners';
+import { getButton, openMenuEntry } from './actions';
+import { restartApp } from './device';
+import { openAsNewLearner, readFromApi } from './learners';
 
 const KEY_LABELS: Record<string, string> = { '-': 'Minus', '.': 'Decimal point' };
 
@@ -52,6 +53,25 @@ export async function storeRecords(
       createdAt,
     });
   }
+}
+
+/** Opens a run of the first item of `examId` that satisfies `predicate`. */
+export async function openQuestion(page: Page, examId: string, predicate: (item: Item) => boolean) {
+  const learner = await openAsNewLearner(page, { isPro: true, examIds: [examId] });
+  const item = (await readExamItems(page, learner, examId)).find(predicate);
+  if (!item) {
+    throw new Error(`No item of ${examId} satisfies the predicate`);
+  }
+  await storeBookmarks(page, learner, [item]);
+  await restartApp(page);
+  await openMenuEntry(page, 'Bookmarks');
+  await getButton(page, 'Practice these').click();
+  await getButton(page, 'Check answer').waitFor();
+  return item;
+}
+
+export function hasShortChoices({ type, choices }: Item) {
+  return type === 'single' && choices.every(({ text }) => text.length < 24);
 }
 
 async function selectChoices(page: Page, item: Item, keys: string[]) {

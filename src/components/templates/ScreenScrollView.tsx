@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useTheme } from '../../theme';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export interface ScreenScrollViewProps {
   onRefresh?: () => void;
   isRefreshing?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -14,6 +17,7 @@ export function ScreenScrollView({
   onRefresh,
   isRefreshing = false,
   scrollRef,
+  onScroll,
   children,
 }: ScreenScrollViewProps): ReactElement {
   const { brand, colors } = useTheme();
@@ -30,6 +34,8 @@ export function ScreenScrollView({
     <ScrollView
       ref={scrollRef}
       refreshControl={refreshControl}
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="handled"
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1 }}

@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutSize } from '../../../../components/atoms/useLayoutSize';
 import { ScreenContent } from '../../../../components/templates/ScreenContent';
@@ -7,6 +7,7 @@ import { ScreenScrollView } from '../../../../components/templates/ScreenScrollV
 import type { QuestionStep } from '../../../../store/practice/types';
 import { useTheme } from '../../../../theme';
 import { useQuestionScroll } from '../hooks/useQuestionScroll';
+import { useSheetAvoidance } from '../hooks/useSheetAvoidance';
 import { ConfidenceSheet } from './ConfidenceSheet';
 import { PracticeQuestion } from './PracticeQuestion';
 import { QuestionFooter } from './QuestionFooter';
@@ -19,6 +20,7 @@ export function QuestionStepView({ step }: { step: QuestionStep }): ReactElement
   const { sizes } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const { scrollRef, measureViewport, handleRationaleLayout } = useQuestionScroll(step.id);
+  const { viewportRef, recordPress, recordScroll, avoidSheet } = useSheetAvoidance(scrollRef);
   const [sheetHeight, measureSheet] = useLayoutSize('height');
   const isKeypadPinned =
     item.type === 'numeric' && height / fontScale >= MIN_PINNED_KEYPAD_WINDOW_HEIGHT_DP;
@@ -28,24 +30,33 @@ export function QuestionStepView({ step }: { step: QuestionStep }): ReactElement
   const isSheetReady = useDeferredValue(hasInput);
   const isSheetOpen = hasInput && isSheetReady && !outcome;
 
+  function handleSheetLayout(event: LayoutChangeEvent): void {
+    measureSheet(event);
+    avoidSheet(event.nativeEvent.layout.height);
+  }
+
   return (
     <>
-      <View onLayout={measureViewport} style={{ flex: 1 }}>
-        <ScreenScrollView scrollRef={scrollRef}>
-          <ScreenContent hasBottomInset={false}>
-            <PracticeQuestion
-              item={item}
-              reason={step.reason}
-              choiceOrder={step.choiceOrder}
-              draft={draft}
-              submittedAnswer={outcome?.answer}
-              isKeypadHidden={isKeypadPinned}
-              onRationaleLayout={handleRationaleLayout}
-            />
-          </ScreenContent>
+      <View ref={viewportRef} onLayout={measureViewport} style={{ flex: 1 }}>
+        <ScreenScrollView scrollRef={scrollRef} onScroll={recordScroll}>
+          <View onStartShouldSetResponderCapture={recordPress}>
+            <ScreenContent hasBottomInset={false}>
+              <PracticeQuestion
+                item={item}
+                reason={step.reason}
+                choiceOrder={step.choiceOrder}
+                draft={draft}
+                submittedAnswer={outcome?.answer}
+                isKeypadHidden={isKeypadPinned}
+                onRationaleLayout={handleRationaleLayout}
+              />
+            </ScreenContent>
+          </View>
           {!outcome && <View style={{ height: Math.max(sheetHeight, sizes.control) }} />}
         </ScreenScrollView>
-        {isSheetOpen && <ConfidenceSheet confidence={step.confidence} onLayout={measureSheet} />}
+        {isSheetOpen && (
+          <ConfidenceSheet confidence={step.confidence} onLayout={handleSheetLayout} />
+        )}
       </View>
       <QuestionFooter
         step={step}
