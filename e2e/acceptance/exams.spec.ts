@@ -15,7 +15,7 @@ test('an exam that is removed and added again keeps its diagnostic', async ({ pa
   await getButton(page, 'Save 1 exam').click();
 
   await expect(
-    page.getByText(/^(Under |Over )?\d+% chance to pass$/).filter({ visible: true }),
+    page.getByText(/^[<>]?\d+% chance to pass$/).filter({ visible: true }),
   ).toBeVisible();
 });
 

@@ -16,7 +16,7 @@ test('Home shows the forecast after a restart in airplane mode', async ({ page }
 
   await restartApp(page);
 
-  await expect(page.getByText(/^(Under |Over )?\d+% chance to pass$/)).toBeVisible();
+  await expect(page.getByText(/^[<>]?\d+% chance to pass$/)).toBeVisible();
 });
 
 test('the Review Queue starts a run of due questions', async ({ page }) => {

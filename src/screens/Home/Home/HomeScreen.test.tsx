@@ -131,10 +131,10 @@ describe('the forecast', () => {
   });
 
   it.each([
-    { overrides: {}, expectedText: 'Under 5% chance to pass' },
+    { overrides: {}, expectedText: '<5% chance to pass' },
     {
       overrides: { benchmarkName: 'Readiness' },
-      expectedText: 'Under 5% chance to reach the benchmark',
+      expectedText: '<5% chance to reach the benchmark',
     },
     { overrides: { thresholdBasis: 'estimate' as const }, expectedText: /Handa's estimate/ },
   ])('reads $expectedText after a failed diagnostic', async ({ overrides, expectedText }) => {

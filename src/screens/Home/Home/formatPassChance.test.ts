@@ -1,10 +1,10 @@
 import { formatPassChance } from './formatPassChance';
 
 it.each([
-  [0.01, 0.05, 'Under 5%'],
+  [0.01, 0.05, '<5%'],
   [0.05, 0.05, '5%'],
   [0.62, 0.62, '62%'],
-  [0.99, 0.95, 'Over 95%'],
+  [0.99, 0.95, '>95%'],
 ])(
   'formats %d, displayed as %d, as "%s"',
   (passProbability, displayedPassProbability, expectedText) => {

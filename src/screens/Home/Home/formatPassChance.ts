@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import type { ReadinessForecast } from '../../../../engine/src/index.ts';
 import { formatPercent } from '../../../i18n/formatters';
 
-/** A probability outside the displayed range reads "Under 5%" or "Over 95%". */
+/** A probability outside the displayed range reads "<5%" or ">95%". */
 export function formatPassChance({
   passProbability,
   displayedPassProbability,
