@@ -139,6 +139,14 @@ describe('a CSV file', () => {
     },
   );
 
+  it('is refused when only a tolerance such as ±1,000 suggests a decimal comma', async () => {
+    const cells = { ...NUMERIC_CELLS, numericAnswer: '25,000', tolerance: '±1,000' };
+
+    await expect(parseFile(buildCsv(buildRow(cells)))).rejects.toMatchObject({
+      issues: [{ path: '2.numericAnswer' }, { path: '2.tolerance' }],
+    });
+  });
+
   it.each([
     ['a repeated externalId', `${CLEAN_CSV}${ROW}`, '3.externalId'],
     ['a cell beyond the header', `${HEADER}\n${ROW}, and more`, '2.Column J'],

@@ -1,10 +1,14 @@
 import type { CellIssue } from '../spreadsheets/file-errors.ts';
 import type { Cell } from '../spreadsheets/sheet.ts';
 import { type Column, getHeading } from './columns.ts';
-import { type DecimalMark, isAmbiguousNumber, parseNumberText } from './number-text.ts';
+import {
+  type DecimalMark,
+  isAmbiguousNumber,
+  parseNumberText,
+  removePlusMinus,
+} from './number-text.ts';
 
 const MAX_QUOTED_LENGTH = 40;
-const PLUS_MINUS_PATTERN = /^(±|\+\/-)\s*/;
 
 /** One data row of an imported file, with the issues found in it so far. */
 export class ItemRow {
@@ -48,7 +52,7 @@ export class ItemRow {
     const cell = this.cells.get(column);
     if (!cell) return null;
     if (cell.number !== undefined) return cell.number;
-    const text = column === 'tolerance' ? cell.text.replace(PLUS_MINUS_PATTERN, '') : cell.text;
+    const text = column === 'tolerance' ? removePlusMinus(cell.text) : cell.text;
     if (isAmbiguousNumber(text, this.decimalMark)) {
       const digitGroups = text.split(/[.,]/);
       this.addIssue(
