@@ -1,7 +1,8 @@
-import { Injectable } from '@nestjs/common';
-import { computeScoreTrend, getElement } from '../../../engine/src/index.ts';
+import { Inject, Injectable } from '@nestjs/common';
+import { computeScoreTrend, getElement, shiftLocalDate } from '../../../engine/src/index.ts';
 import type { AuthUser } from '../auth/auth.decorators.ts';
 import { ApiError } from '../common/api-error.ts';
+import { CLOCK, type Clock, getUtcDate } from '../common/clock.ts';
 import { ExamsService } from '../exams/exams.service.ts';
 import { ReportsRepository } from './reports.repository.ts';
 import {
@@ -26,6 +27,7 @@ export class ReportsService {
   constructor(
     private readonly reportsRepository: ReportsRepository,
     private readonly examsService: ExamsService,
+    @Inject(CLOCK) private readonly clock: Clock,
   ) {}
 
   async listHistory(user: AuthUser, query: HistoryQuery): Promise<HistoryPage> {
@@ -46,7 +48,7 @@ export class ReportsService {
   }
 
   async getTrends(userId: string, examId: string): Promise<Trends> {
-    const [{ exam, bank }, summary, dates, confidence] = await Promise.all([
+    const [{ exam, bank }, summary, storedDates, confidence] = await Promise.all([
       this.examsService.getContent(examId),
       this.reportsRepository.findSummary(userId, examId),
       this.reportsRepository.listStudyDates(userId, examId, MAX_TREND_DAY_COUNT),
@@ -54,6 +56,9 @@ export class ReportsService {
     ]);
     if (!summary) throw new ApiError('not_found', `No enrollment in exam ${examId}`);
 
+    // A later date came from a phone whose clock was ahead, and would displace the real ones.
+    const latestDate = shiftLocalDate(getUtcDate(this.clock), 1);
+    const dates = storedDates.filter(date => date <= latestDate);
     const scoreDates = selectScoreDates(dates);
     const activityDates = selectActivityDates(dates);
     const dayRows = await this.reportsRepository.listDays(userId, examId, [

@@ -55,6 +55,13 @@ describe('trends', () => {
     ]);
   });
 
+  it('keep the activity after an answer from a clock that was a year ahead', async () => {
+    const learner = await createDailyLearner();
+    await answerItems(learner, items.slice(0, 1), { localDate: '2028-01-10' });
+
+    expect((await getTrends(learner)).activity).toHaveLength(91);
+  });
+
   it('give the activity of every day of the last 13 weeks', async () => {
     const { activity } = await getTrends(await createDailyLearner());
 
