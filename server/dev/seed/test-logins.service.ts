@@ -1,5 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { FREE_DAILY_ANSWER_LIMIT } from '../../../engine/src/index.ts';
 import { DATABASE, type Database, runInTransaction } from '../../src/database/database.ts';
 import { ExamsService } from '../../src/exams/exams.service.ts';
@@ -71,7 +71,10 @@ export class TestLoginsService {
       await transaction.execute("select pg_advisory_xact_lock(hashtext('test-logins'))");
       if ((await this.database.$count(users, eq(users.email, TEST_LOGINS.editor))) > 0) return;
 
-      await this.database.delete(users).where(inArray(users.email, Object.values(TEST_LOGINS)));
+      await this.database
+        .update(users)
+        .set({ deletedAt: sql`now()` })
+        .where(inArray(users.email, Object.values(TEST_LOGINS)));
       await Promise.all(TEST_LEARNERS.map(learner => this.seedLearner(learner)));
       await this.devUsersService.createAccount({
         email: TEST_LOGINS.editor,
