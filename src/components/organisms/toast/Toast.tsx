@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, MAX_COMPACT_FONT_SCALE } from '../../../theme';
-import { Button } from '../../atoms/Button';
 import { FadeInView } from '../../atoms/FadeInView';
 import { FontScaleLimitContext } from '../../atoms/FontScaleLimitContext';
 import { IconTile } from '../../atoms/IconTile';
@@ -17,40 +16,18 @@ const TONE_ICONS = { success: CircleCheck, danger: CircleAlert, info: Info };
 interface ToastProps extends ToastOptions {
   /** The height, in dp, of what the toast must stay above. */
   bottomOffset: number;
-  onDismiss: () => void;
 }
 
-export function Toast({
-  message,
-  tone = 'success',
-  action,
-  bottomOffset,
-  onDismiss,
-}: ToastProps): ReactElement {
+export function Toast({ message, tone = 'success', bottomOffset }: ToastProps): ReactElement {
   const styles = useStyles();
-
-  function handleActionPress(): void {
-    onDismiss();
-    action?.onPress();
-  }
-
   return (
-    <View style={[styles.container, action && styles.interactive, { marginBottom: bottomOffset }]}>
+    <View style={[styles.container, { marginBottom: bottomOffset }]}>
       <FontScaleLimitContext value={MAX_COMPACT_FONT_SCALE}>
         <FadeInView style={styles.toast}>
           <IconTile icon={TONE_ICONS[tone]} tone={tone} size="small" />
           <Text role="status" variant="noteStrong" tone="onNavy" style={styles.message}>
             {message}
           </Text>
-          {action && (
-            <Button
-              label={action.label}
-              variant="link"
-              tone="onNavyAccent"
-              isCompact
-              onPress={handleActionPress}
-            />
-          )}
         </FadeInView>
       </FontScaleLimitContext>
     </View>
@@ -64,7 +41,6 @@ const useStyles = createStyles(({ brand, colors, radii, sizes, spacing }) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  interactive: { pointerEvents: 'box-none' },
   toast: {
     maxWidth: '100%',
     minHeight: sizes.control,

@@ -3,7 +3,6 @@ import { createContext, type Dispatch, type SetStateAction } from 'react';
 export interface ToastOptions {
   message: string;
   tone?: 'success' | 'danger' | 'info';
-  action?: { label: string; onPress: () => void };
 }
 
 export interface ToastController {

@@ -21,8 +21,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs =
-      toast.action || toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const durationMs = toast.tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeout = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeout);
   }, [toast]);
@@ -35,14 +34,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         keyboardVerticalOffset={-insets.bottom}
         style={styles.layer}
       >
-        {toast && (
-          <Toast
-            key={toast.message}
-            {...toast}
-            bottomOffset={bottomOffset}
-            onDismiss={() => setToast(null)}
-          />
-        )}
+        {toast && <Toast key={toast.message} {...toast} bottomOffset={bottomOffset} />}
       </KeyboardAvoidingView>
     </ToastContext>
   );
