@@ -19,7 +19,8 @@ export const WRONG_DRAFT = { ...EMPTY_ANSWER_DRAFT, selectedKeys: ['A'] };
 export function answerQuestion({ clock, store }: App, draft = CORRECT_DRAFT) {
   clock.advanceTime(ANSWER_DURATION_MS);
   store.dispatch(draftChanged(draft));
-  return store.dispatch(checkAnswer());
+  store.dispatch(checkAnswer());
+  return store.getState().practice.run.answers.at(-1).outcome;
 }
 
 /** Starts adaptive practice and answers `answerCount` questions. */

@@ -1,7 +1,7 @@
 import { getReviewCard } from '../../../engine/src/index.ts';
 import { launchTestApp } from '../../../test/launchTestApp';
 import { addFlashcard } from '../../../test/libraryActions';
-import { gradeFlashcard, undoLastGrade } from '../practice/answerThunks';
+import { gradeFlashcard, undoLastGrade } from '../practice/gradeThunks';
 import { startFlashcards } from '../practice/queueThunks';
 import { selectReviewQueue, selectTodayAnswerCount } from '../progress/selectors';
 import { synchronize } from '../sync/thunks';

@@ -20,7 +20,10 @@ interface PracticeState {
 const initialState: PracticeState = { run: null };
 
 function getUnansweredStep({ run }: PracticeState): QuestionStep | null {
-  return run?.step?.type === 'question' && run.step.outcome === null ? run.step : null;
+  if (run?.step?.type !== 'question') {
+    return null;
+  }
+  return run.step.outcome === null && run.step.id !== run.submittedStepId ? run.step : null;
 }
 
 export const practiceSlice = createSlice({
@@ -65,6 +68,12 @@ export const practiceSlice = createSlice({
       const step = getUnansweredStep(state);
       if (step) {
         step.confidence = confidence;
+      }
+    },
+    answerSubmitted({ run }, { payload: stepId }: PayloadAction<string>) {
+      if (run) {
+        run.submittedStepId = stepId;
+        run.gradeUndo = null;
       }
     },
     questionAnswered({ run }, { payload: step }: PayloadAction<AnsweredStep>) {
@@ -114,6 +123,7 @@ export const practiceSlice = createSlice({
 });
 
 export const {
+  answerSubmitted,
   confidenceChanged,
   draftChanged,
   flashcardGraded,

@@ -6,6 +6,7 @@ import { selectActiveExam } from '../exams/selectors';
 import { mutationEnqueued } from '../outbox/slice';
 import { selectReadiness } from '../progress/selectors';
 import type { AppThunk } from '../types';
+import { recordSubmittedAnswer } from './answerThunks';
 import { findNextStep } from './nextStep';
 import { runStarted } from './slice';
 import { endPractice } from './stepThunks';
@@ -25,6 +26,8 @@ function getUnavailableReason(endReason: EndReason, { queue }: RunPlan): Unavail
 /** Starts a run of the active exam, unless it would have no first step. */
 export function startRun(plan: RunPlan): AppThunk<StartResult> {
   return (dispatch, getState) => {
+    // The first step must not repeat a question that was submitted just before the app was closed.
+    dispatch(recordSubmittedAnswer());
     const { now, localDate } = dispatch(updateClock());
     const state = getState();
     const run: PracticeRun = {

@@ -2,6 +2,7 @@ import { formatIsoTime } from '../../utils/localDate';
 import { updateClock } from '../clock/thunks';
 import { mutationEnqueued } from '../outbox/slice';
 import type { AppThunk } from '../types';
+import { recordSubmittedAnswer } from './answerThunks';
 import { findNextStep } from './nextStep';
 import { countResults } from './runResults';
 import { runEnded, stepShown } from './slice';
@@ -9,6 +10,7 @@ import type { EndReason } from './types';
 
 export function endPractice(reason: EndReason = 'endedByLearner'): AppThunk {
   return (dispatch, getState) => {
+    dispatch(recordSubmittedAnswer());
     const { run } = getState().practice;
     if (!run || run.ending) {
       return;

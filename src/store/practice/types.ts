@@ -84,6 +84,8 @@ export interface PracticeRun {
   targetCount: number;
   /** Null once the run has ended. */
   step: PracticeStep | null;
+  /** The latest question on which "Check answer" was pressed. Its answer is final. */
+  submittedStepId?: string;
   answers: AnsweredStep[];
   grades: Grade[];
   /** Set while the latest flashcard grade can be undone. */

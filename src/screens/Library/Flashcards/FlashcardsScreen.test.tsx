@@ -3,7 +3,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { launchTestApp } from '../../../../test/launchTestApp';
 import { addFlashcard } from '../../../../test/libraryActions';
 import { renderRoute } from '../../../../test/renderApp';
-import { gradeFlashcard } from '../../../store/practice/answerThunks';
+import { gradeFlashcard } from '../../../store/practice/gradeThunks';
 import { startFlashcards } from '../../../store/practice/queueThunks';
 
 async function renderOneDueAndOneScheduledCard() {

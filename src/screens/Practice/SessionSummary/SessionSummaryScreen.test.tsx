@@ -5,7 +5,7 @@ import { addFlashcard } from '../../../../test/libraryActions';
 import { pressWhenEnabled } from '../../../../test/pressWhenEnabled';
 import { renderRoute } from '../../../../test/renderApp';
 import { answerQuestion, practiceQuestions, WRONG_DRAFT } from '../../../../test/studyActions';
-import { gradeFlashcard } from '../../../store/practice/answerThunks';
+import { gradeFlashcard } from '../../../store/practice/gradeThunks';
 import { startFlashcards } from '../../../store/practice/queueThunks';
 import { confidenceChanged } from '../../../store/practice/slice';
 import { endPractice } from '../../../store/practice/stepThunks';

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import { formatInterval } from '../../../../i18n/formatters';
 import { selectLocalDate, selectNow } from '../../../../store/clock/selectors';
 import { selectActiveEnrolledExam } from '../../../../store/exams/selectors';
-import { gradeFlashcard } from '../../../../store/practice/answerThunks';
+import { gradeFlashcard } from '../../../../store/practice/gradeThunks';
 import { createStyles, useTheme } from '../../../../theme';
 import { GRADE_TONES } from '../../gradeTones';
 

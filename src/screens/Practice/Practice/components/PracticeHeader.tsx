@@ -6,7 +6,7 @@ import { IconButton } from '../../../../components/atoms/IconButton';
 import { RunnerHeader } from '../../../../components/organisms/RunnerHeader';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
 import type { Item } from '../../../../services/api/types';
-import { undoLastGrade } from '../../../../store/practice/answerThunks';
+import { undoLastGrade } from '../../../../store/practice/gradeThunks';
 import { getStepPosition } from '../../../../store/practice/runResults';
 import { endPractice } from '../../../../store/practice/stepThunks';
 import { BookmarkButton } from '../../components/BookmarkButton';

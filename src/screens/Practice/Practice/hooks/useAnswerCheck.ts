@@ -1,9 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { gradeAnswer } from '../../../../../engine/src/index.ts';
 import { useHaptics } from '../../../../hooks/useHaptics';
-import { useAppDispatch } from '../../../../hooks/useStore';
-import { checkAnswer } from '../../../../store/practice/answerThunks';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
+import { recordSubmittedAnswer } from '../../../../store/practice/answerThunks';
+import { selectPracticeRun } from '../../../../store/practice/selectors';
+import { answerSubmitted } from '../../../../store/practice/slice';
 import type { QuestionOutcome, QuestionStep } from '../../../../store/practice/types';
 import { parseAnswerDraft } from '../../../../utils/answerDraft';
 import { runAfterNextFrame } from '../../../../utils/runAfterNextFrame';
@@ -21,10 +23,16 @@ interface AnswerCheck {
  * Reports a submission in the frame after the press, and records the answer after that frame.
  * Recording updates progress, starts the upload and, once a day, refits the forgetting curve.
  */
-export function useAnswerCheck({ item, draft, outcome }: QuestionStep): AnswerCheck {
+export function useAnswerCheck({ id, item, draft, outcome }: QuestionStep): AnswerCheck {
   const dispatch = useAppDispatch();
   const triggerHaptic = useHaptics();
-  const [isRecording, setIsRecording] = useState(false);
+  const isSubmitted = useAppSelector(state => selectPracticeRun(state)?.submittedStepId === id);
+
+  useEffect(() => {
+    if (isSubmitted) {
+      runAfterNextFrame(() => dispatch(recordSubmittedAnswer()));
+    }
+  }, [dispatch, isSubmitted]);
 
   const verdict = useMemo(() => {
     const answer = parseAnswerDraft(item.type, draft);
@@ -32,13 +40,9 @@ export function useAnswerCheck({ item, draft, outcome }: QuestionStep): AnswerCh
   }, [draft, item]);
 
   const submitAnswer = useCallback(() => {
-    setIsRecording(true);
+    dispatch(answerSubmitted(id));
     triggerHaptic(verdict?.isCorrect ? 'success' : 'error');
-    runAfterNextFrame(() => {
-      dispatch(checkAnswer());
-      setIsRecording(false);
-    });
-  }, [dispatch, triggerHaptic, verdict]);
+  }, [dispatch, id, triggerHaptic, verdict]);
 
-  return { verdict, isSubmitted: isRecording || outcome !== null, submitAnswer };
+  return { verdict, isSubmitted: isSubmitted || outcome !== null, submitAnswer };
 }

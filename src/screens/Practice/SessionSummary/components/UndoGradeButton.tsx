@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/atoms/Button';
 import { useRootNavigation } from '../../../../hooks/useRootNavigation';
 import { useAppDispatch, useAppSelector } from '../../../../hooks/useStore';
-import { undoLastGrade } from '../../../../store/practice/answerThunks';
+import { undoLastGrade } from '../../../../store/practice/gradeThunks';
 
 /** Reopens the run of `sessionId` on the flashcard whose grade ended it. */
 export function UndoGradeButton({ sessionId }: { sessionId: string }): ReactElement | null {
